@@ -1,0 +1,74 @@
+'worklet';
+
+// Adds the clock to `solveProblem`: timeouts, stop requests and throttled progress.
+
+import { solveProblem } from './solveProblem';
+import type { Solution, SolverPhase, SolverProgress, SolverRequest } from './types';
+
+export interface SolverHost {
+  isStopRequested: () => boolean;
+  reportProgress: (progress: SolverProgress) => void;
+}
+
+interface ProgressThrottle {
+  /** Sends `progress` at once if it is due or starts a phase, and otherwise holds it. */
+  submit: (progress: SolverProgress, nowMs: number) => void;
+  flushIfDue: (nowMs: number) => void;
+  flush: (nowMs: number) => void;
+}
+
+const PROGRESS_INTERVAL_MS = 100;
+const STOP_POLL_INTERVAL_MS = 20;
+
+function createProgressThrottle(host: SolverHost): ProgressThrottle {
+  let pendingProgress: SolverProgress | null = null;
+  let reportedPhase: SolverPhase | null = null;
+  let nextReportMs = 0;
+
+  const flush = (nowMs: number): void => {
+    if (pendingProgress === null) return;
+    const progress = pendingProgress;
+    pendingProgress = null;
+    reportedPhase = progress.phase;
+    nextReportMs = nowMs + PROGRESS_INTERVAL_MS;
+    host.reportProgress(progress);
+  };
+  const flushIfDue = (nowMs: number): void => {
+    if (nowMs >= nextReportMs) flush(nowMs);
+  };
+  const submit = (progress: SolverProgress, nowMs: number): void => {
+    pendingProgress = progress;
+    if (progress.phase === reportedPhase) flushIfDue(nowMs);
+    else flush(nowMs);
+  };
+  return { submit, flushIfDue, flush };
+}
+
+/** Solves `request`. A timeout or a stop request ends the run with the best solution so far. */
+export function runSolver(request: SolverRequest, host: SolverHost): Solution {
+  const throttle = createProgressThrottle(host);
+  const deadlineMs = Date.now() + request.timeoutMs;
+  let goalDeadlineMs: number | null = null;
+  let nextStopPollMs = 0;
+  let isStopRequested = false;
+
+  const shouldStop = (phase: SolverPhase): boolean => {
+    const nowMs = Date.now();
+    if (nowMs >= nextStopPollMs && !isStopRequested) {
+      nextStopPollMs = nowMs + STOP_POLL_INTERVAL_MS;
+      throttle.flushIfDue(nowMs);
+      isStopRequested = host.isStopRequested();
+    }
+    if (isStopRequested || nowMs >= deadlineMs) return true;
+    if (phase === 'cost') return false;
+    if (goalDeadlineMs === null) goalDeadlineMs = nowMs + request.goalTimeoutMs;
+    return nowMs >= goalDeadlineMs;
+  };
+
+  const solution = solveProblem(request.problem, request.options, {
+    shouldStop,
+    reportProgress: (progress) => throttle.submit(progress, Date.now()),
+  });
+  throttle.flush(Date.now());
+  return solution;
+}
