@@ -33,3 +33,7 @@ export function convertToMm(value: Decimal.Value, unit: LengthUnit): number {
 export function scaleLength(lengthMm: number): number {
   return Math.round(lengthMm * LENGTH_SCALE);
 }
+
+export function unscaleLength(scaledLength: Decimal.Value): number {
+  return Decimal.div(scaledLength, LENGTH_SCALE).toNumber();
+}

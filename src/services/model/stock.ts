@@ -8,7 +8,13 @@ const stockItemSchema = z.object({
   quantity: quantitySchema.nullable(),
 });
 
-export const stockItemsSchema = z.array(stockItemSchema).min(1);
+export const stockItemsSchema = z
+  .array(stockItemSchema)
+  .min(1)
+  .refine(
+    (items) => new Set(items.map(({ lengthMm }) => lengthMm)).size === items.length,
+    'stockItems repeats a lengthMm',
+  );
 
 export const sawSettingsSchema = z.object({
   kerfMm: allowanceSchema,

@@ -1,0 +1,51 @@
+import type { Remnant } from '@/services/model/inventory';
+import { isOptimizedAlgorithm, type Plan } from '@/services/model/plan';
+import { scaleLength } from '@/utils/units';
+
+import { getRepeatCount, isStarted, splitByBarGroup } from './bars';
+import { sortCutRuns } from './cutRuns';
+import { mergePrograms } from './mergePrograms';
+import { createPlanRun, type PlanSolver } from './planSolver';
+import { getProgramsCost, setLowerBound } from './proof';
+import { solveDemands } from './solveDemands';
+import { listStockOptions } from './stockOptions';
+
+/** The user ends the search sooner with "Use this plan". */
+const IMPROVEMENT_TIMEOUT_MS = 10 * 60_000;
+
+export interface ImprovementRequest {
+  remnants: readonly Remnant[];
+  /** A new seed makes the search explore other plans than the last one did. */
+  seed: number;
+}
+
+/** Searches longer for a cheaper plan of the same cuts. The programs change only if it finds one. */
+export async function improvePlan(
+  plan: Plan,
+  { remnants, seed }: ImprovementRequest,
+  solver: PlanSolver,
+): Promise<Plan> {
+  const allBars = splitByBarGroup(plan.programs);
+  const startedBars = allBars.filter(({ barGroups }) => isStarted(barGroups[0]));
+  const unstartedBars = allBars.filter(({ barGroups }) => !isStarted(barGroups[0]));
+  const demands = sortCutRuns(
+    unstartedBars.flatMap((bars) =>
+      bars.cutRuns.map((cutRun) => ({ ...cutRun, count: cutRun.count * getRepeatCount(bars) })),
+    ),
+  );
+
+  const algorithm = isOptimizedAlgorithm(plan.algorithm) ? plan.algorithm : 'OPTIMIZED_PLUS';
+  const solved = await solveDemands(
+    demands,
+    listStockOptions({ ...plan, programs: startedBars }, remnants),
+    plan,
+    createPlanRun(solver, { algorithm, goal: plan.goal, seed }, IMPROVEMENT_TIMEOUT_MS),
+  );
+  const lowerBound = getProgramsCost(startedBars) + solved.lowerBound;
+
+  if (!solved.isComplete || getProgramsCost(solved.programs) >= getProgramsCost(unstartedBars)) {
+    return setLowerBound(plan, Math.max(lowerBound, scaleLength(plan.lowerBoundMm)));
+  }
+  const programs = mergePrograms([...startedBars, ...solved.programs]);
+  return setLowerBound({ ...plan, algorithm, programs, nearMiss: null }, lowerBound);
+}

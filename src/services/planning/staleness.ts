@@ -1,0 +1,80 @@
+import { isSameMaterial } from '@/services/model/material';
+import type { Piece } from '@/services/model/piece';
+import type { Plan } from '@/services/model/plan';
+import type { Project } from '@/services/model/project';
+import { getSawKey, type StockItem } from '@/services/model/stock';
+import { indexById } from '@/utils/collections';
+import { memoizeByIdentity } from '@/utils/memoize';
+
+import { isRemnantProgram, isStarted, listRemnantIds } from './bars';
+import { hasSameGeometry } from './cutRuns';
+import type { ProjectInventory } from './inventory';
+import { resolveMaterial } from './materials';
+import { type CutTally, getPieceQuantities, tallyCutsByPiece } from './quantities';
+import { findStockViolation } from './validatePlan';
+
+export type StaleReason =
+  | 'PIECE_CHANGED'
+  | 'PIECE_DELETED'
+  | 'PIECE_LOCKED'
+  | 'QUANTITY_REDUCED'
+  | 'SAW_CHANGED'
+  | 'STOCK_CHANGED'
+  | 'REMNANT_UNAVAILABLE';
+
+const getPiecesById = memoizeByIdentity(indexById<Piece>);
+
+function findPieceReason(
+  plan: Plan,
+  piece: Piece | undefined,
+  tallies: CutTally[],
+): StaleReason | null {
+  if (!piece) return 'PIECE_DELETED';
+  const isUnchanged =
+    isSameMaterial(piece, plan) && tallies.every(({ cutRun }) => hasSameGeometry(cutRun, piece));
+  if (!isUnchanged) return 'PIECE_CHANGED';
+
+  const { plannedQuantity, completedQuantity } = getPieceQuantities(piece, plan);
+  // A recalculation cannot take back completed cuts.
+  if (plannedQuantity === completedQuantity) return null;
+  if (piece.isLocked) return 'PIECE_LOCKED';
+  return plannedQuantity > piece.quantity ? 'QUANTITY_REDUCED' : null;
+}
+
+function getStockKey(stockItems: readonly StockItem[]): string {
+  const itemKeys = stockItems.map(({ lengthMm, quantity }) => `${lengthMm} ${quantity}`);
+  return itemKeys.sort().join();
+}
+
+function lacksRemnant(plan: Plan, { remnants, unavailableIds }: ProjectInventory): boolean {
+  const remnantsById = indexById(remnants);
+  return plan.programs.filter(isRemnantProgram).some(({ barGroups, stockLengthMm }) =>
+    listRemnantIds(barGroups.filter((group) => !isStarted(group))).some((id) => {
+      const remnant = remnantsById.get(id);
+      if (!remnant) return unavailableIds.has(id);
+      return remnant.lengthMm !== stockLengthMm || !isSameMaterial(remnant, plan);
+    }),
+  );
+}
+
+/** Compares the inputs that `plan` was made from with today's. No reason means up to date. */
+export function listStaleReasons(
+  project: Project,
+  plan: Plan,
+  inventory: ProjectInventory,
+): StaleReason[] {
+  const reasons = new Set<StaleReason>();
+  const piecesById = getPiecesById(project.pieces);
+  for (const [pieceId, tallies] of tallyCutsByPiece(plan.programs)) {
+    const reason = findPieceReason(plan, piecesById.get(pieceId), tallies);
+    if (reason) reasons.add(reason);
+  }
+  if (getSawKey(plan.saw) !== getSawKey(project.settings.saw)) reasons.add('SAW_CHANGED');
+
+  const { stockItems } = resolveMaterial(project, plan);
+  if (getStockKey(plan.stockItems) !== getStockKey(stockItems) || findStockViolation(plan)) {
+    reasons.add('STOCK_CHANGED');
+  }
+  if (lacksRemnant(plan, inventory)) reasons.add('REMNANT_UNAVAILABLE');
+  return [...reasons];
+}
