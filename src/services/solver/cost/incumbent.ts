@@ -1,0 +1,52 @@
+'worklet';
+
+// The incumbent: the best columns so far, and the best bound so far.
+
+import { getTotalCost, getUnplannedSize } from '../columns';
+import type { Column, CostControl, CostInstance } from './types';
+
+export interface Incumbent {
+  instance: CostInstance;
+  columns: Column[];
+  unplannedSize: number;
+  /** The cost of `columns` when they meet every demand, otherwise `Infinity`. */
+  upperBound: number;
+  /** `Infinity` once the stock is proved insufficient. */
+  lowerBound: number;
+  reportProgress: CostControl['reportProgress'];
+}
+
+export function createIncumbent(
+  instance: CostInstance,
+  columns: Column[],
+  reportProgress: CostControl['reportProgress'],
+): Incumbent {
+  const unplannedSize = getUnplannedSize(instance, columns);
+  const upperBound = unplannedSize === 0 ? getTotalCost(instance, columns) : Infinity;
+  return { instance, columns, unplannedSize, upperBound, lowerBound: 0, reportProgress };
+}
+
+/** Adopts `columns` when they plan a larger total size, or the same size at a lower cost. */
+export function offerColumns(incumbent: Incumbent, columns: Column[]): void {
+  const { instance } = incumbent;
+  const cost = getTotalCost(instance, columns);
+  if (cost >= incumbent.upperBound) return;
+  const unplannedSize = getUnplannedSize(instance, columns);
+  const difference =
+    unplannedSize - incumbent.unplannedSize || cost - getTotalCost(instance, incumbent.columns);
+  if (difference >= 0) return;
+  incumbent.columns = columns;
+  incumbent.unplannedSize = unplannedSize;
+  if (unplannedSize === 0) incumbent.upperBound = cost;
+  incumbent.reportProgress(columns, incumbent.lowerBound);
+}
+
+export function raiseLowerBound(incumbent: Incumbent, lowerBound: number): void {
+  if (lowerBound <= incumbent.lowerBound) return;
+  incumbent.lowerBound = lowerBound;
+  incumbent.reportProgress(incumbent.columns, lowerBound);
+}
+
+export function isGapClosed(incumbent: Incumbent): boolean {
+  return incumbent.lowerBound >= incumbent.upperBound;
+}
