@@ -1,0 +1,12 @@
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+
+import { App } from '@/App';
+
+import { createBrowserServices } from './browser/browserServices';
+
+const services = createBrowserServices();
+
+registerRootComponent(() => createElement(App, { services }));

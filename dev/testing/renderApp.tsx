@@ -1,0 +1,28 @@
+import path from 'node:path';
+
+import { act } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
+
+import { ServicesProvider } from '@/hooks/useServices';
+
+import { createMemoryServices, type MemoryServices } from './memoryServices';
+
+const ROUTES_DIRECTORY = path.join(__dirname, '..', '..', 'src', 'app');
+
+export interface RenderAppOptions {
+  initialUrl?: string;
+  services?: MemoryServices;
+}
+
+/** Starts the app on its real routes and waits for it to load. Jest's timers are fake from here. */
+export async function renderApp({
+  initialUrl = '/',
+  services = createMemoryServices(),
+}: RenderAppOptions = {}) {
+  const view = renderRouter(ROUTES_DIRECTORY, {
+    initialUrl,
+    wrapper: ({ children }) => <ServicesProvider services={services}>{children}</ServicesProvider>,
+  });
+  await act(() => jest.advanceTimersByTimeAsync(0));
+  return Object.assign(view, { services });
+}
