@@ -18,6 +18,8 @@ export interface BarOptions extends Size {
   hasOutlines?: boolean;
 }
 
+export const POINTER_HEIGHT = 14;
+const POINTER_SIZE = 10;
 const HATCH_PITCH = 6;
 const COMPLETED_OPACITY = 0.25;
 const MAX_FONT_SIZE = 17;
@@ -148,12 +150,16 @@ export function drawBar(program: Program, options: BarOptions): Drawing {
   return { width, height, shapes };
 }
 
-/** The x of the middle of a piece in `drawBar`'s drawing, or `null` past the last cut. */
-export function getCutCenterX(
-  program: Program,
-  cutIndex: number,
-  options: BarOptions,
-): number | null {
+/** Draws the row under a bar that points at one cut. It is empty past the last cut. */
+export function drawCutPointer(program: Program, cutIndex: number, options: BarOptions): Drawing {
+  const size = { width: options.width, height: POINTER_HEIGHT };
   const cut = getCutLayout(program, cutIndex);
-  return cut && (cut.startMm + cut.lengthMm / 2) * getScale(program, options);
+  if (!cut) return { ...size, shapes: [] };
+  const x = (cut.startMm + cut.lengthMm / 2) * getScale(program, options);
+  const triangle = createPolygon([
+    { x, y: POINTER_HEIGHT - POINTER_SIZE },
+    { x: Math.min(size.width, x + POINTER_SIZE), y: POINTER_HEIGHT },
+    { x: Math.max(0, x - POINTER_SIZE), y: POINTER_HEIGHT },
+  ]);
+  return { ...size, shapes: createPaths([triangle], { fill: 'highlight' }) };
 }
