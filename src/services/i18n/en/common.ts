@@ -92,6 +92,8 @@ export const common = {
     title: 'Something went wrong',
     message: 'Your projects and changes are safe.',
   },
+  calculationFailed: 'The calculation failed. Nothing was changed.',
+  storageUnavailable: 'The phone could not read your projects. Nothing was changed.',
   notFound: 'This screen does not exist',
   goHome: 'Go to Home',
 };

@@ -96,6 +96,8 @@ export const common: Catalogue['common'] = {
     title: 'Ocorreu um erro',
     message: 'Os seus projetos e alterações estão a salvo.',
   },
+  calculationFailed: 'O cálculo falhou. Nada foi alterado.',
+  storageUnavailable: 'O telemóvel não conseguiu ler os seus projetos. Nada foi alterado.',
   notFound: 'Este ecrã não existe',
   goHome: 'Ir para o início',
 };

@@ -1,0 +1,59 @@
+import { createDefaultSettings } from '@/services/model/appSettings';
+import { createNewPiece } from '@/services/model/piece';
+import { calculatePlan } from '@/services/planning/calculatePlan';
+import { createExampleProject } from '@/services/planning/exampleProject';
+import { listMaterials } from '@/services/planning/materials';
+import { addPieces } from '@/services/planning/pieceEdits';
+import { createProject, setPlans, updateJobSettings } from '@/services/planning/projectEdits';
+import { solveProblem } from '@/services/solver/solveProblem';
+
+const MAX_ITERATION_COUNT = 300;
+
+export const APP_SETTINGS = createDefaultSettings(['en']);
+export const IPE200 = { profile: 'IPE200', grade: '' };
+
+/** A `PlanSolver` that ends each phase by iteration count, so results do not depend on the clock. */
+export async function solveDirectly({ problem, options }) {
+  const iterationCounts = { cost: 0, goal: 0 };
+  const shouldStop = (phase) => ++iterationCounts[phase] > MAX_ITERATION_COUNT;
+  return solveProblem(problem, options, { shouldStop, reportProgress: () => {} });
+}
+
+/** Turns `[lengthMm, quantity, otherFields]` rows into IPE200 pieces marked P1, P2 and so on. */
+export function buildPieces(rows) {
+  return rows.map(([lengthMm, quantity = 1, fields = {}], index) =>
+    createNewPiece({ ...IPE200, mark: `P${index + 1}`, lengthMm, quantity, ...fields }),
+  );
+}
+
+/** Builds a project with no plan. Other options, such as `kerfMm`, are saw settings. */
+export function buildProject(rows = [], options = {}) {
+  const {
+    name = 'Test job',
+    barMm = 6000,
+    stockItems = [{ lengthMm: barMm, quantity: null }],
+    pricePerKg = null,
+    ...sawSettings
+  } = options;
+  const project = addPieces(createProject(APP_SETTINGS, name), buildPieces(rows));
+  const saw = { ...project.settings.saw, ...sawSettings };
+  return updateJobSettings(project, { ...IPE200, stockItems, saw, pricePerKg });
+}
+
+/** Calculates every material. */
+export async function calculateProject(project, options = {}) {
+  const plans = [];
+  for (const material of listMaterials(project)) {
+    const request = { material, algorithm: 'OPTIMIZED', goal: 'WASTE', remnants: [], ...options };
+    plans.push(await calculatePlan(project, request, solveDirectly));
+  }
+  return setPlans(project, plans);
+}
+
+export function buildPlannedProject(rows, options = {}) {
+  return calculateProject(buildProject(rows, options));
+}
+
+export function buildExampleProject() {
+  return createExampleProject(APP_SETTINGS, 'Mezzanine', solveDirectly);
+}

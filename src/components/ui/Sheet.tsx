@@ -1,0 +1,143 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import { Portal } from '@gorhom/portal';
+import { useFocusEffect } from 'expo-router';
+import X from 'lucide-react-native/icons/x';
+import { type ReactElement, type ReactNode, useCallback } from 'react';
+import { BackHandler, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useLocalizer } from '@/hooks/useLocalizer';
+
+import { IconButton } from './Button';
+import { Column, Row } from './Flex';
+import { useSheetRegistration } from './SheetHost';
+import { Text } from './Text';
+import { CONTENT_COLUMN, createStyles, RADII, SPACING } from './theme';
+
+const ANIMATION = { duration: 220 };
+
+export interface SheetProps {
+  title: string;
+  subtitle?: string;
+  /** Unmounts the sheet. Called by its Close button, a drag, the backdrop and Android's Back. */
+  onClose: () => void;
+  /** For a running task: only the sheet's own buttons and Android's Back end it. */
+  isPersistent?: boolean;
+  children: ReactNode;
+}
+
+function Backdrop(props: BottomSheetBackdropProps & { isPersistent?: boolean }): ReactElement {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      accessible={false}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      pressBehavior={props.isPersistent ? 'none' : 'close'}
+    />
+  );
+}
+
+function PersistentBackdrop(props: BottomSheetBackdropProps): ReactElement {
+  return <Backdrop {...props} isPersistent />;
+}
+
+function Handle(): ReactElement {
+  return <View style={useStyles().handle} />;
+}
+
+/** A bottom sheet that is open while it is mounted. It scrolls, and stays above the keyboard. */
+export function Sheet(props: SheetProps): ReactElement {
+  const { title, subtitle, onClose, isPersistent = false, children } = props;
+  const styles = useStyles();
+  const { t } = useLocalizer();
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const paddingBottom = SPACING.lg + (keyboardHeight > 0 ? 0 : insets.bottom);
+
+  useSheetRegistration();
+  useFocusEffect(
+    useCallback(() => {
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        onClose();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [onClose]),
+  );
+
+  return (
+    <Portal>
+      <BottomSheet
+        // By default the sheet is one element, which hides its content from VoiceOver.
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        animationConfigs={ANIMATION}
+        topInset={insets.top + SPACING.sm}
+        bottomInset={keyboardHeight}
+        enablePanDownToClose={!isPersistent}
+        backdropComponent={isPersistent ? PersistentBackdrop : Backdrop}
+        backgroundComponent={null}
+        handleComponent={Handle}
+        onClose={onClose}
+        style={styles.sheet}
+      >
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <Column
+            role="dialog"
+            aria-label={title}
+            gap="md"
+            style={[styles.content, { paddingBottom }]}
+          >
+            <Row>
+              <Column flex={1}>
+                <Text role="heading" variant="heading" numberOfLines={3}>
+                  {title}
+                </Text>
+                {Boolean(subtitle) && (
+                  <Text variant="detail" color="textSecondary">
+                    {subtitle}
+                  </Text>
+                )}
+              </Column>
+              {!isPersistent && (
+                <IconButton
+                  icon={X}
+                  label={t('common.close')}
+                  color="textSecondary"
+                  onPress={onClose}
+                  style={styles.closeButton}
+                />
+              )}
+            </Row>
+            {children}
+          </Column>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </Portal>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  sheet: {
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    backgroundColor: colors.surface,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 38,
+    height: 5,
+    marginVertical: SPACING.sm,
+    borderRadius: 3,
+    backgroundColor: colors.border,
+  },
+  content: { ...CONTENT_COLUMN, paddingHorizontal: SPACING.lg },
+  closeButton: { marginRight: -SPACING.md },
+}));

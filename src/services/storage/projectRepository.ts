@@ -1,0 +1,161 @@
+// A project is stored as a small head and immutable chunks: 100 pieces or one plan each. A save
+// writes the chunks that changed under new keys, and then the head, which commits them. A failure
+// at any step therefore leaves the last good copy whole, and a cut never rewrites the geometry.
+import { z, type ZodType } from 'zod';
+
+import { pieceSchema } from '@/services/model/piece';
+import { planSchema } from '@/services/model/plan';
+import { type Project, projectSchema } from '@/services/model/project';
+import { type ProjectSummary, projectSummarySchema } from '@/services/model/projectSummary';
+import { idSchema } from '@/services/model/values';
+import { summarizeProject } from '@/services/planning/summarizeProject';
+import { findPlanViolation } from '@/services/planning/validatePlan';
+import { splitIntoChunks } from '@/utils/collections';
+import { createId } from '@/utils/id';
+
+import type { KeyValueStore } from './keyValueStore';
+import { readRecord, RecordError, serializeRecord } from './record';
+
+const HEAD_PREFIX = 'project.';
+const PIECES_PER_CHUNK = 100;
+
+const headSchema = z.object({
+  project: projectSchema.omit({ pieces: true, plans: true }),
+  summary: projectSummarySchema,
+  pieceChunkIds: z.array(idSchema),
+  planChunkIds: z.array(idSchema),
+});
+
+const pieceChunkSchema = z.array(pieceSchema);
+const planChunkSchema = z.array(planSchema);
+
+interface Chunk<Item = object> {
+  id: string;
+  items: Item[];
+}
+
+export interface ProjectRepository {
+  /** Reads only the heads. */
+  listProjects: () => Promise<{ summaries: ProjectSummary[]; unreadableIds: string[] }>;
+  loadProject: (projectId: string) => Promise<Project>;
+  saveProject: (project: Project) => Promise<void>;
+  /** Works on unreadable projects too, and holds the records in memory for `restoreProject`. */
+  removeProject: (projectId: string) => Promise<void>;
+  restoreProject: (projectId: string) => Promise<void>;
+}
+
+function getHeadKey(projectId: string): string {
+  return `${HEAD_PREFIX}${projectId}`;
+}
+
+function getChunkKey(projectId: string, chunkId: string): string {
+  return `chunk.${projectId}.${chunkId}`;
+}
+
+function hasSameItems(chunk: Chunk, items: object[]): boolean {
+  return chunk.items.length === items.length && items.every((item, i) => item === chunk.items[i]);
+}
+
+/** Calls that change the same project must not overlap; the save queue sees to that. */
+export function createProjectRepository(store: KeyValueStore): ProjectRepository {
+  const storedChunksByProject = new Map<string, Chunk[]>();
+  const removedRecordsByProject = new Map<string, Map<string, string>>();
+
+  async function listChunkKeys(projectId: string): Promise<string[]> {
+    return (await store.listKeys()).filter((key) => key.startsWith(getChunkKey(projectId, '')));
+  }
+
+  async function readHead(projectId: string): Promise<z.infer<typeof headSchema>> {
+    const head = await readRecord(store, getHeadKey(projectId), headSchema);
+    if (!head) throw new RecordError('MISSING');
+    return head;
+  }
+
+  async function readChunk<Item>(
+    projectId: string,
+    id: string,
+    schema: ZodType<Item[]>,
+  ): Promise<Chunk<Item>> {
+    const items = await readRecord(store, getChunkKey(projectId, id), schema);
+    if (!items) throw new RecordError('DAMAGED');
+    return { id, items };
+  }
+
+  async function listProjects(): ReturnType<ProjectRepository['listProjects']> {
+    const headKeys = (await store.listKeys()).filter((key) => key.startsWith(HEAD_PREFIX));
+    const projectIds = headKeys.map((key) => key.slice(HEAD_PREFIX.length));
+    const heads = await Promise.all(projectIds.map((id) => readHead(id).catch(() => null)));
+    return {
+      summaries: heads.flatMap((head) => head?.summary ?? []),
+      unreadableIds: projectIds.filter((_, index) => heads[index] === null),
+    };
+  }
+
+  async function loadProject(projectId: string): Promise<Project> {
+    const head = await readHead(projectId);
+    const [pieceChunks, planChunks] = await Promise.all([
+      Promise.all(head.pieceChunkIds.map((id) => readChunk(projectId, id, pieceChunkSchema))),
+      Promise.all(head.planChunkIds.map((id) => readChunk(projectId, id, planChunkSchema))),
+    ]);
+    const plans = planChunks.flatMap(({ items }) => items);
+    const violation = plans.map(findPlanViolation).find(Boolean);
+    if (violation) throw new RecordError('DAMAGED', violation);
+
+    storedChunksByProject.set(projectId, [...pieceChunks, ...planChunks]);
+    return { ...head.project, pieces: pieceChunks.flatMap(({ items }) => items), plans };
+  }
+
+  async function saveProject(project: Project): Promise<void> {
+    const { pieces, plans, ...headProject } = project;
+    const storedChunks = storedChunksByProject.get(project.id) ?? [];
+    const getChunk = (items: object[]): Chunk =>
+      storedChunks.find((chunk) => hasSameItems(chunk, items)) ?? { id: createId(), items };
+    const isNew = (chunk: Chunk): boolean => !storedChunks.includes(chunk);
+    const pieceChunks = splitIntoChunks(pieces, PIECES_PER_CHUNK).map(getChunk);
+    const planChunks = plans.map((plan) => getChunk([plan]));
+    const chunks = [...pieceChunks, ...planChunks];
+
+    // What could not be read back must not replace a good copy. Plans have passed validatePlan.
+    for (const chunk of pieceChunks.filter(isNew)) pieceChunkSchema.parse(chunk.items);
+    const head = headSchema.parse({
+      project: headProject,
+      summary: summarizeProject(project),
+      pieceChunkIds: pieceChunks.map(({ id }) => id),
+      planChunkIds: planChunks.map(({ id }) => id),
+    });
+
+    storedChunksByProject.set(project.id, storedChunks);
+    for (const chunk of chunks.filter(isNew)) {
+      await store.set(getChunkKey(project.id, chunk.id), serializeRecord(chunk.items));
+      storedChunks.push(chunk);
+    }
+    await store.set(getHeadKey(project.id), serializeRecord(head));
+
+    storedChunksByProject.set(project.id, chunks);
+    const currentKeys = new Set(chunks.map(({ id }) => getChunkKey(project.id, id)));
+    for (const key of await listChunkKeys(project.id)) {
+      if (!currentKeys.has(key)) await store.remove(key);
+    }
+  }
+
+  async function removeProject(projectId: string): Promise<void> {
+    const records = removedRecordsByProject.get(projectId) ?? new Map<string, string>();
+    const keys = [getHeadKey(projectId), ...(await listChunkKeys(projectId))];
+    for (const key of keys) {
+      const text = await store.get(key);
+      if (text !== null) records.set(key, text);
+    }
+    removedRecordsByProject.set(projectId, records);
+    storedChunksByProject.delete(projectId);
+    for (const key of keys) await store.remove(key);
+  }
+
+  async function restoreProject(projectId: string): Promise<void> {
+    // In reverse, so that the head comes last.
+    const records = [...(removedRecordsByProject.get(projectId) ?? [])].reverse();
+    for (const [key, text] of records) await store.set(key, text);
+    removedRecordsByProject.delete(projectId);
+  }
+
+  return { listProjects, loadProject, saveProject, removeProject, restoreProject };
+}
