@@ -1,3 +1,48 @@
 import type { Catalogue } from '../en';
 
-export const exporting: Catalogue['exporting'] = {};
+export const exporting: Catalogue['exporting'] = {
+  title: 'Exportar',
+  print: 'Imprimir',
+  share: 'Compartir',
+  format: 'Formato',
+  scope: 'Qué exportar',
+  scopes: { range: 'Programas {{range}}', material: 'Este perfil', project: 'Todo el proyecto' },
+  formats: {
+    report: 'PDF con dibujos',
+    compact: 'PDF compacto',
+    csv: 'CSV',
+    xml: 'XML',
+    kiss: 'KISS',
+    labels: 'Etiquetas',
+    project: 'Proyecto',
+  },
+  descriptions: {
+    csv: 'Una fila por corte',
+    xml: 'El plan y sus piezas',
+    kiss: 'La lista de piezas',
+    labels: 'Una por pieza, {{count}} por hoja',
+    project: 'Para abrir en otro teléfono',
+  },
+  outOfDate: 'Desactualizado',
+  outOfDateAdvice: 'El trabajo ha cambiado desde el cálculo. El documento lo indicará.',
+  tooManyCuts: 'Demasiados cortes para este formato',
+  tooManyCutsAdvice: 'El máximo es {{maximum}}, y aquí hay {{total}}. Exporte menos programas.',
+  kiss: {
+    title: 'KISS no lo guarda todo',
+    MARK_CHANGED_one: '{{count}} marca se acorta o se reescribe: {{example}}.',
+    MARK_CHANGED_other: '{{count}} marcas se acortan o se reescriben, como {{example}}.',
+    MATERIAL_CHANGED_one: '{{count}} perfil o calidad se reescribe: {{example}}.',
+    MATERIAL_CHANGED_other: '{{count}} perfiles o calidades se reescriben, como {{example}}.',
+    LENGTH_ROUNDED_one: '{{count}} longitud se redondea a 0,01 mm: {{example}}.',
+    LENGTH_ROUNDED_other: '{{count}} longitudes se redondean a 0,01 mm, como {{example}}.',
+    geometryOmitted: 'Los ángulos y el mecanizado quedan fuera.',
+    gradeMissing: 'Otros programas pueden leer una calidad vacía como A36.',
+  },
+  saved: 'Guardado: {{name}}',
+  sharingUnavailable: 'No se puede compartir desde este teléfono. Guarde el archivo.',
+  failed: {
+    print: 'No se ha podido imprimir. Compruebe el espacio libre e inténtelo de nuevo.',
+    save: 'No se ha podido guardar el archivo. Libere espacio o elija otra carpeta.',
+    share: 'No se ha podido compartir. Compruebe el espacio libre e inténtelo de nuevo.',
+  },
+};
