@@ -1,9 +1,28 @@
-import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
-import { type StyleProp, TextInput, type TextInputProps, type ViewStyle } from 'react-native';
+import {
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
+import {
+  Pressable,
+  type StyleProp,
+  TextInput,
+  type TextInputProps,
+  type ViewStyle,
+} from 'react-native';
 
-import { Column, Row } from './Flex';
+import { useLocalizer } from '@/hooks/useLocalizer';
+
+import { Column } from './Flex';
 import { MAX_FONT_SCALE, Text } from './Text';
 import { createStyles, FONT_FAMILIES, RADII, SPACING, TOUCH_TARGET, useColors } from './theme';
+
+export interface FieldHandle {
+  focus: () => void;
+}
 
 export interface FieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
@@ -18,7 +37,7 @@ export interface FieldProps extends Omit<TextInputProps, 'style'> {
   /** For a field too narrow for its message, which the caller then shows in a `FieldError`. */
   isErrorMessageHidden?: boolean;
   style?: StyleProp<ViewStyle>;
-  ref?: Ref<TextInput>;
+  ref?: Ref<FieldHandle>;
 }
 
 export function FieldLabel({ label }: { label: string }): ReactElement {
@@ -48,26 +67,36 @@ export function Field({
   errorMessage,
   isErrorMessageHidden = false,
   style,
+  ref,
   onFocus,
   onBlur,
   ...inputProps
 }: FieldProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
+  const { t } = useLocalizer();
   const [isFocused, setIsFocused] = useState(false);
+  const inputRef = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => ({ focus: () => inputRef.current?.focus() }), []);
   return (
     <Column gap="xs" style={style}>
       {!isLabelHidden && <FieldLabel label={label} />}
-      <Row
+      <Pressable
+        // Extends the input's touch target over the icon and the unit.
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => inputRef.current?.focus()}
         style={[styles.box, isFocused && styles.focused, Boolean(errorMessage) && styles.invalid]}
       >
         {leading && <Column style={styles.leading}>{leading}</Column>}
         <TextInput
+          ref={inputRef}
           aria-label={label}
           autoComplete="off"
           autoCorrect={false}
           // Also gives the iOS number pads, which have no return key, a button above them.
           returnKeyType="done"
+          inputAccessoryViewButtonLabel={t('common.done')}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.accent}
@@ -88,7 +117,7 @@ export function Field({
           </Text>
         )}
         {trailing}
-      </Row>
+      </Pressable>
       {!isErrorMessageHidden && <FieldError message={errorMessage} />}
       {Boolean(hint) && !errorMessage && (
         <Text variant="caption" color="textSecondary">
@@ -101,6 +130,8 @@ export function Field({
 
 const useStyles = createStyles((colors) => ({
   box: {
+    flexDirection: 'row',
+    alignItems: 'center',
     padding: 1,
     borderRadius: RADII.field,
     borderWidth: 1,
@@ -113,7 +144,9 @@ const useStyles = createStyles((colors) => ({
   input: {
     flex: 1,
     minWidth: 0,
-    minHeight: TOUCH_TARGET - 4,
+    minHeight: TOUCH_TARGET,
+    // Overlaps the border, so that the box is no higher than the touch target.
+    marginVertical: -2,
     paddingHorizontal: SPACING.md,
     paddingVertical: 0,
     fontFamily: FONT_FAMILIES.medium,

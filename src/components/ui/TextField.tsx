@@ -3,7 +3,7 @@ import { type Control, Controller, type FieldPath, type FieldValues } from 'reac
 
 import { Field, type FieldProps } from './Field';
 
-const MAX_TEXT_LENGTH = 120;
+export const MAX_TEXT_LENGTH = 120;
 
 export interface TextFieldProps<Values extends FieldValues> extends FieldProps {
   control: Control<Values>;

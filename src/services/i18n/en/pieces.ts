@@ -1,1 +1,85 @@
-export const pieces = {};
+export const pieces = {
+  title: 'Pieces',
+  paste: 'Paste a list',
+  import: 'Import files',
+  calculate: 'Calculate',
+  kerfSummary: 'kerf {{kerf}}',
+  empty: {
+    title: 'No pieces yet',
+    message: 'Type the first one below, paste a list or import files.',
+  },
+  search: {
+    label: 'Mark, length or profile',
+    emptyTitle: 'No matching pieces',
+    emptyMessage: 'Try part of a mark, a length or a profile.',
+  },
+  rowLimit: {
+    title: 'The list is full',
+    message: 'A project holds {{maximum}} rows. Delete some, or start another project.',
+  },
+
+  entry: {
+    add: 'Add piece',
+    material: 'Profile and grade',
+    carriesOver: 'For this row and the next ones',
+    notAdded: 'The row that you were typing is not added, so it is left out',
+  },
+  angles: {
+    title: 'End angles',
+    square: 'Square ends',
+    hint: '0° is a square cut. The length runs from long point to long point.',
+    webStartDeg: 'Web, start',
+    webEndDeg: 'Web, end',
+    flangeStartDeg: 'Flange, start',
+    flangeEndDeg: 'Flange, end',
+    flange: 'flange {{angles}}',
+  },
+
+  row: {
+    tooLong: 'Too long for a {{length}} bar',
+    machining: 'Has machining',
+    planned_one: '{{count}} planned',
+    planned_other: '{{count}} planned',
+    available_one: '{{count}} available',
+    available_other: '{{count}} available',
+    cut_one: '{{count}} cut',
+    cut_other: '{{count}} cut',
+    lock: 'Lock {{mark}}',
+    unlock: 'Unlock {{mark}}',
+  },
+
+  edit: {
+    title: 'Edit piece',
+    lockHint: 'Stays in the list, out of the calculation',
+    drawing: 'Drawing',
+    alreadyCut_one: '{{count}} piece is already cut',
+    alreadyCut_other: '{{count}} pieces are already cut',
+    cutAgain: 'With this change, what is cut counts as waste and is planned again.',
+    surplus: 'That is more than the new quantity.',
+    unsaved: 'Save your changes?',
+    discard: 'Discard',
+  },
+
+  selection: {
+    start: 'Select rows',
+    count_one: '{{count}} selected',
+    count_other: '{{count}} selected',
+    all: 'Select all',
+    none: 'Select none',
+    lock: 'Lock',
+    unlock: 'Unlock',
+  },
+  changeMaterial: {
+    title: 'Change profile or grade',
+    mixed: 'Leave as is',
+    apply: 'Apply',
+  },
+
+  rows_one: '{{count}} row',
+  rows_other: '{{count}} rows',
+  deletedMark: '{{mark}} deleted',
+  deleted_one: '{{count}} row deleted',
+  deleted_other: '{{count}} rows deleted',
+  changed_one: '{{count}} row changed',
+  changed_other: '{{count}} rows changed',
+};

@@ -1,3 +1,88 @@
 import type { Catalogue } from '../en';
 
-export const pieces: Catalogue['pieces'] = {};
+export const pieces: Catalogue['pieces'] = {
+  title: 'Pièces',
+  paste: 'Coller une liste',
+  import: 'Importer des fichiers',
+  calculate: 'Calculer',
+  kerfSummary: 'trait {{kerf}}',
+  empty: {
+    title: 'Aucune pièce',
+    message: 'Saisissez la première ci-dessous, collez une liste ou importez des fichiers.',
+  },
+  search: {
+    label: 'Repère, longueur ou profilé',
+    emptyTitle: 'Aucune pièce trouvée',
+    emptyMessage: 'Essayez une partie d’un repère, une longueur ou un profilé.',
+  },
+  rowLimit: {
+    title: 'La liste est pleine',
+    message:
+      'Un projet contient {{maximum}} lignes au plus. Supprimez-en ou créez un autre projet.',
+  },
+
+  entry: {
+    add: 'Ajouter la pièce',
+    material: 'Profilé et nuance',
+    carriesOver: 'Pour cette ligne et les suivantes',
+    notAdded: 'La ligne en cours de saisie n’est pas ajoutée, elle n’est donc pas comptée',
+  },
+  angles: {
+    title: 'Angles de coupe',
+    square: 'Coupes droites',
+    hint: '0° est une coupe droite. La longueur se mesure de pointe à pointe.',
+    webStartDeg: 'Âme, début',
+    webEndDeg: 'Âme, fin',
+    flangeStartDeg: 'Aile, début',
+    flangeEndDeg: 'Aile, fin',
+    flange: 'aile {{angles}}',
+  },
+
+  row: {
+    tooLong: 'Trop longue pour une barre de {{length}}',
+    machining: 'Avec usinage',
+    planned_one: '{{count}} planifiée',
+    planned_other: '{{count}} planifiées',
+    available_one: '{{count}} disponible',
+    available_other: '{{count}} disponibles',
+    cut_one: '{{count}} coupée',
+    cut_other: '{{count}} coupées',
+    lock: 'Verrouiller {{mark}}',
+    unlock: 'Déverrouiller {{mark}}',
+  },
+
+  edit: {
+    title: 'Modifier la pièce',
+    lockHint: 'Reste dans la liste, hors du calcul',
+    drawing: 'Dessin',
+    alreadyCut_one: '{{count}} pièce est déjà coupée',
+    alreadyCut_other: '{{count}} pièces sont déjà coupées',
+    cutAgain: 'Avec cette modification, ce qui est coupé compte en perte et sera replanifié.',
+    surplus: 'C’est plus que la nouvelle quantité.',
+    unsaved: 'Enregistrer les modifications ?',
+    discard: 'Abandonner',
+  },
+
+  selection: {
+    start: 'Sélectionner des lignes',
+    count_one: '{{count}} sélectionnée',
+    count_other: '{{count}} sélectionnées',
+    all: 'Tout sélectionner',
+    none: 'Tout désélectionner',
+    lock: 'Verrouiller',
+    unlock: 'Déverrouiller',
+  },
+  changeMaterial: {
+    title: 'Changer de profilé ou de nuance',
+    mixed: 'Inchangé',
+    apply: 'Appliquer',
+  },
+
+  rows_one: '{{count}} ligne',
+  rows_other: '{{count}} lignes',
+  deletedMark: 'Pièce {{mark}} supprimée',
+  deleted_one: '{{count}} ligne supprimée',
+  deleted_other: '{{count}} lignes supprimées',
+  changed_one: '{{count}} ligne modifiée',
+  changed_other: '{{count}} lignes modifiées',
+};

@@ -1,3 +1,55 @@
 import type { Catalogue } from '../en';
 
-export const setup: Catalogue['setup'] = {};
+export const setup: Catalogue['setup'] = {
+  title: 'Paramètres du débit',
+  step: 'Étape {{number}} sur 3',
+  next: 'Suivant',
+  projectName: 'Nom du projet',
+  example: 'ex. {{example}}',
+
+  barAndSaw: 'Barre et scie',
+  stockLength: 'Longueur de barre',
+  numberedLength: 'Longueur {{number}}',
+  barCount: 'Barres',
+  numberedBarCount: 'Barres de la longueur {{number}}',
+  barCountHint: 'Laissez Barres vide si vous pouvez en commander à volonté.',
+  addLength: 'Ajouter une longueur ou limiter les barres',
+  removeLength: 'Retirer la longueur {{number}}',
+  rememberedStock: 'Dernier stock de {{profile}}',
+  useRememberedStock: 'Utiliser',
+  clampAndOffcuts: 'Pince et chutes',
+  clampHint: 'Laissée au bout de chaque barre, pour le serrage.',
+  minRemnant: 'Plus petite chute à garder',
+  minRemnantHint: 'Les chutes plus courtes vont à la ferraille.',
+  usesInventory: 'Utiliser les chutes du râtelier',
+
+  weightAndCost: 'Poids et coût (facultatif)',
+  weightPerMetre: 'Poids au mètre',
+  weightPerFoot: 'Poids au pied',
+  price: 'Prix',
+  weightSources: {
+    TYPED: 'Poids saisi, pour ce profilé seulement',
+    IMPORTED: 'Poids lu dans les fichiers importés',
+    TABLE: 'Poids tiré du catalogue des {{family}}',
+    DIMENSIONS: 'Poids calculé d’après les dimensions, pour l’acier',
+    DESIGNATION: 'Poids lu dans la désignation du profilé',
+    NONE: 'Saisissez un poids pour connaître le poids et le coût du débit',
+  },
+
+  materialTitle: 'Stock et prix',
+  useJobStock: 'Reprendre le stock du débit : {{stock}}',
+  followsJobStock: 'C’est le stock du débit. Une modification ici ne vaut que pour ce profilé.',
+  ownStock_one: 'Ce profilé utilise son propre stock :',
+  ownStock_other: 'Ces {{count}} profilés utilisent leur propre stock :',
+  ownPrice_one: 'Ce profilé utilise son propre prix :',
+  ownPrice_other: 'Ces {{count}} profilés utilisent leur propre prix :',
+  newPiecesOnly: 'Le profilé, la nuance et le poids valent pour les prochaines pièces saisies.',
+  applyToPieces: 'Passer les pièces de la liste en {{material}}',
+  materialMissing: 'Ce profilé n’est plus dans le projet',
+
+  errors: {
+    duplicateLength: 'Déjà dans la liste. Saisissez une autre longueur',
+    barTooShort: 'Saisissez plus que les {{minimum}} pris par la scie',
+    allowanceTooLong: 'Saisissez moins de {{maximum}}, sinon il ne reste rien à couper',
+  },
+};

@@ -1,3 +1,88 @@
 import type { Catalogue } from '../en';
 
-export const pieces: Catalogue['pieces'] = {};
+export const pieces: Catalogue['pieces'] = {
+  title: 'Peças',
+  paste: 'Colar uma lista',
+  import: 'Importar ficheiros',
+  calculate: 'Calcular',
+  kerfSummary: 'corte {{kerf}}',
+  empty: {
+    title: 'Ainda sem peças',
+    message: 'Escreva a primeira em baixo, cole uma lista ou importe ficheiros.',
+  },
+  search: {
+    label: 'Marca, comprimento ou perfil',
+    emptyTitle: 'Nenhuma peça encontrada',
+    emptyMessage: 'Tente parte de uma marca, um comprimento ou um perfil.',
+  },
+  rowLimit: {
+    title: 'A lista está cheia',
+    message: 'Um projeto leva {{maximum}} linhas. Elimine algumas ou comece outro projeto.',
+  },
+
+  entry: {
+    add: 'Adicionar peça',
+    material: 'Perfil e qualidade',
+    carriesOver: 'Para esta linha e as seguintes',
+    notAdded: 'A linha que estava a escrever não foi adicionada e fica de fora',
+  },
+  angles: {
+    title: 'Ângulos dos topos',
+    square: 'Cortes retos',
+    hint: '0° é corte reto. O comprimento mede-se de ponta a ponta.',
+    webStartDeg: 'Alma, início',
+    webEndDeg: 'Alma, fim',
+    flangeStartDeg: 'Banzo, início',
+    flangeEndDeg: 'Banzo, fim',
+    flange: 'banzo {{angles}}',
+  },
+
+  row: {
+    tooLong: 'Não cabe na barra de {{length}}',
+    machining: 'Com maquinação',
+    planned_one: '{{count}} planeada',
+    planned_other: '{{count}} planeadas',
+    available_one: '{{count}} disponível',
+    available_other: '{{count}} disponíveis',
+    cut_one: '{{count}} cortada',
+    cut_other: '{{count}} cortadas',
+    lock: 'Bloquear {{mark}}',
+    unlock: 'Desbloquear {{mark}}',
+  },
+
+  edit: {
+    title: 'Editar peça',
+    lockHint: 'Fica na lista, fora do cálculo',
+    drawing: 'Desenho',
+    alreadyCut_one: '{{count}} peça já está cortada',
+    alreadyCut_other: '{{count}} peças já estão cortadas',
+    cutAgain:
+      'Com esta alteração, o que está cortado conta como desperdício e volta a ser planeado.',
+    surplus: 'É mais do que a nova quantidade.',
+    unsaved: 'Guardar as alterações?',
+    discard: 'Descartar',
+  },
+
+  selection: {
+    start: 'Selecionar linhas',
+    count_one: '{{count}} selecionada',
+    count_other: '{{count}} selecionadas',
+    all: 'Selecionar tudo',
+    none: 'Limpar a seleção',
+    lock: 'Bloquear',
+    unlock: 'Desbloquear',
+  },
+  changeMaterial: {
+    title: 'Mudar o perfil ou a qualidade',
+    mixed: 'Manter',
+    apply: 'Aplicar',
+  },
+
+  rows_one: '{{count}} linha',
+  rows_other: '{{count}} linhas',
+  deletedMark: 'Peça {{mark}} eliminada',
+  deleted_one: '{{count}} linha eliminada',
+  deleted_other: '{{count}} linhas eliminadas',
+  changed_one: '{{count}} linha alterada',
+  changed_other: '{{count}} linhas alteradas',
+};
