@@ -1,0 +1,86 @@
+import Papa from 'papaparse';
+
+import { type Field, splitLines } from '../fields';
+import { ImportError } from '../issues';
+import { createTable, hasContent, MAX_TABLE_ROW_COUNT } from './createTable';
+import { findHeaderRow, HEADER_SCORES, MAX_HEADER_ROW_COUNT } from './header';
+import { findAlignedHeader, parseAlignedText } from './parseAlignedText';
+import type { Table, TableRow } from './types';
+
+/** The comma comes last, because it is also a decimal mark. */
+const DELIMITERS = ['\t', ';', '|', ','];
+const DELIMITER_LINE_PATTERN = /^"?sep=([^"])"?[\s;,]*$/i;
+const MAX_LINE_LENGTH = 20_000;
+
+/** Papa Parse keeps the quotes of a cell that has a space before them. */
+function unquoteCell(cell: string): string {
+  return /^ +".*" *$/.test(cell) ? cell.trim().slice(1, -1).replace(/""/g, '"') : cell;
+}
+
+function splitRows(text: string, delimiter: string): { rows: TableRow[]; quoteErrorLine?: number } {
+  const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: '\n' });
+  let nextLine = 1;
+  const rows = data.map((cells) => {
+    const line = nextLine;
+    nextLine += cells.join('').split('\n').length;
+    return { line, cells: cells.map(unquoteCell) };
+  });
+  const quoteError = errors.find(({ type }) => type === 'Quotes');
+  return { rows, quoteErrorLine: quoteError && rows[quoteError.row ?? 0].line };
+}
+
+/**
+ * Chooses the delimiter that reveals a header, or else the first that splits most lines. Papa
+ * Parse's own guess counts cells, which title rows and decimal commas mislead.
+ * Returns `null` for space-aligned text.
+ */
+function chooseDelimiter(lines: readonly Field[]): string | null {
+  const leadingLines = lines.slice(0, MAX_HEADER_ROW_COUNT);
+  const sample = leadingLines.map(({ text }) => text).join('\n');
+  const candidates = DELIMITERS.filter((delimiter) => sample.includes(delimiter)).map(
+    (delimiter) => {
+      const { rows } = createTable(splitRows(sample, delimiter).rows);
+      const splitRowCount = rows.filter(({ cells }) => cells.length > 1).length;
+      return { delimiter, rows, splitsMostRows: splitRowCount >= rows.length / 2 };
+    },
+  );
+
+  const withHeader = candidates.find(
+    ({ rows }) => findHeaderRow(rows).score >= HEADER_SCORES.withoutLength,
+  );
+  if (withHeader) return withHeader.delimiter;
+
+  const { index, score } = findAlignedHeader(leadingLines);
+  const isLengthColumn =
+    index !== null &&
+    leadingLines.slice(index + 1).every(({ text }) => /^[\d\s.]+(,\d+)?\s*$/.test(text));
+  if (
+    score >= HEADER_SCORES.withoutLength ||
+    (isLengthColumn && !/[\t;,]/.test(leadingLines[index].text))
+  )
+    return null;
+  return candidates.find(({ splitsMostRows }) => splitsMostRows)?.delimiter ?? null;
+}
+
+/** Reads delimited or space-aligned text. */
+export function parseTextTable(text: string): Table {
+  const allLines = splitLines(text);
+  const namedDelimiter = DELIMITER_LINE_PATTERN.exec(allLines[0].text)?.[1];
+  if (namedDelimiter) allLines[0].text = '';
+
+  const lines = allLines.filter((field) => hasContent(field.text));
+  if (lines.length > MAX_TABLE_ROW_COUNT) throw new ImportError({ code: 'TOO_MANY_ROWS' });
+  if (lines.some((field) => field.text.length > MAX_LINE_LENGTH)) {
+    throw new ImportError({ code: 'UNKNOWN_FORMAT' });
+  }
+
+  const delimiter = namedDelimiter ?? chooseDelimiter(lines);
+  if (delimiter === null) return parseAlignedText(lines);
+
+  const { rows, quoteErrorLine } = splitRows(
+    allLines.map((field) => field.text).join('\n'),
+    delimiter,
+  );
+  if (quoteErrorLine) throw new ImportError({ code: 'UNCLOSED_QUOTE', line: quoteErrorLine });
+  return { ...createTable(rows), isCommaSeparated: delimiter === ',' };
+}
