@@ -35,7 +35,7 @@ function createScreenProject(displayName, { watchPlugins, ...preset }) {
     ...sharedOptions,
     displayName,
     testMatch: ['**/*.test.tsx'],
-    resolver: 'react-native-worklets/jest/resolver.js',
+    resolver: '<rootDir>/dev/testing/resolveModule.js',
     transform: { ...preset.transform, [SOURCE_PATTERN]: babelTransform, '\\.mjs$': babelTransform },
     transformIgnorePatterns: [
       createIgnorePattern([...ES_MODULE_PACKAGES, ...NATIVE_SOURCE_PACKAGES]),
