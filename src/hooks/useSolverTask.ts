@@ -15,6 +15,9 @@ export interface RunProgress extends SolverProgress {
   request: SolverRequest;
   /** The length that one unit of `cost` and `lowerBound` stands for. */
   costUnitMm: number;
+  /** When the run began, and when its timeouts end it at the latest, as `Date.now` gives them. */
+  startedAtMs: number;
+  deadlineMs: number;
 }
 
 export interface SolverTask {
@@ -32,6 +35,22 @@ interface ActiveTask {
   run: SolverRun | null;
 }
 
+/** Returns the progress listener of a run that starts now. */
+function createProgressListener(
+  request: SolverRequest,
+  costUnitMm: number,
+  onProgress: (progress: RunProgress) => void,
+): (report: SolverProgress) => void {
+  const startedAtMs = Date.now();
+  let deadlineMs = startedAtMs + request.timeoutMs;
+  return (report) => {
+    if (report.phase === 'goal') {
+      deadlineMs = Math.min(deadlineMs, Date.now() + request.goalTimeoutMs);
+    }
+    onProgress({ ...report, request, costUnitMm, startedAtMs, deadlineMs });
+  };
+}
+
 /** Runs planning functions with the solver off this thread. Unmounting cancels the task. */
 export function useSolverTask(): SolverTask {
   const { solverRunner } = useServices();
@@ -42,11 +61,18 @@ export function useSolverTask(): SolverTask {
 
   const stopTask = useCallback((status: ActiveTask['status']) => {
     const activeTask = activeTaskRef.current;
-    if (!activeTask || activeTask.status === 'cancelled') return;
+    if (!activeTask) return;
     activeTask.status = status;
     activeTask.run?.stop();
   }, []);
-  const cancelTask = useCallback(() => stopTask('cancelled'), [stopTask]);
+  const releaseTask = useCallback(() => {
+    activeTaskRef.current = null;
+    setIsRunning(false);
+  }, []);
+  const cancelTask = useCallback(() => {
+    stopTask('cancelled');
+    releaseTask();
+  }, [stopTask, releaseTask]);
   const finishTask = useCallback(() => stopTask('finishing'), [stopTask]);
   useEffect(() => cancelTask, [cancelTask]);
 
@@ -60,9 +86,10 @@ export function useSolverTask(): SolverTask {
         const isFinishing = activeTask.status === 'finishing';
         const request = isFinishing ? { ...fullRequest, ...SHORT_RUN_LIMITS } : fullRequest;
         if (purpose === 'plan') setProgress(null);
-        activeTask.run = solverRunner.startRun(request, (report) => {
-          if (purpose === 'plan') setProgress({ ...report, request, costUnitMm });
+        const listener = createProgressListener(request, costUnitMm, (runProgress) => {
+          if (purpose === 'plan' && activeTask.status !== 'cancelled') setProgress(runProgress);
         });
+        activeTask.run = solverRunner.startRun(request, listener);
         return activeTask.run.solution;
       };
 
@@ -79,11 +106,10 @@ export function useSolverTask(): SolverTask {
         }
         return null;
       } finally {
-        activeTaskRef.current = null;
-        setIsRunning(false);
+        if (activeTaskRef.current === activeTask) releaseTask();
       }
     },
-    [solverRunner, t],
+    [solverRunner, t, releaseTask],
   );
 
   return { runTask, cancelTask, finishTask, isRunning, progress };

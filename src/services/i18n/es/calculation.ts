@@ -1,3 +1,73 @@
 import type { Catalogue } from '../en';
 
-export const calculation: Catalogue['calculation'] = {};
+export const calculation: Catalogue['calculation'] = {
+  allProfiles: 'Todos los perfiles',
+  lengths_one: '{{count}} longitud',
+  lengths_other: '{{count}} longitudes',
+  barsOfLength: 'barras de {{length}}',
+  stockLengths_one: '{{count}} longitud de barra',
+  stockLengths_other: '{{count}} longitudes de barra',
+  planReplaced_one: 'Plan recalculado',
+  planReplaced_other: '{{count}} planes recalculados',
+
+  profileChoice: {
+    title: '¿Qué perfil?',
+    subtitle: 'Cada perfil tiene su propio plan.',
+  },
+
+  empty: {
+    title: 'No hay piezas que planificar',
+    message: 'Añada piezas, desbloquee alguna o acorte las demasiado largas.',
+    action: 'Ir a las piezas',
+  },
+
+  algorithm: {
+    title: 'Algoritmo',
+    step: 'Paso 3 de 3',
+    recommended: 'Recomendado',
+    goal: 'Objetivo',
+    run: 'Ejecutar',
+  },
+
+  descriptions: {
+    OPTIMIZED_PLUS: 'El mínimo de barras y el mejor plan para su objetivo',
+    OPTIMIZED: 'El mínimo de barras, rápido',
+    GROUPED: 'Corta cada marca de una vez',
+    HYBRID: 'La pieza más larga y después el mejor relleno',
+    KNAPSACK: 'Llena cada barra al máximo',
+    GREEDY: 'Las más largas primero, como a mano',
+  },
+
+  progress: {
+    label: 'Progreso del cálculo',
+    titles: {
+      START: 'Calculando…',
+      BARS: 'Buscando menos barras…',
+      LENGTH: 'Buscando menos material…',
+      WASTE: 'Reuniendo los retales…',
+      CHANGES: 'Buscando menos programas…',
+    },
+    position: 'perfil {{number}} de {{total}}',
+    best: 'Mejor hasta ahora',
+    bound: 'Nunca menos de',
+    programs: 'Programas',
+    usePlan: 'Usar este plan',
+  },
+
+  compare: {
+    title: 'Comparar',
+    open: 'Comparar los seis',
+    columns: {
+      barCount: 'Barras',
+      stockMm: 'Material',
+      programCount: 'Progr.',
+      changeCount: 'Cambios',
+      longestOffcutMm: 'Mayor retal',
+    },
+    best: 'Mejor valor',
+    waiting: 'En espera',
+    omitted_one: 'Deja fuera {{count}} pieza',
+    omitted_other: 'Deja fuera {{count}} piezas',
+    use: 'Usar {{algorithm}}',
+  },
+};

@@ -1,0 +1,1 @@
+export { ProfileChoiceSheet as default } from '@/components/calculation/ProfileChoiceSheet';

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+
+import { RowCard } from '@/components/ui/Card';
+import { Sheet } from '@/components/ui/Sheet';
+import { useProjectNavigation } from '@/hooks/calculation/useProjectNavigation';
+import { useWorkloads } from '@/hooks/calculation/useWorkloads';
+import { navigateBack } from '@/hooks/navigation';
+import { useLocalizer } from '@/hooks/useLocalizer';
+import { getMaterialKey } from '@/services/model/material';
+
+import { AllWorkloadsRow, WorkloadRow } from './WorkloadRow';
+
+export function ProfileChoiceSheet(): ReactElement {
+  const { t } = useLocalizer();
+  const workloads = useWorkloads();
+  // Algorithm replaces this modal, because iOS would put a pushed screen behind it.
+  const { replaceScreen } = useProjectNavigation();
+  return (
+    <Sheet
+      title={t('calculation.profileChoice.title')}
+      subtitle={t('calculation.profileChoice.subtitle')}
+      onClose={navigateBack}
+    >
+      <RowCard>
+        <AllWorkloadsRow workloads={workloads} onPress={() => replaceScreen('algorithm')} />
+        {workloads.map((workload) => (
+          <WorkloadRow
+            key={getMaterialKey(workload.material)}
+            workload={workload}
+            onPress={() => replaceScreen('algorithm', workload.material)}
+          />
+        ))}
+      </RowCard>
+    </Sheet>
+  );
+}
