@@ -81,7 +81,7 @@ export const drawing = {
     CUTS_CROSS: 'The end cuts cross. Check the length and the angles.',
     OUTLINE_DIFFERS: 'The outline and the piece length differ. Check before cutting.',
     MACHINING_OUTSIDE: 'Some machining lies outside the piece. Check before cutting.',
-    LABELS_OMITTED: 'Too many dimensions to draw. The printed table lists every position.',
+    LABELS_OMITTED: 'Too many dimensions to draw. The printed table lists every hole.',
   },
   print: {
     piece: 'Print A4',

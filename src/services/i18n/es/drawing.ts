@@ -83,7 +83,7 @@ export const drawing: Catalogue['drawing'] = {
     CUTS_CROSS: 'Los cortes de los extremos se cruzan. Revise la longitud y los ángulos.',
     OUTLINE_DIFFERS: 'El contorno y la longitud de la pieza difieren. Revíselo antes de cortar.',
     MACHINING_OUTSIDE: 'Hay mecanizado fuera de la pieza. Revíselo antes de cortar.',
-    LABELS_OMITTED: 'Demasiadas cotas para dibujar. La tabla impresa recoge todas las posiciones.',
+    LABELS_OMITTED: 'Demasiadas cotas para dibujar. La tabla impresa recoge todos los taladros.',
   },
   print: {
     piece: 'Imprimir A4',

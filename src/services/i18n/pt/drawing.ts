@@ -83,7 +83,7 @@ export const drawing: Catalogue['drawing'] = {
     CUTS_CROSS: 'Os cortes dos topos cruzam-se. Verifique o comprimento e os ângulos.',
     OUTLINE_DIFFERS: 'O contorno e o comprimento da peça diferem. Verifique antes de cortar.',
     MACHINING_OUTSIDE: 'Há maquinação fora da peça. Verifique antes de cortar.',
-    LABELS_OMITTED: 'Demasiadas cotas para desenhar. A tabela impressa indica todas as posições.',
+    LABELS_OMITTED: 'Demasiadas cotas para desenhar. A tabela impressa indica todos os furos.',
   },
   print: {
     piece: 'Imprimir A4',

@@ -1,0 +1,44 @@
+import type { NewPiece } from '@/services/model/piece';
+
+import { doBoundsOverlap, getBounds, getExtremePoints } from '../shapes/paths';
+import { traceEndCut } from './endCuts';
+import { FACES } from './faces';
+import { getXInterval, isNear, TOLERANCE_MM } from './intervals';
+import type { DrawingWarning, View } from './types';
+import type { PieceFaces } from './viewBody';
+
+const MAX_LENGTH_DIFFERENCE_MM = 2;
+
+function doEndCutsCross(piece: NewPiece, { section, outlines }: PieceFaces): boolean {
+  return FACES.filter((face) => outlines[face].source === 'END_ANGLES').some((face) => {
+    const startPoints = traceEndCut(piece, section, face, 'START');
+    const endPoints = traceEndCut(piece, section, face, 'END');
+    return startPoints.some(({ x }, index) => x > endPoints[index].x + TOLERANCE_MM);
+  });
+}
+
+function doesOutlineDiffer({ lengthMm }: NewPiece, { outlines }: PieceFaces): boolean {
+  if (FACES.every((face) => outlines[face].source === 'END_ANGLES')) return false;
+  const { min, max } = getXInterval(FACES.flatMap((face) => outlines[face].polygons));
+  return !isNear(max - min, lengthMm, MAX_LENGTH_DIFFERENCE_MM);
+}
+
+function hasHoleOutside({ layers, features }: View): boolean {
+  const material = getBounds(layers.flatMap(({ points }) => points));
+  return features.some(
+    ({ spec, subpath }) =>
+      (spec.type === 'HOLE' || spec.type === 'SLOT') &&
+      !doBoundsOverlap(material, getBounds(getExtremePoints(subpath))),
+  );
+}
+
+/** What a fabricator must know before trusting the drawing. */
+export function listWarnings(piece: NewPiece, faces: PieceFaces, views: View[]): DrawingWarning[] {
+  const checks: [DrawingWarning, boolean][] = [
+    ['CUTS_CROSS', doEndCutsCross(piece, faces)],
+    ['OUTLINE_DIFFERS', doesOutlineDiffer(piece, faces)],
+    ['MACHINING_OUTSIDE', views.some(hasHoleOutside)],
+    ['SECTION_UNKNOWN', !faces.section.isHeightKnown || !faces.section.isWidthKnown],
+  ];
+  return checks.filter(([, isRaised]) => isRaised).map(([warning]) => warning);
+}

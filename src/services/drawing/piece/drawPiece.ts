@@ -1,0 +1,39 @@
+import type { DrawingWarning, PieceGeometry } from '../geometry/types';
+import type { Drawing } from '../shapes/types';
+import { drawBody, drawBreaks } from './drawBody';
+import { drawCallouts } from './drawCallouts';
+import { drawAngles, drawOrdinates, drawOverallLength } from './drawDimensions';
+import { drawEndView } from './drawEndView';
+import { drawFeatures } from './drawFeatures';
+import { type LayoutOptions, layOutPiece } from './layOutPiece';
+
+export interface PieceOptions extends LayoutOptions {
+  highlightedGroupId?: string | null;
+}
+
+export interface PieceDrawing extends Drawing {
+  warnings: (DrawingWarning | 'LABELS_OMITTED')[];
+}
+
+/** Draws the dimensioned views of a piece. No label overlaps another or leaves the drawing. */
+export function drawPiece(geometry: PieceGeometry, options: PieceOptions): PieceDrawing {
+  const { highlightedGroupId = null } = options;
+  const layout = layOutPiece(geometry, options);
+  const viewShapes = layout.views.flatMap((placedView) => [
+    ...drawBody(placedView, layout),
+    ...drawFeatures(placedView, layout, highlightedGroupId),
+    ...drawBreaks(placedView, layout),
+    ...drawOrdinates(placedView, layout),
+    ...drawAngles(placedView),
+    ...drawCallouts(placedView, layout, highlightedGroupId),
+    ...(placedView.view.name === 'FRONT' ? drawEndView(geometry.section, placedView, layout) : []),
+  ]);
+  return {
+    width: layout.width,
+    height: layout.height,
+    shapes: [...drawOverallLength(layout, geometry.lengthMm), ...viewShapes],
+    warnings: layout.hasOmittedLabels
+      ? [...geometry.warnings, 'LABELS_OMITTED']
+      : geometry.warnings,
+  };
+}

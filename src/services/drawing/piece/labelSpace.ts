@@ -1,0 +1,113 @@
+import { sumBy } from '@/utils/collections';
+
+import type { PieceEnd } from '../geometry/types';
+import { measureText } from '../shapes/text';
+import { CALLOUT_GAP, FONT_SIZE, LABEL_GAP, LABEL_PITCH } from './styles';
+import type { Callout, Ordinate, ViewLabels } from './viewLabels';
+
+const MIN_LEADER_LENGTH = 9;
+const MAX_LEADER_LENGTH = 40;
+const CAPTION_GAP = 6;
+const CALLOUT_LEADER_HEIGHT = 11;
+
+/**
+ * The room that one view's labels need. Each kind of label has a strip to itself, so labels can
+ * only meet their own kind, along one axis.
+ */
+export interface LabelSpace {
+  /** For the caption and the callouts. */
+  above: number;
+  /** For the x ordinates. */
+  below: number;
+  /** For the y ordinates. */
+  left: number;
+  /** For the angles, on each side of the piece. */
+  gutters: Record<PieceEnd, number>;
+  minRowWidth: number;
+  minColumnHeight: number;
+}
+
+export function getMaxTextWidth(labels: { text: string }[]): number {
+  return labels.reduce((max, { text }) => Math.max(max, measureText(text, FONT_SIZE)), 0);
+}
+
+/** More ordinates fan out farther, and need longer leaders to stay apart. */
+export function getLeaderLength(ordinates: Ordinate[]): number {
+  return Math.min(MAX_LEADER_LENGTH, MIN_LEADER_LENGTH + 0.7 * ordinates.length);
+}
+
+export function getCalloutWidth({ text }: { text: string }): number {
+  return measureText(text, FONT_SIZE) + CALLOUT_GAP;
+}
+
+function getOrdinateDepth(ordinates: Ordinate[]): number {
+  if (ordinates.length === 0) return 0;
+  return getLeaderLength(ordinates) + LABEL_GAP + getMaxTextWidth(ordinates);
+}
+
+export function measureLabelSpace(labels: ViewLabels): LabelSpace {
+  const { caption, xOrdinates, yOrdinates, callouts, angleLabels } = labels;
+  const startLabels = angleLabels.filter(({ end }) => end === 'START');
+  const endLabels = angleLabels.filter(({ end }) => end === 'END');
+  const getGutter = (texts: { text: string }[]): number =>
+    texts.length === 0 ? 0 : getMaxTextWidth(texts) + LABEL_GAP;
+  return {
+    above: FONT_SIZE + (callouts.length > 0 ? CALLOUT_LEADER_HEIGHT : CAPTION_GAP),
+    below: getOrdinateDepth(xOrdinates),
+    left: getOrdinateDepth(yOrdinates),
+    gutters: { START: getGutter(startLabels), END: getGutter(endLabels) },
+    minRowWidth: Math.max(
+      xOrdinates.length * LABEL_PITCH,
+      sumBy([{ text: caption }, ...callouts], getCalloutWidth),
+    ),
+    minColumnHeight:
+      Math.max(yOrdinates.length, startLabels.length, endLabels.length) * LABEL_PITCH,
+  };
+}
+
+function sampleEvenly<Item>(items: Item[], count: number): Item[] {
+  if (items.length <= count) return items;
+  const step = (items.length - 1) / Math.max(1, count - 1);
+  return Array.from({ length: count }, (_, index) => items[Math.round(index * step)]);
+}
+
+/** Corners are kept first, since a table of positions describes them less well than holes. */
+function limitOrdinates(ordinates: Ordinate[], room: number): Ordinate[] {
+  const maxCount = Math.max(2, Math.floor(room / LABEL_PITCH));
+  const isCorner = ({ corners, valueMm }: Ordinate): boolean => corners.length > 0 || valueMm === 0;
+  const corners = sampleEvenly(ordinates.filter(isCorner), maxCount);
+  const centers = sampleEvenly(
+    ordinates.filter((ordinate) => !isCorner(ordinate)),
+    maxCount - corners.length,
+  );
+  return [...corners, ...centers].sort((left, right) => left.valueMm - right.valueMm);
+}
+
+function limitCallouts(callouts: Callout[], room: number): Callout[] {
+  const markingsLast = [...callouts].sort(
+    (left, right) => Number(!!left.marking) - Number(!!right.marking),
+  );
+  let usedWidth = 0;
+  const kept = new Set(
+    markingsLast.filter((callout) => (usedWidth += getCalloutWidth(callout)) <= room),
+  );
+  return callouts.filter((callout) => kept.has(callout));
+}
+
+/** Leaves out the labels that exceed a row of `rowWidth` or a column of `columnHeight`. */
+export function limitLabels(
+  labels: ViewLabels,
+  rowWidth: number,
+  columnHeight: number,
+): ViewLabels {
+  return {
+    ...labels,
+    xOrdinates: limitOrdinates(labels.xOrdinates, rowWidth),
+    yOrdinates: limitOrdinates(labels.yOrdinates, columnHeight),
+    callouts: limitCallouts(labels.callouts, rowWidth - getCalloutWidth({ text: labels.caption })),
+  };
+}
+
+export function countLabels({ xOrdinates, yOrdinates, callouts }: ViewLabels): number {
+  return xOrdinates.length + yOrdinates.length + callouts.length;
+}

@@ -1,0 +1,166 @@
+import { buildPieceGeometry } from '@/services/drawing/geometry/buildPieceGeometry';
+import type { PieceGeometry } from '@/services/drawing/geometry/types';
+import { drawPiece, type PieceDrawing } from '@/services/drawing/piece/drawPiece';
+import { renderSvg } from '@/services/drawing/shapes/renderSvg';
+import type { Size } from '@/services/drawing/shapes/types';
+import { joinDetails, type Localizer } from '@/services/i18n/localizer';
+import { getMaterialKey, type Material } from '@/services/model/material';
+import type { Piece } from '@/services/model/piece';
+import { findPlan, resolveMaterial } from '@/services/planning/materials';
+import { listStaleReasons } from '@/services/planning/staleness';
+import { sumBy } from '@/utils/collections';
+
+import { html, type Markup, trustMarkup } from '../print/html';
+import { renderDocument } from '../print/renderDocument';
+import { paginateMachiningTable, type TableBlock, type TableLine } from './machiningTable';
+import {
+  FRAME_HEIGHT,
+  FRAME_WIDTH,
+  LINE_HEIGHT,
+  SHEET_STYLES,
+  TITLE_BLOCK_LINE_COUNT,
+} from './sheetStyles';
+import { renderTitleBlock } from './titleBlock';
+import type { MaterialFacts, SheetsOptions } from './types';
+
+/** Keeps printed dimensions at 5.5 pt or more. */
+const MAX_ENLARGEMENT = 1.5;
+const TABLE_LINE_COUNTS = { firstPage: 16, laterPage: 38 };
+
+/** The first page of a piece has its drawing. Later ones have the rest of its table. */
+interface SheetPage {
+  piece: Piece;
+  geometry: PieceGeometry | null;
+  blocks: TableBlock[];
+  isContinued: boolean;
+}
+
+function listPages(piece: Piece, localizer: Localizer): SheetPage[] {
+  const geometry = buildPieceGeometry(piece);
+  const tablePages = paginateMachiningTable(geometry, localizer, TABLE_LINE_COUNTS);
+  return tablePages.map((blocks, index) => ({
+    piece,
+    geometry: index === 0 ? geometry : null,
+    blocks,
+    isContinued: index < tablePages.length - 1,
+  }));
+}
+
+/** The number of pages that `buildSheetsHtml` gives `pieces`. */
+export function countSheetPages(pieces: readonly Piece[], localizer: Localizer): number {
+  return sumBy(pieces, (piece) =>
+    piece.machining.length === 0 ? 1 : listPages(piece, localizer).length,
+  );
+}
+
+function renderLine({ description, location, y, x }: TableLine): Markup {
+  return html`<div class="line">
+    <span class="description">${description}</span>
+    <span class="location">${location}</span>
+    <span class="y">${y}</span>
+    <span>${x}</span>
+  </div>`;
+}
+
+function renderTable(blocks: TableBlock[], { t }: Localizer): Markup {
+  const heading = {
+    description: t('drawing.machining'),
+    location: t('drawing.sheet.face'),
+    y: 'Y',
+    x: 'X',
+  };
+  return html`<div class="heading">${renderLine(heading)}</div>
+    ${blocks.map((lines) => html`<div class="block">${lines.map(renderLine)}</div>`)}`;
+}
+
+function getDrawingSize(
+  { warnings }: PieceGeometry,
+  blocks: TableBlock[],
+  { isPlanStale }: MaterialFacts,
+): Size {
+  const panelLineCount = Math.max(TITLE_BLOCK_LINE_COUNT, 1 + blocks.flat().length);
+  // The datum note, and room for the warning that only the layout can raise.
+  const noteLineCount = 2 + warnings.length + Number(isPlanStale);
+  return {
+    width: FRAME_WIDTH,
+    height: FRAME_HEIGHT - (panelLineCount + noteLineCount) * LINE_HEIGHT,
+  };
+}
+
+function renderDrawing(
+  geometry: PieceGeometry,
+  size: Size,
+  { projection, localizer }: SheetsOptions,
+): { markup: Markup; warnings: PieceDrawing['warnings'] } {
+  const drawing = drawPiece(geometry, {
+    ...size,
+    projection,
+    localizer,
+    isTrueScale: false,
+    maxEnlargement: MAX_ENLARGEMENT,
+  });
+  return { markup: trustMarkup(renderSvg(drawing, size)), warnings: drawing.warnings };
+}
+
+function renderPage(
+  page: SheetPage,
+  facts: MaterialFacts,
+  pageLabel: string,
+  options: SheetsOptions,
+): Markup {
+  const { piece, geometry, blocks, isContinued } = page;
+  const { t, units } = options.localizer;
+  const drawing =
+    geometry && renderDrawing(geometry, getDrawingSize(geometry, blocks, facts), options);
+  const table = renderTable(blocks, options.localizer);
+  const warnings = [
+    ...(drawing?.warnings ?? []).map((warning) => t(`drawing.warnings.${warning}`)),
+    ...(facts.isPlanStale ? [t('drawing.sheet.outOfDate')] : []),
+  ];
+  return html`<div class="frame">
+    <div class="content">${drawing?.markup ?? table}</div>
+    ${warnings.map((warning) => html`<p class="note warning">${warning}</p>`)}
+    <p class="note">
+      ${t('drawing.sheet.datum', { unit: units.lengthSymbol })}
+      ${isContinued && html`<span class="warning">${t('drawing.sheet.continued')}</span>`}
+    </p>
+    <div class="panel">
+      <div class="table">
+        ${drawing && table}
+        ${geometry?.groups.length === 0 && html`<p class="note">${t('drawing.noMachining')}</p>`}
+      </div>
+      ${renderTitleBlock(piece, facts, pageLabel, options)}
+    </div>
+  </div>`;
+}
+
+function findMaterialFacts(material: Material, options: SheetsOptions): MaterialFacts {
+  const { project, inventory = { remnants: [], unavailableIds: new Set() } } = options;
+  const plan = findPlan(project, material);
+  const isPlanStale = plan !== null && listStaleReasons(project, plan, inventory).length > 0;
+  return { material: resolveMaterial(project, material), plan, isPlanStale };
+}
+
+/** Builds the print HTML of one A4 landscape sheet for each of `pieces`. */
+export function buildSheetsHtml(options: SheetsOptions): string {
+  const { project, pieces, localizer, fonts } = options;
+  const factsByMaterialKey = new Map<string, MaterialFacts>();
+  const sheetPages = pieces.flatMap((piece) => listPages(piece, localizer));
+  const pages = sheetPages.map((page, index) => {
+    const key = getMaterialKey(page.piece);
+    const facts = factsByMaterialKey.get(key) ?? findMaterialFacts(page.piece, options);
+    factsByMaterialKey.set(key, facts);
+    return renderPage(page, facts, `${index + 1} / ${sheetPages.length}`, options);
+  });
+  return renderDocument({
+    title: joinDetails(
+      localizer.formatProjectName(project.name),
+      localizer.t('drawing.sheet.title'),
+    ),
+    language: localizer.language,
+    orientation: 'landscape',
+    fonts,
+    styles: SHEET_STYLES,
+    pages,
+  });
+}
