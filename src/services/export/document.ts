@@ -1,5 +1,12 @@
 // A document describes itself at once and builds its content only when the user asks for it.
 import type { PageOrientation, PrintFonts } from '@/services/device/types';
+import type { Localizer } from '@/services/i18n/localizer';
+
+export interface ExportContext {
+  localizer: Localizer;
+  /** When the document is made. */
+  timestamp: string;
+}
 
 export interface PdfDocument {
   type: 'pdf';
@@ -23,3 +30,7 @@ export interface MessageDocument {
 
 export type SavableDocument = PdfDocument | FileDocument;
 export type ShareableDocument = SavableDocument | MessageDocument;
+
+export function createExportContext(localizer: Localizer): ExportContext {
+  return { localizer, timestamp: new Date().toISOString() };
+}

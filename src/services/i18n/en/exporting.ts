@@ -4,7 +4,12 @@ export const exporting = {
   share: 'Share',
   format: 'Format',
   scope: 'What to export',
-  scopes: { range: 'Programs {{range}}', material: 'This profile', project: 'Whole project' },
+  scopes: {
+    range_one: 'Program {{range}}',
+    range_other: 'Programs {{range}}',
+    material: 'This profile',
+    project: 'Whole project',
+  },
   formats: {
     report: 'PDF with drawings',
     compact: 'PDF compact list',

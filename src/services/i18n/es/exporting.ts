@@ -6,7 +6,12 @@ export const exporting: Catalogue['exporting'] = {
   share: 'Compartir',
   format: 'Formato',
   scope: 'Qué exportar',
-  scopes: { range: 'Programas {{range}}', material: 'Este perfil', project: 'Todo el proyecto' },
+  scopes: {
+    range_one: 'Programa {{range}}',
+    range_other: 'Programas {{range}}',
+    material: 'Este perfil',
+    project: 'Todo el proyecto',
+  },
   formats: {
     report: 'PDF con dibujos',
     compact: 'PDF compacto',

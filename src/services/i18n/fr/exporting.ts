@@ -6,7 +6,12 @@ export const exporting: Catalogue['exporting'] = {
   share: 'Partager',
   format: 'Format',
   scope: 'Contenu à exporter',
-  scopes: { range: 'Programmes {{range}}', material: 'Ce profilé', project: 'Tout le projet' },
+  scopes: {
+    range_one: 'Programme {{range}}',
+    range_other: 'Programmes {{range}}',
+    material: 'Ce profilé',
+    project: 'Tout le projet',
+  },
   formats: {
     report: 'PDF avec dessins',
     compact: 'PDF compact',

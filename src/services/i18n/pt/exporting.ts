@@ -6,7 +6,12 @@ export const exporting: Catalogue['exporting'] = {
   share: 'Partilhar',
   format: 'Formato',
   scope: 'O que exportar',
-  scopes: { range: 'Programas {{range}}', material: 'Este perfil', project: 'Todo o projeto' },
+  scopes: {
+    range_one: 'Programa {{range}}',
+    range_other: 'Programas {{range}}',
+    material: 'Este perfil',
+    project: 'Todo o projeto',
+  },
   formats: {
     report: 'PDF com desenhos',
     compact: 'PDF compacto',

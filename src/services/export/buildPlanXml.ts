@@ -1,0 +1,113 @@
+import { XMLBuilder } from 'fast-xml-parser';
+
+import type { BarGroup, Program } from '@/services/model/plan';
+import type { Project } from '@/services/model/project';
+import { getRepeatCount } from '@/services/planning/bars';
+import { resolveMaterial } from '@/services/planning/materials';
+import { type CutRunLayout, getProgramLayout } from '@/services/planning/programLayout';
+import { getPlanProof } from '@/services/planning/proof';
+import type { UnplannedPiece } from '@/services/planning/quantities';
+import { getTotals, isOffcutKept } from '@/services/planning/totals';
+import { valuePrograms } from '@/services/planning/valuation';
+
+import { type BuilderElement, buildPieceListElement } from './pieceListXml';
+import {
+  type ExportSelection,
+  listSelectedPieces,
+  listSelectedUnplannedPieces,
+  type SelectedPlan,
+} from './selection';
+import { buildAttributes } from './xmlAttributes';
+
+const FORMAT_VERSION = 1;
+
+/** XML 1.0 has no way to write these, not even as character references. */
+const ILLEGAL_CHARACTER_PATTERN = /[\u0000-\u0008\u000B\u000C\u000E-\u001F\uFFFE\uFFFF]/g;
+
+const BUILDER_OPTIONS = {
+  format: true,
+  ignoreAttributes: false,
+  suppressBooleanAttributes: false,
+  suppressEmptyNode: true,
+};
+
+function buildCutElement(cutRun: CutRunLayout): BuilderElement {
+  const { firstOrder, count, mark, lengthMm, startMm, pitchMm, angles, rejection } = cutRun;
+  const angledEnds = Object.entries(angles).filter(([, angleDeg]) => angleDeg !== 0);
+  return buildAttributes({
+    order: firstOrder,
+    count,
+    mark,
+    lengthMm,
+    startMm,
+    pitchMm: count > 1 ? pitchMm : null,
+    ...Object.fromEntries(angledEnds),
+    rejection,
+  });
+}
+
+function buildBarsElement(program: Program, barGroup: BarGroup): BuilderElement {
+  return buildAttributes({
+    count: barGroup.barCount,
+    source: barGroup.remnantId === null ? 'NEW' : 'REMNANT',
+    completedCutCount: barGroup.completedCutCount,
+    offcut: isOffcutKept(program, barGroup) ? 'KEEP' : 'SCRAP',
+  });
+}
+
+function buildProgramElement(program: Program, number: number): BuilderElement {
+  const { cutRuns, offcutMm } = getProgramLayout(program);
+  const { stockLengthMm } = program;
+  return {
+    ...buildAttributes({ number, repeatCount: getRepeatCount(program), stockLengthMm, offcutMm }),
+    cut: cutRuns.map(buildCutElement),
+    bars: program.barGroups.map((barGroup) => buildBarsElement(program, barGroup)),
+  };
+}
+
+function buildPlanElement(project: Project, selectedPlan: SelectedPlan): BuilderElement {
+  const { plan, programs, firstNumber, isOutOfDate } = selectedPlan;
+  const { profile, grade, revision, algorithm, goal } = plan;
+  const optimal = getPlanProof(plan).isOptimal;
+  const valuation = valuePrograms(programs, resolveMaterial(project, plan));
+  const { weightKg, cost } = valuation;
+  const currency = cost === null ? null : project.settings.currency;
+  return {
+    ...buildAttributes({
+      profile,
+      grade,
+      revision,
+      algorithm,
+      goal,
+      optimal,
+      outOfDate: isOutOfDate,
+    }),
+    saw: buildAttributes(plan.saw),
+    totals: buildAttributes({ ...getTotals(programs), weightKg, cost, currency }),
+    program: programs.map((program, index) => buildProgramElement(program, firstNumber + index)),
+  };
+}
+
+function buildUnplannedElement({ piece, quantity, reason }: UnplannedPiece): BuilderElement {
+  const { mark, profile, grade, lengthMm } = piece;
+  return buildAttributes({ mark, profile, grade, lengthMm, quantity, reason });
+}
+
+/** The same in every language and unit system; docs/export-formats.md describes it. */
+export function buildPlanXml(selection: ExportSelection, timestamp: string): string {
+  const { project, scope, plans } = selection;
+  const xml = new XMLBuilder(BUILDER_OPTIONS).build({
+    '?xml': buildAttributes({ version: '1.0', encoding: 'UTF-8' }),
+    kerfbar: {
+      ...buildAttributes({ version: FORMAT_VERSION }),
+      project: buildAttributes({ name: project.name, exportedAt: timestamp }),
+      scope: buildAttributes({ type: scope.type, ...(scope.type === 'range' && scope.range) }),
+      pieces: buildPieceListElement(listSelectedPieces(selection)),
+      plans: {
+        plan: plans.map((selectedPlan) => buildPlanElement(project, selectedPlan)),
+        unplanned: listSelectedUnplannedPieces(selection).map(buildUnplannedElement),
+      },
+    },
+  });
+  return xml.replace(ILLEGAL_CHARACTER_PATTERN, ' ');
+}

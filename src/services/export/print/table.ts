@@ -1,0 +1,65 @@
+import { sumBy } from '@/utils/collections';
+
+import { html, type Markup } from './html';
+import { CELL_PADDING, CONTENT_WIDTH, TEXT_SIZES, type TextSizeName } from './metrics';
+import { type Block, createBlock } from './paginate';
+import { wrapText } from './wrapText';
+
+/** Holds a mark of about 200 characters in the narrowest column, and keeps any row on a page. */
+const MAX_CELL_LINE_COUNT = 16;
+
+export interface Column {
+  title?: string;
+  /** The one column without a width takes what the others leave. */
+  width?: number;
+  className?: string;
+}
+
+export interface RowStyle {
+  textSize: TextSizeName;
+  /** The space above and below the text, together. */
+  spacing: number;
+  className?: string;
+  maxLineCount?: number;
+}
+
+/** Text wraps within its column. `Markup` has to fit on one line. */
+export type Cell = string | Markup;
+
+export const BODY_ROW: RowStyle = { textSize: 'body', spacing: 8, className: 'ruled' };
+export const TOTAL_ROW: RowStyle = { textSize: 'body', spacing: 12, className: 'total' };
+const HEADER_ROW: RowStyle = { textSize: 'caption', spacing: 6, className: 'table-header' };
+
+export function renderRow(columns: Column[], cells: Cell[], style = BODY_ROW): Block {
+  const {
+    textSize,
+    spacing,
+    className: rowClassName = '',
+    maxLineCount = MAX_CELL_LINE_COUNT,
+  } = style;
+  const { fontSize, lineHeight } = TEXT_SIZES[textSize];
+  const freeWidth = CONTENT_WIDTH - sumBy(columns, ({ width }) => width ?? 0);
+  let lineCount = 1;
+
+  function wrapCell(text: string, width: number): string {
+    const lines = wrapText(text, { width: width - 2 * CELL_PADDING, fontSize, maxLineCount });
+    lineCount = Math.max(lineCount, lines.length);
+    return lines.join('\n');
+  }
+
+  const content = columns.map(({ width = freeWidth, className }, index) => {
+    const cell = cells[index];
+    const value = typeof cell === 'string' ? wrapCell(cell, width) : cell;
+    return html`<span class="${className}" style="width:${width}px">${value}</span>`;
+  });
+  return createBlock(
+    `row ${textSize} ${rowClassName}`,
+    lineCount * lineHeight + spacing,
+    html`<p>${content}</p>`,
+  );
+}
+
+export function renderTableHeader(columns: Column[]): Block {
+  const titles = columns.map(({ title = '' }) => title);
+  return renderRow(columns, titles, HEADER_ROW);
+}

@@ -1,0 +1,53 @@
+// Lines are broken here and not by the browser, so that every height is known before rendering.
+import { measureText } from '@/services/drawing/shapes/text';
+
+const ELLIPSIS = '…';
+
+export interface TextBox {
+  width: number;
+  fontSize: number;
+  maxLineCount: number;
+}
+
+/** Returns the longest start of `text` that fits, and at least one character. */
+function takeFittingText(text: string, width: number, fontSize: number): string {
+  let fittingText = '';
+  let usedWidth = 0;
+  for (const character of text) {
+    usedWidth += measureText(character, fontSize);
+    if (usedWidth > width && fittingText !== '') break;
+    fittingText += character;
+  }
+  return fittingText;
+}
+
+/** Stops one line past `maxLineCount`, which is enough to tell that the text is too long. */
+function wrapParagraph(paragraph: string, { width, fontSize, maxLineCount }: TextBox): string[] {
+  if (measureText(paragraph, fontSize) <= width) return [paragraph];
+  const lines: string[] = [];
+  let rest = paragraph.trim();
+  while (rest !== '' && lines.length <= maxLineCount) {
+    const fittingLength = takeFittingText(rest, width, fontSize).length;
+    const spaceIndex = fittingLength < rest.length ? rest.lastIndexOf(' ', fittingLength) : -1;
+    const lineLength = spaceIndex > 0 ? spaceIndex : fittingLength;
+    lines.push(rest.slice(0, lineLength));
+    rest = rest.slice(lineLength).trimStart();
+  }
+  return lines;
+}
+
+/** Breaks at spaces, or inside a word wider than the box. Text past the last line becomes `…`. */
+export function wrapText(text: string, box: TextBox): string[] {
+  const { width, fontSize, maxLineCount } = box;
+  const lines = text.split(/[\r\n]+/).flatMap((paragraph) => wrapParagraph(paragraph, box));
+  if (lines.length <= maxLineCount) return lines;
+
+  const lastLineWidth = width - measureText(ELLIPSIS, fontSize);
+  const lastLine = takeFittingText(lines[maxLineCount - 1], lastLineWidth, fontSize);
+  return [...lines.slice(0, maxLineCount - 1), lastLine + ELLIPSIS];
+}
+
+/** Returns the largest font size, up to `maxFontSize`, at which `text` fits on one line. */
+export function fitFontSize(text: string, width: number, maxFontSize: number): number {
+  return Math.min(maxFontSize, Math.floor(width / measureText(text, 1)));
+}

@@ -1,0 +1,69 @@
+import { joinDetails, type Localizer } from '@/services/i18n/localizer';
+import type { Program } from '@/services/model/plan';
+import { getRepeatCount, isRemnantProgram } from '@/services/planning/bars';
+import { getProgramLayout } from '@/services/planning/programLayout';
+
+import { CELL_PADDING, TEXT_SIZES } from '../print/metrics';
+import type { Block } from '../print/paginate';
+import { type Column, renderRow, renderTableHeader, type RowStyle } from '../print/table';
+import { formatBars, formatRange } from '../wording';
+import { listCutCells, listCutColumns } from './cutCells';
+import { describeDisposal } from './describeDisposal';
+import { renderProgress } from './renderProgress';
+import { renderTickBoxes } from './tickBoxes';
+import type { ProgramRenderer } from './types';
+
+const TICK_BOXES_WIDTH = 136;
+const TITLE_COLUMNS: Column[] = [
+  { width: 190, className: 'strong' },
+  { className: 'strong' },
+  { width: 250, className: 'number' },
+];
+const TITLE_ROW: RowStyle = { textSize: 'small', spacing: 3, className: 'program-band' };
+const CUT_ROW: RowStyle = { textSize: 'small', spacing: 1 };
+
+function renderTitle(title: string, program: Program, localizer: Localizer): Block {
+  const { t, formatLengthWithUnit } = localizer;
+  const { offcutMm } = getProgramLayout(program);
+  const stock = joinDetails(
+    formatBars(getRepeatCount(program), program.stockLengthMm, localizer),
+    isRemnantProgram(program) && t('report.remnant'),
+  );
+  const offcut = joinDetails(
+    `${t('common.offcut')} ${formatLengthWithUnit(offcutMm)}`,
+    offcutMm > 0 && describeDisposal(program, localizer),
+  );
+  return renderRow(TITLE_COLUMNS, [title, stock, offcut], TITLE_ROW);
+}
+
+/** All programs share one table, in which a band starts each program. */
+export function createCompactRenderer(localizer: Localizer): ProgramRenderer {
+  const { t } = localizer;
+  const columns: Column[] = [
+    { title: t('report.cut'), width: 70, className: 'secondary' },
+    ...listCutColumns(localizer, TEXT_SIZES.small.fontSize),
+    { title: t('report.doneByBar'), width: TICK_BOXES_WIDTH + 2 * CELL_PADDING },
+  ];
+
+  return {
+    header: [renderTableHeader(columns)],
+    renderProgram(program, number) {
+      const title = t('common.programNumber', { number });
+      const rows = getProgramLayout(program).cutRuns.map((cutRun) => {
+        const order = formatRange(cutRun.firstOrder, cutRun.lastOrder);
+        const tickBoxes = renderTickBoxes(program, cutRun, TICK_BOXES_WIDTH);
+        return renderRow(columns, [order, ...listCutCells(cutRun, localizer), tickBoxes], CUT_ROW);
+      });
+      return {
+        blocks: [
+          renderTitle(title, program, localizer),
+          ...renderProgress(program, localizer),
+          ...rows,
+        ],
+        renderContinuation: () => [
+          renderTitle(t('report.continued', { title }), program, localizer),
+        ],
+      };
+    },
+  };
+}

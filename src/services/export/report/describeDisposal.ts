@@ -1,0 +1,13 @@
+import type { Localizer } from '@/services/i18n/localizer';
+import type { Program } from '@/services/model/plan';
+import { countBars, getRepeatCount } from '@/services/planning/bars';
+import { isOffcutKept } from '@/services/planning/totals';
+
+/** `Keep`, `Scrap`, or both with their counts when the operator decided bar by bar. */
+export function describeDisposal(program: Program, { t }: Localizer): string {
+  const keptCount = countBars(program.barGroups.filter((group) => isOffcutKept(program, group)));
+  const scrappedCount = getRepeatCount(program) - keptCount;
+  if (scrappedCount === 0) return t('report.keep');
+  if (keptCount === 0) return t('report.scrap');
+  return `${t('report.keep')}\u00A0×${keptCount} ${t('report.scrap')}\u00A0×${scrappedCount}`;
+}

@@ -1,0 +1,92 @@
+import { joinDetails, type Localizer } from '@/services/i18n/localizer';
+import { hasGoal } from '@/services/model/plan';
+import type { Project } from '@/services/model/project';
+import type { SawSettings } from '@/services/model/stock';
+import { resolveMaterial } from '@/services/planning/materials';
+import { getPlanProof } from '@/services/planning/proof';
+import { listUnplannedPieces } from '@/services/planning/quantities';
+import { getTotals, listStockUsage, type Totals } from '@/services/planning/totals';
+import { valuePrograms } from '@/services/planning/valuation';
+import { sumBy } from '@/utils/collections';
+
+import { renderFact, renderFigures } from '../print/blocks';
+import type { Block } from '../print/paginate';
+import type { SelectedPlan } from '../selection';
+import { formatStockUsages, formatValuation } from '../wording';
+
+type NamedLength = [name: string, lengthMm: number];
+
+/** `Saw kerf 3 mm · Trim 10 mm`, which breaks across lines only between two lengths. */
+function describeLengths(lengths: NamedLength[], { formatLengthWithUnit }: Localizer): string {
+  const phrases = lengths.map(([name, lengthMm]) => `${name} ${formatLengthWithUnit(lengthMm)}`);
+  return joinDetails(...phrases.map((phrase) => phrase.replace(/ /g, '\u00A0')));
+}
+
+function describeSaw(saw: SawSettings, localizer: Localizer): string {
+  const { t } = localizer;
+  const settings: NamedLength[] = [
+    [t('common.kerf'), saw.kerfMm],
+    [t('common.trim'), saw.trimMm],
+    [t('common.clamp'), saw.clampMm],
+    [t('report.minRemnant'), saw.minRemnantMm],
+  ];
+  return describeLengths(settings, localizer);
+}
+
+function describeWaste(totals: Totals, localizer: Localizer): string {
+  const { t } = localizer;
+  const parts: NamedLength[] = [
+    [t('report.keptOffcuts'), totals.keepMm],
+    [t('report.scrap'), totals.scrapMm],
+    [t('report.kerfLoss'), totals.kerfMm],
+    [t('common.trim'), totals.trimMm],
+    [t('report.rejectedCuts'), totals.rejectedMm],
+  ];
+  const presentParts = parts.filter(([, lengthMm]) => lengthMm > 0);
+  return describeLengths(presentParts, localizer);
+}
+
+/** The proof is about a whole plan and today's job, so a range or a stale plan claims none. */
+function describeMethod({ plan, programs, isOutOfDate }: SelectedPlan, { t }: Localizer): string {
+  const hasProof = !isOutOfDate && programs.length === plan.programs.length;
+  return joinDetails(
+    hasProof && t(getPlanProof(plan).isOptimal ? 'report.provenMinimum' : 'report.bestFound'),
+    t(`common.algorithms.${plan.algorithm}`),
+    hasGoal(plan.algorithm) && t(`common.goals.${plan.goal}`),
+  );
+}
+
+/** The totals of the selected programs, what to fetch for them, and the saw settings. */
+export function renderPlanSummary(
+  project: Project,
+  selectedPlan: SelectedPlan,
+  localizer: Localizer,
+): Block[] {
+  const { t } = localizer;
+  const { plan, programs } = selectedPlan;
+  const totals = getTotals(programs);
+  const valuation = valuePrograms(programs, resolveMaterial(project, plan));
+  const { weight, cost } = formatValuation(valuation, project.settings.currency, localizer);
+  const usages = listStockUsage(programs);
+  const newBars = usages.filter(({ isRemnant }) => !isRemnant);
+  const remnants = usages.filter(({ isRemnant }) => isRemnant);
+  const unplannedCount = sumBy(listUnplannedPieces(project, plan), ({ quantity }) => quantity);
+  const unplannedNote =
+    unplannedCount > 0 ? t('report.listedAtEnd', { count: unplannedCount }) : '';
+  return [
+    ...renderFigures([
+      { label: t('report.bars'), value: String(totals.barCount) },
+      { label: t('report.pieces'), value: String(totals.pieceCount) },
+      { label: t('common.efficiency'), value: localizer.formatPercent(totals.efficiencyPct) },
+      { label: t('common.waste'), value: localizer.formatLengthWithUnit(totals.wasteMm) },
+      { label: t('common.weight'), value: weight },
+      { label: t('common.cost'), value: cost },
+    ]),
+    ...renderFact(t('report.barsToFetch'), formatStockUsages(newBars, localizer)),
+    ...renderFact(t('report.remnantsToFetch'), formatStockUsages(remnants, localizer)),
+    ...renderFact(t('common.waste'), describeWaste(totals, localizer)),
+    ...renderFact(t('report.sawSettings'), describeSaw(plan.saw, localizer)),
+    ...renderFact(t('report.method'), describeMethod(selectedPlan, localizer)),
+    ...renderFact(t('report.unplanned'), unplannedNote),
+  ];
+}

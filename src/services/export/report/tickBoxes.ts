@@ -1,0 +1,38 @@
+import { measureText } from '@/services/drawing/shapes/text';
+import type { Program } from '@/services/model/plan';
+import { countBars, getRepeatCount } from '@/services/planning/bars';
+import type { CutRunLayout } from '@/services/planning/programLayout';
+
+import { html, type Markup } from '../print/html';
+
+export const TICK_BOX = { minWidth: 14, gap: 3, padding: 2, fontSize: 7 };
+
+function countBarsPast({ barGroups }: Program, order: number): number {
+  return countBars(barGroups.filter(({ completedCutCount }) => completedCutCount >= order));
+}
+
+function getBarsPerBox(barCount: number, width: number): number {
+  const { minWidth, gap, padding, fontSize } = TICK_BOX;
+  const boxWidth = Math.max(minWidth, measureText(String(barCount), fontSize) + 2 * padding);
+  return Math.ceil(barCount / Math.floor(width / (boxWidth + gap)));
+}
+
+/**
+ * One box for each bar on which `cutRun` is cut, with the bar's number in it. Where they would not
+ * fit `width`, a box stands for several bars and has the number of the last.
+ */
+export function renderTickBoxes(program: Program, cutRun: CutRunLayout, width: number): Markup {
+  const barCount = getRepeatCount(program);
+  const barsPerBox = getBarsPerBox(barCount, width);
+  const startedCount = countBarsPast(program, cutRun.firstOrder);
+  const completedCount = countBarsPast(program, cutRun.lastOrder);
+
+  const boxes: Markup[] = [];
+  for (let barIndex = 0; barIndex < barCount; barIndex += barsPerBox) {
+    const lastNumber = Math.min(barIndex + barsPerBox, barCount);
+    const unfinishedState = barIndex < startedCount ? 'started' : 'pending';
+    const state = lastNumber <= completedCount ? 'completed' : unfinishedState;
+    boxes.push(html`<i class="tick ${state}">${lastNumber}</i>`);
+  }
+  return html`${boxes}`;
+}
