@@ -19,6 +19,23 @@ export function normalizeMaterial({ profile, grade }: Material): Material {
   return { profile: normalizeDesignation(profile), grade: normalizeDesignation(grade) };
 }
 
+/** Returns the profile and the grade of `materials`. One in which they differ is empty. */
+export function getSharedMaterial(materials: readonly Material[]): Material {
+  const [first] = materials;
+  const getSharedValue = (key: keyof Material): string =>
+    materials.every((material) => material[key] === first[key]) ? first[key] : '';
+  return { profile: getSharedValue('profile'), grade: getSharedValue('grade') };
+}
+
+/** Returns the normalised values of `typedMaterial` that differ from `material`. */
+export function getMaterialChanges(material: Material, typedMaterial: Material): Partial<Material> {
+  const { profile, grade } = normalizeMaterial(typedMaterial);
+  return {
+    ...(profile !== material.profile && { profile }),
+    ...(grade !== material.grade && { grade }),
+  };
+}
+
 function isListed(project: Project, material: Material): boolean {
   return listMaterials(project).some((listed) => isSameMaterial(listed, material));
 }

@@ -3,6 +3,7 @@ export const pieces = {
   paste: 'Paste a list',
   import: 'Import files',
   calculate: 'Calculate',
+  undoLastChange: 'Undo the last change',
   kerfSummary: 'kerf {{kerf}}',
   empty: {
     title: 'No pieces yet',
@@ -55,7 +56,8 @@ export const pieces = {
     alreadyCut_one: '{{count}} piece is already cut',
     alreadyCut_other: '{{count}} pieces are already cut',
     cutAgain: 'With this change, what is cut counts as waste and is planned again.',
-    surplus: 'That is more than the new quantity.',
+    surplus_one: '{{count}} piece more than this is already cut',
+    surplus_other: '{{count}} pieces more than this are already cut',
     unsaved: 'Save your changes?',
     discard: 'Discard',
   },
@@ -72,7 +74,6 @@ export const pieces = {
   changeMaterial: {
     title: 'Change profile or grade',
     mixed: 'Leave as is',
-    apply: 'Apply',
   },
 
   rows_one: '{{count}} row',

@@ -5,6 +5,7 @@ export const pieces: Catalogue['pieces'] = {
   paste: 'Pegar una lista',
   import: 'Importar archivos',
   calculate: 'Calcular',
+  undoLastChange: 'Deshacer el último cambio',
   kerfSummary: 'corte {{kerf}}',
   empty: {
     title: 'Aún no hay piezas',
@@ -57,7 +58,8 @@ export const pieces: Catalogue['pieces'] = {
     alreadyCut_one: '{{count}} pieza ya está cortada',
     alreadyCut_other: '{{count}} piezas ya están cortadas',
     cutAgain: 'Con este cambio, lo cortado cuenta como merma y se vuelve a planificar.',
-    surplus: 'Es más que la nueva cantidad.',
+    surplus_one: 'Ya hay {{count}} pieza cortada de más',
+    surplus_other: 'Ya hay {{count}} piezas cortadas de más',
     unsaved: '¿Guardar los cambios?',
     discard: 'Descartar',
   },
@@ -74,7 +76,6 @@ export const pieces: Catalogue['pieces'] = {
   changeMaterial: {
     title: 'Cambiar el perfil o la calidad',
     mixed: 'Sin cambios',
-    apply: 'Aplicar',
   },
 
   rows_one: '{{count}} fila',

@@ -5,6 +5,7 @@ export const pieces: Catalogue['pieces'] = {
   paste: 'Coller une liste',
   import: 'Importer des fichiers',
   calculate: 'Calculer',
+  undoLastChange: 'Annuler la dernière modification',
   kerfSummary: 'trait {{kerf}}',
   empty: {
     title: 'Aucune pièce',
@@ -58,7 +59,8 @@ export const pieces: Catalogue['pieces'] = {
     alreadyCut_one: '{{count}} pièce est déjà coupée',
     alreadyCut_other: '{{count}} pièces sont déjà coupées',
     cutAgain: 'Avec cette modification, ce qui est coupé compte en perte et sera replanifié.',
-    surplus: 'C’est plus que la nouvelle quantité.',
+    surplus_one: '{{count}} pièce de plus est déjà coupée',
+    surplus_other: '{{count}} pièces de plus sont déjà coupées',
     unsaved: 'Enregistrer les modifications ?',
     discard: 'Abandonner',
   },
@@ -75,7 +77,6 @@ export const pieces: Catalogue['pieces'] = {
   changeMaterial: {
     title: 'Changer de profilé ou de nuance',
     mixed: 'Inchangé',
-    apply: 'Appliquer',
   },
 
   rows_one: '{{count}} ligne',

@@ -5,6 +5,7 @@ export const pieces: Catalogue['pieces'] = {
   paste: 'Colar uma lista',
   import: 'Importar ficheiros',
   calculate: 'Calcular',
+  undoLastChange: 'Anular a última alteração',
   kerfSummary: 'corte {{kerf}}',
   empty: {
     title: 'Ainda sem peças',
@@ -58,7 +59,8 @@ export const pieces: Catalogue['pieces'] = {
     alreadyCut_other: '{{count}} peças já estão cortadas',
     cutAgain:
       'Com esta alteração, o que está cortado conta como desperdício e volta a ser planeado.',
-    surplus: 'É mais do que a nova quantidade.',
+    surplus_one: 'Já está cortada {{count}} peça a mais',
+    surplus_other: 'Já estão cortadas {{count}} peças a mais',
     unsaved: 'Guardar as alterações?',
     discard: 'Descartar',
   },
@@ -75,7 +77,6 @@ export const pieces: Catalogue['pieces'] = {
   changeMaterial: {
     title: 'Mudar o perfil ou a qualidade',
     mixed: 'Manter',
-    apply: 'Aplicar',
   },
 
   rows_one: '{{count}} linha',

@@ -1,0 +1,62 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
+import { Notice } from '@/components/ui/Notice';
+import { useLocalizer } from '@/hooks/useLocalizer';
+import { useProject, useProjectEditor } from '@/hooks/useProject';
+import { MAX_ROW_COUNT } from '@/services/model/limits';
+import { getMaterialKey } from '@/services/model/material';
+import type { NewPiece } from '@/services/model/piece';
+import { createPieceDraft } from '@/services/planning/pieceDraft';
+import { addPieces, getRemainingRowCount } from '@/services/planning/pieceEdits';
+import type { PieceGroup } from '@/services/planning/pieceList';
+
+import { PieceEntryForm } from './PieceEntryForm';
+import { TotalsBar } from './TotalsBar';
+
+/** With less height than this above the keyboard, the totals give their room to the new row. */
+const MIN_HEIGHT_FOR_TOTALS = 360;
+
+interface EntryFooterProps {
+  groups: PieceGroup[];
+  onPieceAdded: (pieceId: string) => void;
+}
+
+export function EntryFooter({ groups, onPieceAdded }: EntryFooterProps): ReactElement {
+  const { t } = useLocalizer();
+  const project = useProject();
+  const { editProject } = useProjectEditor();
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const freeHeight = useWindowDimensions().height - keyboardHeight;
+  const hasRoomForTotals = keyboardHeight === 0 || freeHeight >= MIN_HEIGHT_FOR_TOTALS;
+
+  function addPiece(piece: NewPiece): void {
+    const extendedProject = addPieces(project, [piece]);
+    editProject(() => extendedProject);
+    onPieceAdded(extendedProject.pieces[project.pieces.length].id);
+  }
+
+  return (
+    <>
+      {hasRoomForTotals && <TotalsBar groups={groups} />}
+      {getRemainingRowCount(project) > 0 ? (
+        <PieceEntryForm
+          // The stored draft follows the job's material, so the form reads it again.
+          key={getMaterialKey(project.settings)}
+          initialDraft={project.pieceDraft ?? createPieceDraft(project)}
+          onAdd={addPiece}
+          onDraftChange={(pieceDraft) => editProject((latest) => ({ ...latest, pieceDraft }))}
+        />
+      ) : (
+        <Notice
+          tone="warning"
+          icon={TriangleAlert}
+          title={t('pieces.rowLimit.title')}
+          message={t('pieces.rowLimit.message', { maximum: MAX_ROW_COUNT })}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,46 @@
+import { type ReactElement, useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Flex';
+import { Sheet, type SheetProps } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { useLocalizer } from '@/hooks/useLocalizer';
+
+interface FormSheetProps extends SheetProps {
+  hasChanges: boolean;
+  /** Saves and closes the sheet. Called only when `hasChanges`. */
+  onSave: () => void;
+}
+
+/** A sheet with Save and Cancel. No stray tap or drag discards its changes, and Back asks first. */
+export function FormSheet(props: FormSheetProps): ReactElement {
+  const { hasChanges, onSave, onClose, children, ...sheetProps } = props;
+  const { t } = useLocalizer();
+  const [isAsking, setIsAsking] = useState(false);
+
+  function askToSave(): void {
+    Keyboard.dismiss();
+    setIsAsking(true);
+  }
+
+  const requestClose = hasChanges ? askToSave : onClose;
+  return (
+    <Sheet {...sheetProps} isPersistent={hasChanges} onClose={requestClose}>
+      {children}
+      {isAsking && (
+        <Text role="alert" variant="strong" align="center">
+          {t('pieces.edit.unsaved')}
+        </Text>
+      )}
+      <Row gap="sm">
+        {isAsking ? (
+          <Button label={t('pieces.edit.discard')} variant="danger" fillsRow onPress={onClose} />
+        ) : (
+          <Button label={t('common.cancel')} variant="secondary" fillsRow onPress={requestClose} />
+        )}
+        <Button label={t('common.save')} fillsRow onPress={hasChanges ? onSave : onClose} />
+      </Row>
+    </Sheet>
+  );
+}

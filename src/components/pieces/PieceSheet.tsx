@@ -1,0 +1,106 @@
+import { router } from 'expo-router';
+import DraftingCompass from 'lucide-react-native/icons/drafting-compass';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+import { FormProvider, useForm, useWatch } from 'react-hook-form';
+
+import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Flex';
+import { getProjectHref } from '@/hooks/navigation';
+import { usePieceActions } from '@/hooks/pieces/usePieceActions';
+import { useLocalizer } from '@/hooks/useLocalizer';
+import { useProject, useProjectEditor } from '@/hooks/useProject';
+import { getMaterial } from '@/services/model/material';
+import type { NewPiece, Piece } from '@/services/model/piece';
+import { normalizeMaterial } from '@/services/planning/materialEdits';
+import { updatePieces } from '@/services/planning/pieceEdits';
+
+import { AlreadyCutNotice } from './AlreadyCutNotice';
+import { readAngles } from './AngleFields';
+import { FormSheet } from './FormSheet';
+import { PieceFields, type PieceValues } from './PieceFields';
+
+function getPieceValues(piece: Piece): PieceValues {
+  const { mark, lengthMm, quantity, angles, isLocked } = piece;
+  return { mark, lengthMm, quantity, angles, isLocked, material: getMaterial(piece) };
+}
+
+/** A length or quantity that is not a number yet stays as it is in `piece`. */
+function readChanges(values: PieceValues, piece: Piece): Partial<NewPiece> {
+  return {
+    ...normalizeMaterial(values.material),
+    mark: values.mark.trim(),
+    lengthMm: values.lengthMm || piece.lengthMm,
+    quantity: values.quantity || piece.quantity,
+    angles: readAngles(values.angles),
+    isLocked: values.isLocked,
+  };
+}
+
+/** Edits one row. */
+export function PieceSheet({
+  piece,
+  onClose,
+}: {
+  piece: Piece;
+  onClose: () => void;
+}): ReactElement {
+  const { t } = useLocalizer();
+  const { id } = useProject();
+  const { editProject } = useProjectEditor();
+  const { deletePieces } = usePieceActions();
+  const form = useForm({ defaultValues: getPieceValues(piece), mode: 'onTouched' });
+  const { isDirty } = form.formState;
+  const changes = useWatch({
+    control: form.control,
+    compute: (values: PieceValues) => readChanges(values, piece),
+  });
+
+  function savePiece(): void {
+    if (isDirty) editProject((project) => updatePieces(project, [piece.id], () => changes));
+    onClose();
+  }
+
+  function openDrawing(): void {
+    savePiece();
+    router.navigate(getProjectHref(id, 'drawing', { pieceId: piece.id }));
+  }
+
+  function deletePiece(): void {
+    deletePieces([piece]);
+    onClose();
+  }
+
+  return (
+    <FormSheet
+      title={t('pieces.edit.title')}
+      subtitle={piece.sourceFile ?? undefined}
+      hasChanges={isDirty}
+      onSave={form.handleSubmit(savePiece)}
+      onClose={onClose}
+    >
+      <FormProvider {...form}>
+        <PieceFields />
+      </FormProvider>
+      <Row gap="sm">
+        <Button
+          label={t('pieces.edit.drawing')}
+          icon={DraftingCompass}
+          variant="muted"
+          size="small"
+          fillsRow
+          onPress={form.handleSubmit(openDrawing)}
+        />
+        <Button
+          label={t('common.delete')}
+          icon={Trash}
+          variant="danger"
+          size="small"
+          fillsRow
+          onPress={deletePiece}
+        />
+      </Row>
+      <AlreadyCutNotice pieces={[piece]} changes={changes} />
+    </FormSheet>
+  );
+}

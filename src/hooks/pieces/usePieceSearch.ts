@@ -1,0 +1,26 @@
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+
+import { useLocalizer } from '@/hooks/useLocalizer';
+import type { Piece } from '@/services/model/piece';
+import { type PieceGroup, searchPieceGroups } from '@/services/planning/pieceList';
+
+export interface PieceSearch {
+  /** `null` while the search is closed. */
+  query: string | null;
+  visibleGroups: PieceGroup[];
+  visiblePieces: Piece[];
+  setQuery: (query: string) => void;
+  endSearch: () => void;
+}
+
+export function usePieceSearch(groups: PieceGroup[]): PieceSearch {
+  const localizer = useLocalizer();
+  const [query, setQuery] = useState<string | null>(null);
+  const deferredQuery = useDeferredValue(query ?? '');
+  const matches = useMemo(() => {
+    const visibleGroups = searchPieceGroups(groups, deferredQuery, localizer);
+    return { visibleGroups, visiblePieces: visibleGroups.flatMap(({ pieces }) => pieces) };
+  }, [groups, deferredQuery, localizer]);
+  const endSearch = useCallback(() => setQuery(null), []);
+  return { ...matches, query, setQuery, endSearch };
+}
