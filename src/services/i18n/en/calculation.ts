@@ -54,7 +54,7 @@ export const calculation = {
 
   compare: {
     title: 'Compare',
-    open: 'Compare all six',
+    open: 'Compare algorithms',
     columns: {
       barCount: 'Bars',
       stockMm: 'Stock',

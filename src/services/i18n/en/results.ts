@@ -92,7 +92,6 @@ export const results = {
   },
 
   improvement: {
-    title: 'A better plan may exist',
     action: 'Keep searching',
     improved: 'Found a better plan',
     proved: 'This plan is now a proven minimum',
@@ -109,7 +108,6 @@ export const results = {
     TOO_LONG_other: '{{count}} pieces too long',
     STOCK_EXHAUSTED_one: 'No stock for {{count}} piece',
     STOCK_EXHAUSTED_other: 'No stock for {{count}} pieces',
-    names: 'Not on any bar: {{names}}',
     addToPlan: 'Add to plan',
     addStock: 'Add stock',
   },

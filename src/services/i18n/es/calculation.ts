@@ -56,7 +56,7 @@ export const calculation: Catalogue['calculation'] = {
 
   compare: {
     title: 'Comparar',
-    open: 'Comparar los seis',
+    open: 'Comparar algoritmos',
     columns: {
       barCount: 'Barras',
       stockMm: 'Material',

@@ -94,7 +94,6 @@ export const results: Catalogue['results'] = {
   },
 
   improvement: {
-    title: 'Puede haber un plan mejor',
     action: 'Seguir buscando',
     improved: 'Se ha encontrado un plan mejor',
     proved: 'Este plan es ya un mínimo demostrado',
@@ -111,7 +110,6 @@ export const results: Catalogue['results'] = {
     TOO_LONG_other: '{{count}} piezas demasiado largas',
     STOCK_EXHAUSTED_one: 'Sin existencias para {{count}} pieza',
     STOCK_EXHAUSTED_other: 'Sin existencias para {{count}} piezas',
-    names: 'Sin barra: {{names}}',
     addToPlan: 'Añadir al plan',
     addStock: 'Añadir existencias',
   },

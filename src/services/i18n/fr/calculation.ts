@@ -56,7 +56,7 @@ export const calculation: Catalogue['calculation'] = {
 
   compare: {
     title: 'Comparer',
-    open: 'Comparer les six',
+    open: 'Comparer les algorithmes',
     columns: {
       barCount: 'Barres',
       stockMm: 'Matière',

@@ -94,7 +94,6 @@ export const results: Catalogue['results'] = {
   },
 
   improvement: {
-    title: 'Il existe peut-être mieux',
     action: 'Chercher encore',
     improved: 'Un meilleur plan a été trouvé',
     proved: 'Ce plan est désormais un minimum prouvé',
@@ -111,7 +110,6 @@ export const results: Catalogue['results'] = {
     TOO_LONG_other: '{{count}} pièces trop longues',
     STOCK_EXHAUSTED_one: 'Stock épuisé pour {{count}} pièce',
     STOCK_EXHAUSTED_other: 'Stock épuisé pour {{count}} pièces',
-    names: 'Sans barre : {{names}}',
     addToPlan: 'Ajouter au plan',
     addStock: 'Ajouter du stock',
   },

@@ -94,7 +94,6 @@ export const results: Catalogue['results'] = {
   },
 
   improvement: {
-    title: 'Pode haver um plano melhor',
     action: 'Continuar a procurar',
     improved: 'Foi encontrado um plano melhor',
     proved: 'Este plano é agora um mínimo comprovado',
@@ -111,7 +110,6 @@ export const results: Catalogue['results'] = {
     TOO_LONG_other: '{{count}} peças demasiado compridas',
     STOCK_EXHAUSTED_one: 'Sem stock para {{count}} peça',
     STOCK_EXHAUSTED_other: 'Sem stock para {{count}} peças',
-    names: 'Sem barra: {{names}}',
     addToPlan: 'Juntar ao plano',
     addStock: 'Juntar stock',
   },

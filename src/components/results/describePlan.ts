@@ -1,0 +1,54 @@
+import { joinDetails, type Localizer } from '@/services/i18n/localizer';
+import { hasGoal, type Plan } from '@/services/model/plan';
+import { getPlanProof, getSingleStockLength } from '@/services/planning/proof';
+import { hasCuttingStarted } from '@/services/planning/summarizeProject';
+import { getTotals } from '@/services/planning/totals';
+
+/** `Optimized Plus · Least waste`. */
+export function describeMethod({ algorithm, goal }: Plan, { t }: Localizer): string {
+  return joinDetails(
+    t(`common.algorithms.${algorithm}`),
+    hasGoal(algorithm) && t(`common.goals.${goal}`),
+  );
+}
+
+/** The words after the bar count: `bars of 12000`, or `bars, 86.0 m` for several lengths. */
+export function describeBars(plan: Plan, localizer: Localizer): string {
+  const { t, formatLength, formatTotalLength } = localizer;
+  const { barCount: count, stockMm } = getTotals(plan.programs);
+  const lengthMm = getSingleStockLength(plan);
+  return lengthMm === null
+    ? t('results.summary.barsTotalling', { count, length: formatTotalLength(stockMm) })
+    : t('results.summary.barsOf', { count, length: formatLength(lengthMm) });
+}
+
+/** Claims a minimum only where it is proved, and otherwise says how far off the plan can be. */
+export function describeProof(plan: Plan, { t, formatLengthWithUnit }: Localizer): string {
+  const proof = getPlanProof(plan);
+  if (proof.isOptimal) {
+    const claim = t(`results.proof.${proof.measure}`);
+    return hasCuttingStarted(plan) ? t('results.proof.forRemainder', { proof: claim }) : claim;
+  }
+  const amount =
+    proof.measure === 'BARS'
+      ? t('common.bars', { count: proof.excessBarCount })
+      : formatLengthWithUnit(Math.ceil(proof.excessMm));
+  return joinDetails(t('results.proof.bestFound'), t('results.proof.excess', { amount }));
+}
+
+/** Negative when the plan takes more bars than Greedy, and 0 when the two are not comparable. */
+function countSavedBars({ greedyBarCount, programs }: Plan): number {
+  return greedyBarCount === null ? 0 : greedyBarCount - getTotals(programs).barCount;
+}
+
+export function describeSavedBars(plan: Plan, { t }: Localizer): string | null {
+  const count = countSavedBars(plan);
+  return count > 0 ? t('results.proof.saved', { count }) : null;
+}
+
+export function describeExtraBars(plan: Plan, { t }: Localizer): string | null {
+  const count = -countSavedBars(plan);
+  if (count <= 0) return null;
+  const isDeliberate = plan.algorithm === 'GROUPED' && plan.goal === 'CHANGES';
+  return t(isDeliberate ? 'results.proof.spent' : 'results.proof.extra', { count });
+}
