@@ -12,7 +12,8 @@ export type ProjectScreen =
   | 'add-pieces'
   | 'drawing'
   | 'order-list'
-  | 'saw';
+  | 'saw'
+  | 'saw-programs';
 
 /** A screen about one material takes its `getMaterialKey` in the parameter `material`. */
 export function getProjectHref(

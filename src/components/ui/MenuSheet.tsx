@@ -26,9 +26,9 @@ export function MenuSheet({ items, ...sheetProps }: MenuSheetProps): ReactElemen
       <RowCard>
         {items
           .filter((item) => item !== false)
-          .map(({ icon, label, description, isDestructive, isDisabled, onPress }) => (
+          .map(({ icon, label, description, isDestructive, isDisabled, onPress }, index) => (
             <ListRow
-              key={label}
+              key={index}
               title={label}
               titleColor={isDestructive ? 'error' : 'text'}
               subtitle={description}

@@ -1,17 +1,16 @@
 import type { BarGroup, Plan, Program } from '@/services/model/plan';
-import { getSawKey } from '@/services/model/stock';
 import { createId } from '@/utils/id';
 
 import { type BarReference, countBars, getBarGroup, getBarStatus, splitBar } from './bars';
-import { countCuts, joinCutRuns, sliceCuts } from './cutRuns';
-import { mergeBarGroups, replacePrograms } from './mergePrograms';
-import { getBarUsage } from './programLayout';
+import { countCuts } from './cutRuns';
+import { mergeBarGroups } from './mergePrograms';
+import { type CutRunLayout, getBarUsage, getCutLayout } from './programLayout';
 
 export interface CutReference extends BarReference {
   cutIndex: number;
 }
 
-function isUnfinished({ barGroups }: Program): boolean {
+export function isUnfinished({ barGroups }: Program): boolean {
   return barGroups.some(({ offcutDisposal }) => !offcutDisposal);
 }
 
@@ -48,7 +47,11 @@ function setProgress(program: Program, barGroup: BarGroup, completedCutCount: nu
   return { ...barGroup, completedCutCount, offcutDisposal: isScrapped ? { type: 'SCRAP' } : null };
 }
 
-function setBarProgress(plan: Plan, reference: BarReference, completedCutCount: number): Plan {
+export function setBarProgress(
+  plan: Plan,
+  reference: BarReference,
+  completedCutCount: number,
+): Plan {
   const program = plan.programs[reference.programIndex];
   const { bar, others } = splitBar(program, reference.barIndex);
   const barGroup = setProgress(program, bar.barGroups[0], completedCutCount);
@@ -112,41 +115,13 @@ export function scrapOffcuts(plan: Plan, programIndex: number): Plan {
   ]);
 }
 
-/**
- * Whether a bar's last completed cut can be marked as not made. It cannot once something builds
- * on it: it was rejected, the saw settings changed, or a plan counts on the bar's kept offcut.
- */
-export function canUndoCut(
-  plan: Plan,
-  { programIndex, barIndex }: BarReference,
-  plannedRemnantIds: ReadonlySet<string>,
-): boolean {
-  const program = plan.programs[programIndex];
-  const { completedCutCount, offcutDisposal } = getBarGroup(program, barIndex);
-  if (completedCutCount === 0 || getSawKey(program.saw) !== getSawKey(plan.saw)) return false;
-  const [lastCut] = sliceCuts(program.cutRuns, completedCutCount - 1);
-  if (lastCut.rejection) return false;
-  return offcutDisposal?.type !== 'KEEP' || !plannedRemnantIds.has(offcutDisposal.remnantId);
-}
-
-/** Marks a bar's last completed cut as not made. A kept offcut leaves the inventory again. */
-export function undoCut(plan: Plan, reference: BarReference): Plan {
-  const program = plan.programs[reference.programIndex];
-  const { completedCutCount } = getBarGroup(program, reference.barIndex);
-  return setBarProgress(plan, reference, completedCutCount - 1);
-}
-
-/** Marks a completed cut as spoiled. It stays on its bar as waste, and its piece is available. */
-export function rejectCut(plan: Plan, { programIndex, barIndex, cutIndex }: CutReference): Plan {
-  const { bar, others } = splitBar(plan.programs[programIndex], barIndex);
-  const [cut] = sliceCuts(bar.cutRuns, cutIndex, cutIndex + 1);
-  const cutRuns = joinCutRuns([
-    ...sliceCuts(bar.cutRuns, 0, cutIndex),
-    { ...cut, rejection: 'SPOILED' },
-    ...sliceCuts(bar.cutRuns, cutIndex + 1),
-  ]);
-  const programs = replacePrograms(plan.programs, {
-    [programIndex]: [{ ...bar, cutRuns }, others],
-  });
-  return { ...plan, programs, greedyBarCount: null, nearMiss: null };
+/** Returns the cut that the saw reaches after the one at `position`, or `null` for the last. */
+export function findFollowingCut(plan: Plan, position: CutReference): CutRunLayout | null {
+  let laterPlan = completeCut(plan, position);
+  for (let next = getSawPosition(laterPlan); next; next = getSawPosition(laterPlan)) {
+    const cut = getCutLayout(laterPlan.programs[next.programIndex], next.cutIndex);
+    if (cut) return cut;
+    laterPlan = scrapOffcuts(laterPlan, next.programIndex);
+  }
+  return null;
 }

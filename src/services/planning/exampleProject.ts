@@ -59,7 +59,7 @@ const PIECES = [
       createMarking('B1', 150, 90),
     ],
   }),
-  createRow(BEAM, ['B2', 4320, 10], {
+  createRow(BEAM, ['B2', 4320, 12], {
     angles: { ...SQUARE_ENDS, webEndDeg: -15 },
     machining: [
       ...COPED_BEAM_OUTLINES,
@@ -71,11 +71,11 @@ const PIECES = [
   createRow(BEAM, ['B3', 3340, 8], {
     machining: createHoleGrid('FRONT', 18, [40, 3300], [65, 135]),
   }),
-  createRow(BEAM, ['J1', 2385, 9], {
+  createRow(BEAM, ['J1', 2385, 8], {
     machining: createHoleGrid('FRONT', 14, [35, 2350], [70, 130]),
   }),
-  createRow(BEAM, ['J2', 1105, 8]),
-  createRow(BEAM, ['S1', 620, 4]),
+  createRow(BEAM, ['J2', 1105, 12]),
+  createRow(BEAM, ['S1', 620, 2]),
   createRow(COLUMN, ['C1', 3150, 6], {
     machining: [
       ...createHoleGrid('TOP', 18, [2985, 3055], [35, 125]),

@@ -4,17 +4,16 @@
 import { z, type ZodType } from 'zod';
 
 import { pieceSchema } from '@/services/model/piece';
-import { planSchema } from '@/services/model/plan';
 import { type Project, projectSchema } from '@/services/model/project';
 import { type ProjectSummary, projectSummarySchema } from '@/services/model/projectSummary';
 import { idSchema } from '@/services/model/values';
 import { summarizeProject } from '@/services/planning/summarizeProject';
-import { findPlanViolation } from '@/services/planning/validatePlan';
 import { splitIntoChunks } from '@/utils/collections';
 import { createId } from '@/utils/id';
 
 import type { KeyValueStore } from './keyValueStore';
 import { readRecord, RecordError, serializeRecord } from './record';
+import { validPlansSchema } from './validPlans';
 
 const HEAD_PREFIX = 'project.';
 const PIECES_PER_CHUNK = 100;
@@ -27,7 +26,6 @@ const headSchema = z.object({
 });
 
 const pieceChunkSchema = z.array(pieceSchema);
-const planChunkSchema = z.array(planSchema);
 
 interface Chunk<Item = object> {
   id: string;
@@ -95,14 +93,14 @@ export function createProjectRepository(store: KeyValueStore): ProjectRepository
     const head = await readHead(projectId);
     const [pieceChunks, planChunks] = await Promise.all([
       Promise.all(head.pieceChunkIds.map((id) => readChunk(projectId, id, pieceChunkSchema))),
-      Promise.all(head.planChunkIds.map((id) => readChunk(projectId, id, planChunkSchema))),
+      Promise.all(head.planChunkIds.map((id) => readChunk(projectId, id, validPlansSchema))),
     ]);
-    const plans = planChunks.flatMap(({ items }) => items);
-    const violation = plans.map(findPlanViolation).find(Boolean);
-    if (violation) throw new RecordError('DAMAGED', violation);
-
     storedChunksByProject.set(projectId, [...pieceChunks, ...planChunks]);
-    return { ...head.project, pieces: pieceChunks.flatMap(({ items }) => items), plans };
+    return {
+      ...head.project,
+      pieces: pieceChunks.flatMap(({ items }) => items),
+      plans: planChunks.flatMap(({ items }) => items),
+    };
   }
 
   async function saveProject(project: Project): Promise<void> {

@@ -1,1 +1,36 @@
-export const home = {};
+export const home = {
+  tagline: 'Every piece, from fewer bars',
+  emptyMessage: 'Start a calculation or open the example',
+  newCalculation: 'New calculation',
+  openExample: 'Open example',
+  importFiles: 'Import files',
+  exampleName: 'Workshop mezzanine',
+  recentProjects: 'Recent projects',
+  recentCount: '{{listed}} of {{maximum}}',
+  today: 'Today',
+  yesterday: 'Yesterday',
+  draft: 'Draft',
+  allCut: 'All cut',
+  atTheSaw: 'At the saw',
+  shareProject: 'Share project file',
+  shareProjectHint: 'Opens in Kerfbar on another phone, with plans and progress',
+  deleteProject: 'Delete project',
+  projectDeleted: 'Deleted “{{name}}”',
+  archive: {
+    title: 'Archive',
+    projects_one: '{{count}} older project',
+    projects_other: '{{count}} older projects',
+    emptyTitle: 'Nothing in the archive',
+    explanation:
+      'Home lists your {{maximum}} latest projects. Older ones wait here, and return to Home when you open them.',
+  },
+  unreadable: {
+    project: 'Unreadable project',
+    projectHint: 'Left as it is. Tap to see why.',
+    settings: 'Your settings could not be read',
+    inventory: 'Your rack could not be read',
+    message:
+      'The stored data is left as it is, so changes are not saved. Starting afresh keeps a copy of it.',
+    startAfresh: 'Start afresh',
+  },
+};

@@ -1,1 +1,32 @@
-export const settings = {};
+export const settings = {
+  title: 'Settings',
+  language: 'Language',
+  display: 'Units and drawings',
+  units: 'Units',
+  unitSystems: {
+    MILLIMETRES: 'Millimetres',
+    INCHES: 'Inches',
+    FEET_AND_INCHES: 'Feet and inches',
+  },
+  unitsHint: 'Switching never changes a length. ≈ marks one that is shown to the nearest 1/16".',
+  projection: 'Projection of drawings',
+  projections: {
+    EU: 'European',
+    US: 'American',
+  },
+  projectionHints: {
+    EU: 'First angle: the top view is below the front view',
+    US: 'Third angle: the top view is above the front view',
+  },
+  newProjects: 'Defaults for new projects',
+  barLength: 'Stock bar length',
+  currency: 'Currency symbol',
+  kerfTooWide: 'Enter a kerf below the bar length',
+  barTooShort: 'Enter a bar longer than the kerf',
+  data: 'Your data',
+  backUp: 'Back up everything',
+  backUpHint: 'Projects, rack and settings in one file',
+  openFile: 'Open a Kerfbar file',
+  openFileHint: 'Restore a backup, or open a project from another phone',
+  privacy: 'Everything stays on this phone. No account, no ads, no limits.',
+};

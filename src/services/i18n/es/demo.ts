@@ -1,3 +1,10 @@
 import type { Catalogue } from '../en';
 
-export const demo: Catalogue['demo'] = {};
+export const demo: Catalogue['demo'] = {
+  watch: 'Ver la demostración',
+  title: 'Kerfbar en 45 segundos',
+  subtitle: 'Con subtítulos en inglés',
+  noConnection: 'Sin conexión',
+  failed: 'No se ha podido reproducir la demostración',
+  failedHint: '«Abrir ejemplo», en el inicio, muestra el mismo trabajo.',
+};

@@ -1,3 +1,34 @@
 import type { Catalogue } from '../en';
 
-export const settings: Catalogue['settings'] = {};
+export const settings: Catalogue['settings'] = {
+  title: 'Paramètres',
+  language: 'Langue',
+  display: 'Unités et dessins',
+  units: 'Unités',
+  unitSystems: {
+    MILLIMETRES: 'Millimètres',
+    INCHES: 'Pouces',
+    FEET_AND_INCHES: 'Pieds et pouces',
+  },
+  unitsHint: 'Changer d’unité ne modifie aucune longueur. ≈ signale une valeur arrondie à 1/16".',
+  projection: 'Projection des dessins',
+  projections: {
+    EU: 'Européenne',
+    US: 'Américaine',
+  },
+  projectionHints: {
+    EU: 'Premier dièdre : vue de dessus sous la vue de face',
+    US: 'Troisième dièdre : vue de dessus au-dessus de la vue de face',
+  },
+  newProjects: 'Valeurs des nouveaux projets',
+  barLength: 'Longueur de barre',
+  currency: 'Symbole monétaire',
+  kerfTooWide: 'Saisissez un trait inférieur à la barre',
+  barTooShort: 'Saisissez une barre plus longue que le trait',
+  data: 'Vos données',
+  backUp: 'Tout sauvegarder',
+  backUpHint: 'Projets, râtelier et paramètres dans un seul fichier',
+  openFile: 'Ouvrir un fichier Kerfbar',
+  openFileHint: 'Restaurer une sauvegarde ou ouvrir un projet d’un autre téléphone',
+  privacy: 'Tout reste sur ce téléphone. Sans compte, sans publicité, sans limite.',
+};

@@ -1,0 +1,1 @@
+export { SawProgramsScreen as default } from '@/components/saw/SawProgramsScreen';

@@ -1,0 +1,1 @@
+export { SawScreen as default } from '@/components/saw/SawScreen';

@@ -1,0 +1,38 @@
+import { router } from 'expo-router';
+
+import { getProjectHref } from '@/hooks/navigation';
+import { useLocalizer } from '@/hooks/useLocalizer';
+import { useSettings } from '@/hooks/useSettings';
+import { useSolverTask } from '@/hooks/useSolverTask';
+import { useStores } from '@/hooks/useStores';
+import { createExampleProject } from '@/services/planning/exampleProject';
+import { createProject } from '@/services/planning/projectEdits';
+
+interface ProjectCreation {
+  startCalculation: () => void;
+  openExample: () => Promise<void>;
+  isCalculatingExample: boolean;
+}
+
+export function useProjectCreation(): ProjectCreation {
+  const { t } = useLocalizer();
+  const settings = useSettings();
+  const { projectStore } = useStores();
+  const { runTask, isRunning } = useSolverTask();
+
+  function startCalculation(): void {
+    const project = createProject(settings);
+    projectStore.getState().startProject(project);
+    router.push(getProjectHref(project.id, 'setup'));
+  }
+
+  async function openExample(): Promise<void> {
+    const name = t('home.exampleName');
+    const project = await runTask((solver) => createExampleProject(settings, name, solver));
+    if (!project) return;
+    projectStore.getState().putProject(project);
+    router.push(getProjectHref(project.id, 'results'));
+  }
+
+  return { startCalculation, openExample, isCalculatingExample: isRunning };
+}

@@ -1,0 +1,72 @@
+// Corrections to completed cuts: one that was never made, and one that spoiled its piece.
+import type { CutRun, Plan } from '@/services/model/plan';
+import { getSawKey } from '@/services/model/stock';
+import { dedupeBy } from '@/utils/collections';
+
+import { countBars, getBarGroup, isStarted, splitBar } from './bars';
+import { joinCutRuns, sliceCuts } from './cutRuns';
+import { type CutReference, setBarProgress } from './cuttingProgress';
+import { replacePrograms } from './mergePrograms';
+import { getCutLayout, getProgramLayout } from './programLayout';
+
+export interface CompletedCut {
+  cutRun: CutRun;
+  reference: CutReference;
+}
+
+/**
+ * Returns a program's last completed cut, unless something builds on it: it was rejected, the saw
+ * settings have changed since, or a plan counts on the offcut that its bar left.
+ */
+export function findUndoableCut(
+  plan: Plan,
+  programIndex: number,
+  plannedRemnantIds: readonly string[],
+): CutReference | null {
+  const program = plan.programs[programIndex];
+  const barIndex = countBars(program.barGroups.filter(isStarted)) - 1;
+  if (barIndex < 0 || getSawKey(program.saw) !== getSawKey(plan.saw)) return null;
+
+  const { completedCutCount, offcutDisposal } = getBarGroup(program, barIndex);
+  const cutIndex = completedCutCount - 1;
+  const isOffcutInUse =
+    offcutDisposal?.type === 'KEEP' && plannedRemnantIds.includes(offcutDisposal.remnantId);
+  if (isOffcutInUse || getCutLayout(program, cutIndex)?.rejection) return null;
+  return { programIndex, barIndex, cutIndex };
+}
+
+/** Marks the cut that `findUndoableCut` returned as not made. A kept offcut leaves the rack. */
+export function undoCut(plan: Plan, reference: CutReference): Plan {
+  return setBarProgress(plan, reference, reference.cutIndex);
+}
+
+/** Lists, for each piece that a program has yielded, the latest cut of it. */
+export function listCompletedCuts(plan: Plan, programIndex: number): CompletedCut[] {
+  const program = plan.programs[programIndex];
+  const completedCuts = getProgramLayout(program).cutRuns.flatMap((cutRun) => {
+    const groups = program.barGroups.filter(
+      (group) => group.completedCutCount >= cutRun.firstOrder,
+    );
+    if (cutRun.rejection || groups.length === 0) return [];
+    const barIndex = countBars(groups) - 1;
+    const { completedCutCount } = getBarGroup(program, barIndex);
+    const cutIndex = Math.min(completedCutCount, cutRun.lastOrder) - 1;
+    return { cutRun, reference: { programIndex, barIndex, cutIndex } };
+  });
+  return dedupeBy(completedCuts, ({ cutRun }) => cutRun.pieceId);
+}
+
+/** Marks a completed cut as spoiled. It stays on its bar as waste, and its piece is available. */
+export function rejectCut(plan: Plan, { programIndex, barIndex, cutIndex }: CutReference): Plan {
+  const { bar, others } = splitBar(plan.programs[programIndex], barIndex);
+  const [cut] = sliceCuts(bar.cutRuns, cutIndex, cutIndex + 1);
+  const cutRuns = joinCutRuns([
+    ...sliceCuts(bar.cutRuns, 0, cutIndex),
+    { ...cut, rejection: 'SPOILED' },
+    ...sliceCuts(bar.cutRuns, cutIndex + 1),
+  ]);
+  const programs = replacePrograms(plan.programs, {
+    [programIndex]: [{ ...bar, cutRuns }, others],
+  });
+  return { ...plan, programs, greedyBarCount: null, nearMiss: null };
+}
