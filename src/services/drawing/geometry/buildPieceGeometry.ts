@@ -28,7 +28,7 @@ import type {
   ViewName,
 } from './types';
 import { buildViewBody, type PieceFaces } from './viewBody';
-import { listWarnings } from './warnings';
+import { findStart, listWarnings } from './pieceChecks';
 
 const GROUP_ORDER: FeatureSpec['type'][] = [
   'HOLE',
@@ -155,7 +155,9 @@ function groupFeatures(views: View[]): FeatureGroup[] {
     [...views.filter(({ name }) => isPrimaryView(name)), ...views],
     ({ name }) => name,
   );
-  const allFeatures = primaryFirst.flatMap(({ features }) => features);
+  const allFeatures = primaryFirst.flatMap(({ features }) =>
+    [...features].sort((left, right) => left.position.x - right.position.x),
+  );
   return [...groupBy(allFeatures, ({ groupId }) => groupId)]
     .map(([id, features]) => ({
       id,
@@ -177,6 +179,7 @@ export function buildPieceGeometry(piece: NewPiece): PieceGeometry {
   const { lengthMm, profile } = piece;
   const { section } = model;
   return {
+    startMm: findStart(piece, model),
     lengthMm,
     profile,
     section,

@@ -2,7 +2,7 @@ import { toDegrees } from '../shapes/angles';
 import { createPolygon, createPolyline, getBounds } from '../shapes/paths';
 import type { Bounds, Point, Polyline } from '../shapes/types';
 import { type Edge, flattenEdges, getMidpoint } from './arcs';
-import { dimensionEdges, listRadii } from './edgeDimensions';
+import { dimensionEdges } from './edgeDimensions';
 import { createOutlineFeature, getExtent } from './feature';
 import { findSpans, isNear, TOLERANCE_MM } from './intervals';
 import type { Feature, PieceEnd, ViewName } from './types';
@@ -113,7 +113,7 @@ function createNotch(chain: Edge[], contour: Contour, cuts: Feature[]): Feature[
   // The step that a mitre leaves across a wall has no area.
   if (Math.min(extent.lengthMm, extent.widthMm) < TOLERANCE_MM) return [];
   const end = findNotchEnd(bounds, contour, cuts);
-  const spec = { type: 'NOTCH', ...extent, radiiMm: listRadii(chain), end } as const;
+  const spec = { type: 'NOTCH', ...extent, end } as const;
   return [
     createOutlineFeature(
       contour.viewName,

@@ -1,5 +1,5 @@
 import { type Edge, flattenEdges } from './arcs';
-import { roundSize } from './feature';
+import { restoreArcs } from './facets';
 import { isNear } from './intervals';
 import type { OutlineDimensions } from './types';
 
@@ -17,7 +17,8 @@ function isVertical(edge: Edge | undefined): boolean {
  * Dimensions consecutive edges as they are marked out: a horizontal edge by its y, a vertical one
  * by its x, and any other by its ends. A fillet between the first two needs only its radius.
  */
-export function dimensionEdges(edges: Edge[], isClosed: boolean): OutlineDimensions {
+export function dimensionEdges(outline: Edge[], isClosed: boolean): OutlineDimensions {
+  const edges = restoreArcs(outline);
   const getEdge = (index: number): Edge | undefined =>
     edges[isClosed ? (index + edges.length) % edges.length : index];
   const markedEdges = edges.filter((edge, index) => {
@@ -34,11 +35,4 @@ export function dimensionEdges(edges: Edge[], isClosed: boolean): OutlineDimensi
         return { radiusMm: Math.abs(edge.radiusMm), middle: points[(points.length - 1) / 2] };
       }),
   };
-}
-
-export function listRadii(edges: Edge[]): number[] {
-  const radiiMm = edges.map(({ radiusMm }) => roundSize(Math.abs(radiusMm)));
-  return [...new Set(radiiMm)]
-    .filter((radiusMm) => radiusMm > 0)
-    .sort((left, right) => left - right);
 }

@@ -7,12 +7,13 @@ import { getEndAngle, getOutlineDepth, traceEndCut } from './endCuts';
 import {
   getViewDepth,
   getViewSize,
+  isSolid,
   isWallShared,
   listPerpendicularFaces,
   OPPOSITE_FACES,
 } from './faces';
-import { findSpans, TOLERANCE_MM } from './intervals';
-import type { DrawnSection, PieceEnd } from './types';
+import { findSpans, isNear, TOLERANCE_MM } from './intervals';
+import type { DrawnSection, Interval, PieceEnd } from './types';
 
 /** How far below a surface an outline is probed for the material that reaches it. */
 export const PROBE_DEPTH_MM = 0.02;
@@ -30,6 +31,13 @@ function findContours(contours: Contours, section: DrawnSection, face: Face): Po
   return contours[face].length === 0 && followsOpposite
     ? contours[OPPOSITE_FACES[face]]
     : contours[face];
+}
+
+/** Whether a span just below the surface runs between two corners, not across a point or an arc. */
+function isFlatEdge({ min, max }: Interval, contours: Polyline[]): boolean {
+  const isCorner = (x: number): boolean =>
+    contours.some(({ points }) => points.some((point) => isNear(point.x, x)));
+  return !isNear(min, max) && isCorner(min) && isCorner(max);
 }
 
 /**
@@ -63,7 +71,10 @@ export function getFaceOutline(
   const { minY, maxY } = getBounds(sideContours.flatMap(({ points }) => points));
   const deepest = Math.min(maxY, getViewDepth(section, face)) - PROBE_DEPTH_MM;
   const depth = Math.max(minY + PROBE_DEPTH_MM, Math.min(getOutlineDepth(section, face), deepest));
-  const polygons = findSpans(sideContours, depth).map(({ min, max }) =>
+  const spans = findSpans(sideContours, depth).filter(
+    (span) => !isSolid(section) || isFlatEdge(span, sideContours),
+  );
+  const polygons = spans.map(({ min, max }) =>
     joinEnds(traceSpanEnd(min, 'START'), traceSpanEnd(max, 'END')),
   );
   return { polygons, source: 'PERPENDICULAR_CONTOUR' };

@@ -6,7 +6,7 @@ import { createPolygon, createPolyline, getBounds } from '../shapes/paths';
 import type { Circle, Point } from '../shapes/types';
 import { type Edge, flattenEdges, getArcCenter, getDistance, listEdges, sampleArc } from './arcs';
 import { findContourFeatures } from './contourFeatures';
-import { dimensionEdges, listRadii } from './edgeDimensions';
+import { dimensionEdges } from './edgeDimensions';
 import { getEndAngle } from './endCuts';
 import { createOutlineFeature, createPointFeature, getExtent, roundSize } from './feature';
 import type { Feature, FeatureSpec, ViewName } from './types';
@@ -75,7 +75,6 @@ function createOpening(edges: Edge[], viewName: ViewName): Feature {
   const spec = {
     type: 'OPENING',
     ...getExtent(getBounds(points)),
-    radiiMm: listRadii(edges),
   } as const;
   return createOutlineFeature(viewName, spec, createPolygon(points), dimensionEdges(edges, true));
 }

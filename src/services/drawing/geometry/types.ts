@@ -37,8 +37,8 @@ interface Extent {
 export type FeatureSpec =
   | Pick<MachiningOf<'HOLE'>, 'type' | 'diameterMm' | 'depthMm' | 'finish'>
   | ({ type: 'SLOT'; depthMm: number | null; angleDeg: number } & Extent)
-  | ({ type: 'OPENING'; radiiMm: number[] } & Extent)
-  | ({ type: 'NOTCH'; radiiMm: number[]; end: PieceEnd | null } & Extent)
+  | ({ type: 'OPENING' } & Extent)
+  | ({ type: 'NOTCH'; end: PieceEnd | null } & Extent)
   | ({ type: 'POCKET'; depthMm: number | null } & Extent)
   | { type: 'ANGLED_CUT'; angleDeg: number; end: PieceEnd }
   | { type: 'TEXT_MARKING'; text: string; isVertical: boolean }
@@ -96,6 +96,8 @@ export type DrawingWarning =
   'SECTION_UNKNOWN' | 'CUTS_CROSS' | 'OUTLINE_DIFFERS' | 'MACHINING_OUTSIDE';
 
 export interface PieceGeometry {
+  /** The x from which the overall length runs. A few files put the origin inside the piece. */
+  startMm: number;
   lengthMm: number;
   profile: string;
   section: DrawnSection;

@@ -1,7 +1,7 @@
 import { sampleArc } from '../geometry/arcs';
 import { PIECE_ENDS } from '../geometry/endCuts';
 import { isNear } from '../geometry/intervals';
-import type { Interval, PieceEnd } from '../geometry/types';
+import type { Interval, PieceEnd, PieceGeometry } from '../geometry/types';
 import { createLine, createPaths, createPolyline, createRectangle } from '../shapes/paths';
 import { createText, getTextBounds, measureText } from '../shapes/text';
 import type { Paint, Point, Polyline, Shape, TextShape } from '../shapes/types';
@@ -11,7 +11,7 @@ import { getLeaderLength } from './labelSpace';
 import type { PieceLayout, PlacedView } from './layOutPiece';
 import { spreadLabels } from './spreadLabels';
 import { FONT_SIZE, LABEL_GAP, LABEL_PITCH, PATH_STYLES, TEXT_STYLES } from './styles';
-import type { Ordinate } from './viewLabels';
+import { isYDownwards, type Ordinate } from './viewLabels';
 
 const TICK_SIZE = 3;
 /** Between a corner and its extension line. */
@@ -33,13 +33,13 @@ export function drawDimensionLine({ min, max }: Interval, y: number): Shape[] {
 
 export function drawOverallLength(
   { views, column, texts }: PieceLayout,
-  lengthMm: number,
+  { startMm, lengthMm }: PieceGeometry,
 ): Shape[] {
   const { view, band, toPage } = views[0];
   const { fontSize } = TEXT_STYLES.overallLength;
   const lineY = PAGE_PADDING + fontSize + LABEL_GAP;
   const points = view.layers.flatMap((layer) => layer.points);
-  const [start, end] = [0, lengthMm].map((xMm) => {
+  const [start, end] = [startMm, startMm + lengthMm].map((xMm) => {
     const cornerYs = points.filter(({ x }) => isNear(x, xMm)).map((point) => toPage(point).y);
     return {
       x: toPage({ x: xMm, y: 0 }).x,
@@ -72,6 +72,7 @@ function getLabelColumn({ band }: PlacedView): Interval {
 
 /** A row or column of ordinates, in coordinates along it and outwards from the view. */
 interface OrdinateStrip {
+  /** In page order. */
   ordinates: Ordinate[];
   range: Interval;
   isVertical: boolean;
@@ -130,7 +131,7 @@ export function drawOrdinates(
       toPagePoint: (x, outset) => ({ x, y: band.max + outset }),
     }),
     ...drawOrdinateStrip({
-      ordinates: yOrdinates,
+      ordinates: isYDownwards(placedView.view) ? yOrdinates : [...yOrdinates].reverse(),
       range: getLabelColumn(placedView),
       isVertical: false,
       getPosition: (y) => toPage({ x: 0, y }).y,
@@ -141,30 +142,38 @@ export function drawOrdinates(
 }
 
 /** The square line through the long point, and the arc from it to the cut. */
-function traceAngle(longPoint: Point, shortPoint: Point): { lines: Polyline[]; labelY: number } {
+function traceAngle(
+  longPoint: Point,
+  shortPoint: Point,
+  labelX: number,
+): { lines: Polyline[]; labelY: number } {
   const rise = shortPoint.y - longPoint.y;
   const squareRad = (Math.sign(rise) * Math.PI) / 2;
   const cutRad = Math.atan2(rise, shortPoint.x - longPoint.x);
   const arc = sampleArc(longPoint, 0.75 * Math.abs(rise), squareRad, cutRad - squareRad);
   const squareLine = createLine(longPoint.x, longPoint.y, longPoint.x, shortPoint.y);
-  return { lines: [squareLine, createPolyline(arc)], labelY: arc[0].y };
+  return {
+    lines: [squareLine, createPolyline([{ x: labelX, y: arc[0].y }, ...arc])],
+    labelY: arc[0].y,
+  };
 }
 
 function drawEndAngles(placedView: PlacedView, end: PieceEnd): Shape[] {
   const { angleLabels, toPage } = placedView;
+  const { minX, maxX } = getBodyBounds(placedView);
+  const [endX, outwardSign] = end === 'START' ? [minX, -1] : [maxX, 1];
   const angles = angleLabels
     .filter((label) => label.end === end)
     .map(({ text, longPoint, shortPoint }) => ({
       text,
-      ...traceAngle(toPage(longPoint), toPage(shortPoint)),
+      ...traceAngle(toPage(longPoint), toPage(shortPoint), endX),
     }))
     .sort((left, right) => left.labelY - right.labelY);
   const slots = angles.map(({ labelY }) => ({ preferredCenter: labelY, size: LABEL_PITCH }));
   const centers = spreadLabels(slots, getLabelColumn(placedView));
-  const { minX, maxX } = getBodyBounds(placedView);
+
   const labels = angles.flatMap(({ text }, index) => {
-    const outset = LABEL_GAP + measureText(text, FONT_SIZE) / 2;
-    const x = end === 'START' ? minX - outset : maxX + outset;
+    const x = endX + outwardSign * (LABEL_GAP + measureText(text, FONT_SIZE) / 2);
     return addBackdrop(createText(text, { x, y: centers[index] }, TEXT_STYLES.callout));
   });
   return [

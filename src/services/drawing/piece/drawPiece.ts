@@ -31,7 +31,7 @@ export function drawPiece(geometry: PieceGeometry, options: PieceOptions): Piece
   return {
     width: layout.width,
     height: layout.height,
-    shapes: [...drawOverallLength(layout, geometry.lengthMm), ...viewShapes],
+    shapes: [...drawOverallLength(layout, geometry), ...viewShapes],
     warnings: layout.hasOmittedLabels
       ? [...geometry.warnings, 'LABELS_OMITTED']
       : geometry.warnings,

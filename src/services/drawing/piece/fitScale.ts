@@ -14,7 +14,7 @@ export const END_VIEW_GAP = 8;
 
 /** The drawn size of the section's longer side, below which the frame is enlarged. */
 const MIN_SECTION_SIZE = 34;
-const MIN_TRUE_SCALE_SECTION_SIZE = 12;
+const MIN_SLENDER_SECTION_SIZE = 12;
 /** The share of the frame that the section of a shortened piece may take. */
 const MAX_SECTION_SHARE = 0.3;
 /** Breaks are used only when they enlarge the piece by this factor. */
@@ -67,6 +67,25 @@ export function measureContent(
 
 function getSectionSize({ section }: Content): number {
   return Math.max(section.heightMm, section.widthMm);
+}
+
+function getPieceLength({ stretches }: Content): number {
+  return stretches.max - stretches.min;
+}
+
+/** The scale below which a view is too small for its features, or for the ordinates beside it. */
+function getMinScale(content: Content, { width }: Size): number {
+  const columnHeight = Math.max(...content.rows.map(({ space }) => space.minColumnHeight));
+  const minSize = Math.max(
+    MIN_SECTION_SIZE,
+    width / 24,
+    Math.min(columnHeight / 2, 3 * MIN_SECTION_SIZE),
+  );
+  const scale = Math.min(MAX_SCALE, minSize / getSectionSize(content));
+  if (content.stretches.gaps.length > 0) return scale;
+  // A piece that cannot be shortened stays slender, or its labels would be tiny beside it.
+  const slenderScale = MIN_SLENDER_SECTION_SIZE / getSectionSize(content);
+  return Math.min(scale, Math.max(slenderScale, width / 2 / getPieceLength(content)));
 }
 
 export function getMinGapWidth(content: Content, scale: number): number {
@@ -160,14 +179,7 @@ function limitContent(fit: Fit): Content {
  * gets a larger frame, which its renderer reduces. Past `maxEnlargement` labels are left out.
  */
 export function fitContent(content: Content, size: Size, maxEnlargement: number): Fit {
-  const hasGaps = content.stretches.gaps.length > 0;
-  const lengthMm = content.stretches.max - content.stretches.min;
-  const readableScale = MIN_SECTION_SIZE / getSectionSize(content);
-  const slenderScale = Math.max(
-    MIN_TRUE_SCALE_SECTION_SIZE / getSectionSize(content),
-    size.width / 2 / lengthMm,
-  );
-  const minScale = Math.min(MAX_SCALE, readableScale, hasGaps ? Infinity : slenderScale);
+  const minScale = getMinScale(content, size);
   const enlargeFrame = (enlargement: number): Fit => ({
     content,
     frame: { width: size.width * enlargement, height: size.height * enlargement },
@@ -182,6 +194,7 @@ export function fitContent(content: Content, size: Size, maxEnlargement: number)
   const keptContent = isFitting(fit) ? content : limitContent(fit);
   // When nothing fits, the drawing outgrows the frame instead of collapsing.
   const scale =
-    selectScale(keptContent, fit.frame) || Math.min(minScale, fit.frame.width / lengthMm);
+    selectScale(keptContent, fit.frame) ||
+    Math.min(minScale, fit.frame.width / getPieceLength(content));
   return { content: keptContent, frame: fit.frame, scale };
 }

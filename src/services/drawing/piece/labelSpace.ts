@@ -53,7 +53,7 @@ export function measureLabelSpace(labels: ViewLabels): LabelSpace {
     texts.length === 0 ? 0 : getMaxTextWidth(texts) + LABEL_GAP;
   return {
     above: FONT_SIZE + (callouts.length > 0 ? CALLOUT_LEADER_HEIGHT : CAPTION_GAP),
-    below: getOrdinateDepth(xOrdinates),
+    below: Math.max(LABEL_PITCH / 2, getOrdinateDepth(xOrdinates)),
     left: getOrdinateDepth(yOrdinates),
     gutters: { START: getGutter(startLabels), END: getGutter(endLabels) },
     minRowWidth: Math.max(

@@ -2,6 +2,7 @@ import type { Localizer } from '@/services/i18n/localizer';
 import type { Projection } from '@/services/model/appSettings';
 import { sumBy } from '@/utils/collections';
 
+import { isRound } from '../geometry/faces';
 import type { Interval, PieceGeometry } from '../geometry/types';
 import { measureText } from '../shapes/text';
 import type { Point, Size, Subpath } from '../shapes/types';
@@ -67,7 +68,9 @@ function formatTexts(
     measureText(profile, FONT_SIZE) <= MAX_PROFILE_WIDTH_SHARE * options.width;
   return {
     overallLength: options.localizer.formatLength(lengthMm),
-    width: section.isWidthKnown ? formatDimension(section.widthMm, options.localizer) : '',
+    width: section.isWidthKnown
+      ? `${isRound(section) ? 'Ø' : ''}${formatDimension(section.widthMm, options.localizer)}`
+      : '',
     profile: hasRoomForProfile ? profile : '',
   };
 }

@@ -42,12 +42,12 @@ function listDetailIntervals(subpath: Subpath): Interval[] {
   return intervals;
 }
 
-export function findStretches({ views, section, lengthMm }: PieceGeometry): Stretches {
+export function findStretches({ views, section, startMm, lengthMm }: PieceGeometry): Stretches {
   const subpaths = views.flatMap(({ layers, features }) => [
     ...layers,
     ...features.map(({ subpath }) => subpath),
   ]);
-  const ends = [0, lengthMm].map((x) => ({ min: x, max: x }));
+  const ends = [0, startMm + lengthMm].map((x) => ({ min: x, max: x }));
   const minGapMm = Math.max(section.heightMm, section.widthMm);
   const details = mergeIntervals([...ends, ...subpaths.flatMap(listDetailIntervals)], minGapMm);
   return {

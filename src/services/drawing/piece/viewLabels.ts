@@ -114,16 +114,12 @@ function createGroupCallouts(features: Feature[], view: View, localizer: Localiz
 
   const size = describeSize(spec, localizer);
   if (spec.type !== 'HOLE') {
-    return [
-      {
-        text: prefixCount(features.length, features.length > 1 ? `(${size})` : size),
-        target,
-        clearanceMm: 0,
-      },
-    ];
+    const text = prefixCount(features.length, features.length > 1 ? `(${size})` : size);
+    const clearanceMm = spec.type === 'SLOT' ? Math.min(spec.lengthMm, spec.widthMm) / 2 : 0;
+    return [{ text, target, clearanceMm }];
   }
   const finish =
-    spec.finish === 'PLAIN' ? '' : ` ${localizer.t(`drawing.finishes.${spec.finish}`)}`;
+    spec.finish === 'PLAIN' ? '' : `, ${localizer.t(`drawing.finishes.${spec.finish}`)}`;
   return [
     { text: prefixCount(features.length, size + finish), target, clearanceMm: spec.diameterMm / 2 },
   ];

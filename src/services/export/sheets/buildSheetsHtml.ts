@@ -2,7 +2,6 @@ import { buildPieceGeometry } from '@/services/drawing/geometry/buildPieceGeomet
 import type { PieceGeometry } from '@/services/drawing/geometry/types';
 import { drawPiece, type PieceDrawing } from '@/services/drawing/piece/drawPiece';
 import { renderSvg } from '@/services/drawing/shapes/renderSvg';
-import type { Size } from '@/services/drawing/shapes/types';
 import { joinDetails, type Localizer } from '@/services/i18n/localizer';
 import { getMaterialKey, type Material } from '@/services/model/material';
 import type { Piece } from '@/services/model/piece';
@@ -12,36 +11,36 @@ import { sumBy } from '@/utils/collections';
 
 import { html, type Markup, trustMarkup } from '../print/html';
 import { renderDocument } from '../print/renderDocument';
-import { paginateMachiningTable, type TableBlock, type TableLine } from './machiningTable';
+import { paginateMachiningTable, type TableColumn, type TableLine } from './machiningTable';
 import {
+  DRAWING_PADDING,
   FRAME_HEIGHT,
   FRAME_WIDTH,
   LINE_HEIGHT,
   SHEET_STYLES,
-  TITLE_BLOCK_LINE_COUNT,
+  TITLE_BLOCK_HEIGHT,
 } from './sheetStyles';
 import { renderTitleBlock } from './titleBlock';
 import type { MaterialFacts, SheetsOptions } from './types';
 
 /** Keeps printed dimensions at 5.5 pt or more. */
 const MAX_ENLARGEMENT = 1.5;
-const TABLE_LINE_COUNTS = { firstPage: 16, laterPage: 38 };
 
 /** The first page of a piece has its drawing. Later ones have the rest of its table. */
 interface SheetPage {
   piece: Piece;
   geometry: PieceGeometry | null;
-  blocks: TableBlock[];
+  columns: TableColumn[];
   isContinued: boolean;
 }
 
 function listPages(piece: Piece, localizer: Localizer): SheetPage[] {
   const geometry = buildPieceGeometry(piece);
-  const tablePages = paginateMachiningTable(geometry, localizer, TABLE_LINE_COUNTS);
-  return tablePages.map((blocks, index) => ({
+  const tablePages = paginateMachiningTable(geometry, localizer);
+  return tablePages.map((columns, index) => ({
     piece,
     geometry: index === 0 ? geometry : null,
-    blocks,
+    columns,
     isContinued: index < tablePages.length - 1,
   }));
 }
@@ -62,36 +61,36 @@ function renderLine({ description, location, y, x }: TableLine): Markup {
   </div>`;
 }
 
-function renderTable(blocks: TableBlock[], { t }: Localizer): Markup {
+function renderColumn(blocks: TableColumn, { t }: Localizer): Markup {
   const heading = {
     description: t('drawing.machining'),
     location: t('drawing.sheet.face'),
     y: 'Y',
     x: 'X',
   };
-  return html`<div class="heading">${renderLine(heading)}</div>
-    ${blocks.map((lines) => html`<div class="block">${lines.map(renderLine)}</div>`)}`;
+  return html`<div>
+    <div class="heading">${renderLine(heading)}</div>
+    ${blocks.map((lines) => html`<div class="block">${lines.map(renderLine)}</div>`)}
+  </div>`;
 }
 
-function getDrawingSize(
-  { warnings }: PieceGeometry,
-  blocks: TableBlock[],
-  { isPlanStale }: MaterialFacts,
-): Size {
-  const panelLineCount = Math.max(TITLE_BLOCK_LINE_COUNT, 1 + blocks.flat().length);
-  // The datum note, and room for the warning that only the layout can raise.
-  const noteLineCount = 2 + warnings.length + Number(isPlanStale);
-  return {
-    width: FRAME_WIDTH,
-    height: FRAME_HEIGHT - (panelLineCount + noteLineCount) * LINE_HEIGHT,
-  };
-}
-
+/** Fills what the notes, the table and the title block leave of the page. */
 function renderDrawing(
   geometry: PieceGeometry,
-  size: Size,
+  columns: TableColumn[],
   { projection, localizer }: SheetsOptions,
 ): { markup: Markup; warnings: PieceDrawing['warnings'] } {
+  const tableLineCount = Math.max(0, ...columns.map((blocks) => 1 + blocks.flat().length));
+  // The datum note, and room for the warning that only the layout can raise.
+  const noteLineCount = 2 + geometry.warnings.length;
+  const size = {
+    width: FRAME_WIDTH - 2 * DRAWING_PADDING,
+    height:
+      FRAME_HEIGHT -
+      DRAWING_PADDING -
+      TITLE_BLOCK_HEIGHT -
+      (tableLineCount + noteLineCount) * LINE_HEIGHT,
+  };
   const drawing = drawPiece(geometry, {
     ...size,
     projection,
@@ -108,29 +107,25 @@ function renderPage(
   pageLabel: string,
   options: SheetsOptions,
 ): Markup {
-  const { piece, geometry, blocks, isContinued } = page;
+  const { piece, geometry, columns, isContinued } = page;
   const { t, units } = options.localizer;
-  const drawing =
-    geometry && renderDrawing(geometry, getDrawingSize(geometry, blocks, facts), options);
-  const table = renderTable(blocks, options.localizer);
-  const warnings = [
-    ...(drawing?.warnings ?? []).map((warning) => t(`drawing.warnings.${warning}`)),
-    ...(facts.isPlanStale ? [t('drawing.sheet.outOfDate')] : []),
-  ];
+  const drawing = geometry && renderDrawing(geometry, columns, options);
+  const table = html`<div class="table">
+    ${columns.map((column) => renderColumn(column, options.localizer))}
+  </div>`;
+  const warnings = drawing?.warnings.map((warning) => t(`drawing.warnings.${warning}`));
   return html`<div class="frame">
     <div class="content">${drawing?.markup ?? table}</div>
-    ${warnings.map((warning) => html`<p class="note warning">${warning}</p>`)}
-    <p class="note">
-      ${t('drawing.sheet.datum', { unit: units.lengthSymbol })}
-      ${isContinued && html`<span class="warning">${t('drawing.sheet.continued')}</span>`}
-    </p>
-    <div class="panel">
-      <div class="table">
-        ${drawing && table}
-        ${geometry?.groups.length === 0 && html`<p class="note">${t('drawing.noMachining')}</p>`}
-      </div>
-      ${renderTitleBlock(piece, facts, pageLabel, options)}
+    <div class="notes">
+      ${warnings?.map((warning) => html`<p><b>${warning}</b></p>`)}
+      <p>
+        ${t('drawing.sheet.datum', { unit: units.lengthSymbol })}
+        ${geometry?.groups.length === 0 && html`<b>${t('drawing.noMachining')}.</b>`}
+        ${isContinued && html`<b>${t('drawing.sheet.continued')}</b>`}
+        ${facts.isPlanStale && html`<b>${t('drawing.sheet.outOfDate')}</b>`}
+      </p>
     </div>
+    ${drawing && columns.length > 0 && table} ${renderTitleBlock(piece, facts, pageLabel, options)}
   </div>`;
 }
 

@@ -9,7 +9,7 @@ import { measureText } from '@/services/drawing/shapes/text';
 import type { Localizer } from '@/services/i18n/localizer';
 import { groupBy } from '@/utils/collections';
 
-import { CELL_PADDING, TABLE_COLUMN_WIDTHS, TABLE_FONT_SIZE } from './sheetStyles';
+import { CELL_PADDING, CELL_WIDTHS, TABLE_FONT_SIZE } from './sheetStyles';
 
 /** One line of the table. Lines have one height, so pages are counted without rendering them. */
 export interface TableLine {
@@ -19,11 +19,18 @@ export interface TableLine {
   x: string;
 }
 
-/** The lines of one group of features, or those of them that one page holds. */
-export type TableBlock = TableLine[];
+/** The lines of one group of features, or those of them that one column holds. */
+type TableBlock = TableLine[];
 
-function wrapWords(words: string[], separator: string, column: keyof TableLine): string[] {
-  const maxWidth = TABLE_COLUMN_WIDTHS[column] - CELL_PADDING;
+export type TableColumn = TableBlock[];
+
+const COLUMNS_PER_PAGE = 2;
+const MIN_LINE_COUNT = 4;
+const MAX_LINE_COUNT_UNDER_DRAWING = 12;
+const FULL_PAGE_LINE_COUNT = 43;
+
+function wrapWords(words: string[], separator: string, cell: keyof TableLine): string[] {
+  const maxWidth = CELL_WIDTHS[cell] - CELL_PADDING;
   const lines: string[] = [];
   for (const word of words) {
     const joined = `${lines[lines.length - 1]}${separator}${word}`;
@@ -32,7 +39,7 @@ function wrapWords(words: string[], separator: string, column: keyof TableLine):
     } else if (measureText(word, TABLE_FONT_SIZE) <= maxWidth) {
       lines.push(word);
     } else {
-      lines.push(...wrapWords(Array.from(word), '', column));
+      lines.push(...wrapWords(Array.from(word), '', cell));
     }
   }
   return lines;
@@ -63,13 +70,15 @@ function listPositionLines(
     .sort(([left], [right]) => left.yMm - right.yMm)
     .flatMap((row) => {
       const xTexts = [...new Set(row.map(({ x }) => x))];
-      return wrapWords(xTexts, ' · ', 'x').map((x) => ({ x, y: row[0].y }));
+      const yLines = wrapWords(row[0].y.split(/ (?=…)/), ' ', 'y');
+      return wrapWords(xTexts, ' · ', 'x').flatMap((x) =>
+        yLines.map((y, index) => ({ x: index === 0 ? x : '', y })),
+      );
     });
 }
 
 function buildBlock(
   group: FeatureGroup,
-  positionLines: Pick<TableLine, 'x' | 'y'>[],
   { section }: PieceGeometry,
   localizer: Localizer,
 ): TableBlock {
@@ -79,6 +88,7 @@ function buildBlock(
     ' ',
     'location',
   );
+  const positionLines = listPositionLines(group, localizer);
   const lineCount = Math.max(descriptions.length, locations.length, positionLines.length);
   return Array.from({ length: lineCount }, (_, index) => ({
     description: descriptions[index] ?? '',
@@ -87,27 +97,45 @@ function buildBlock(
   }));
 }
 
-/** Splits the table into pages. A group that continues on a new page repeats its description. */
+/** Fills columns of `maxLineCount` lines. A group that continues in a new one repeats its name. */
+function splitIntoColumns(blocks: TableBlock[], maxLineCount: number): TableColumn[] {
+  const columns: TableColumn[] = [];
+  let freeLineCount = 0;
+  for (const block of blocks) {
+    const nameLines = block.filter(({ description, location }) => description || location);
+    for (let index = 0; index < block.length;) {
+      if (freeLineCount < Math.min(nameLines.length, maxLineCount)) {
+        columns.push([]);
+        freeLineCount = maxLineCount;
+      }
+      const lines = block.slice(index, index + freeLineCount);
+      const names = index >= nameLines.length ? nameLines : [];
+      columns[columns.length - 1].push(
+        lines.map((line, lineIndex) => ({ ...(names[lineIndex] ?? line), x: line.x, y: line.y })),
+      );
+      index += lines.length;
+      freeLineCount -= lines.length;
+    }
+  }
+  return columns;
+}
+
+/**
+ * Returns the columns of the table on each page of a piece. A table that is too long to stand under
+ * the drawing leaves the first page to it, and takes pages of its own.
+ */
 export function paginateMachiningTable(
   geometry: PieceGeometry,
   localizer: Localizer,
-  lineCounts: { firstPage: number; laterPage: number },
-): TableBlock[][] {
-  const pages: TableBlock[][] = [[]];
-  let freeLineCount = lineCounts.firstPage;
-  for (const group of geometry.groups) {
-    let positionLines = listPositionLines(group, localizer);
-    while (positionLines.length > 0) {
-      const block = buildBlock(group, positionLines.slice(0, freeLineCount), geometry, localizer);
-      if (block.length > freeLineCount && freeLineCount < lineCounts.laterPage) {
-        pages.push([]);
-        freeLineCount = lineCounts.laterPage;
-        continue;
-      }
-      pages[pages.length - 1].push(block.slice(0, freeLineCount));
-      positionLines = positionLines.slice(freeLineCount);
-      freeLineCount = Math.max(0, freeLineCount - block.length);
-    }
+): TableColumn[][] {
+  const blocks = geometry.groups.map((group) => buildBlock(group, geometry, localizer));
+  for (let lineCount = MIN_LINE_COUNT; lineCount <= MAX_LINE_COUNT_UNDER_DRAWING; lineCount++) {
+    const columns = splitIntoColumns(blocks, lineCount);
+    if (columns.length <= COLUMNS_PER_PAGE) return [columns];
   }
-  return pages;
+  const columns = splitIntoColumns(blocks, FULL_PAGE_LINE_COUNT);
+  const pages = groupBy(columns, (column) =>
+    Math.floor(columns.indexOf(column) / COLUMNS_PER_PAGE),
+  );
+  return [[], ...pages.values()];
 }

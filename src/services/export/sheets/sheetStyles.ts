@@ -9,43 +9,45 @@ const BORDER_WIDTH = 1.5;
 export const FRAME_WIDTH = PAGE_SIZES.landscape.widthMm * PX_PER_MM - 2 * (MARGIN + BORDER_WIDTH);
 export const FRAME_HEIGHT = PAGE_SIZES.landscape.heightMm * PX_PER_MM - 2 * (MARGIN + BORDER_WIDTH);
 
+export const DRAWING_PADDING = 10;
 export const LINE_HEIGHT = 14;
-export const TITLE_BLOCK_LINE_COUNT = 10;
+export const TITLE_BLOCK_HEIGHT = 68;
+export const TITLE_BLOCK_COLUMN_COUNT = 24;
 export const TABLE_FONT_SIZE = 10;
 export const CELL_PADDING = 8;
-export const TABLE_COLUMN_WIDTHS = { description: 170, location: 92, y: 128, x: 250 };
-
-const TABLE_WIDTH = Object.values(TABLE_COLUMN_WIDTHS).reduce((sum, width) => sum + width);
-export const TITLE_BLOCK_WIDTH = FRAME_WIDTH - TABLE_WIDTH;
+export const CELL_WIDTHS = { description: 156, location: 86, y: 84, x: 200 };
 
 const RULE = '1px solid #14181F';
 
 export const SHEET_STYLES = `
+  b { font-weight: 600; color: #14181F; }
   .frame {
     position: absolute; top: ${MARGIN}px; right: ${MARGIN}px; bottom: ${MARGIN}px; left: ${MARGIN}px;
     display: flex; flex-direction: column; border: ${BORDER_WIDTH}px solid #14181F;
     font-size: ${TABLE_FONT_SIZE}px; line-height: ${LINE_HEIGHT}px; white-space: nowrap;
   }
   .content { flex: 1; min-height: 0; }
-  .content > svg { display: block; }
-  .note { padding: 0 ${CELL_PADDING}px; color: #454D59; }
-  .warning { color: #14181F; font-weight: 600; }
-  .panel { display: flex; align-items: flex-end; margin-top: 3px; border-top: ${RULE}; }
-  .table { flex: none; align-self: stretch; width: ${TABLE_WIDTH}px; }
+  .content > svg { display: block; margin: ${DRAWING_PADDING / 2}px ${DRAWING_PADDING}px; }
+  .notes { padding: 0 ${CELL_PADDING}px 3px; color: #454D59; }
+  .table { display: flex; border-top: ${RULE}; }
+  .table > div { flex: 1; min-width: 0; }
+  .table > div + div { border-left: ${RULE}; }
+  .heading { background: #E9EBEF; font-weight: 600; }
+  .block + .block { margin-top: -1px; border-top: 1px solid #C9CED6; }
   .line { display: flex; height: ${LINE_HEIGHT}px; }
   .line > span { flex: none; padding-left: ${CELL_PADDING}px; }
-  .line .description { width: ${TABLE_COLUMN_WIDTHS.description}px; font-weight: 600; }
-  .line .location { width: ${TABLE_COLUMN_WIDTHS.location}px; }
-  .line .y { min-width: ${TABLE_COLUMN_WIDTHS.y}px; }
-  .heading { background: #E9EBEF; font-weight: 600; }
-  .block { margin-bottom: -1px; border-bottom: 1px solid #C9CED6; }
+  .description { width: ${CELL_WIDTHS.description}px; font-weight: 600; }
+  .location { width: ${CELL_WIDTHS.location}px; }
+  .y { width: ${CELL_WIDTHS.y}px; }
   .title-block {
-    flex: 1; min-width: 0; height: ${TITLE_BLOCK_LINE_COUNT * LINE_HEIGHT}px; margin-top: -1px;
-    display: grid; grid-template-columns: repeat(12, minmax(0, 1fr));
-    grid-template-rows: 4fr 3fr 3fr 3fr;
+    flex: none; height: ${TITLE_BLOCK_HEIGHT}px; display: grid;
+    grid-template: 50% 50% / repeat(${TITLE_BLOCK_COLUMN_COUNT}, minmax(0, 1fr));
   }
-  .field { min-height: 0; padding: 2px 6px; border-top: ${RULE}; border-left: ${RULE}; overflow: hidden; }
-  .field .label { font-size: 8px; line-height: 10px; color: #454D59; }
-  .field .value { margin-top: 1px; font-weight: 600; line-height: 1.1; white-space: normal; word-break: break-word; }
+  .field { margin-left: -1px; padding: 2px 7px; border-top: ${RULE}; border-left: ${RULE}; }
   .field svg { float: right; margin-top: 4px; }
+  .label { font-size: 8px; line-height: 11px; color: #454D59; }
+  .value {
+    display: -webkit-box; -webkit-box-orient: vertical; overflow: hidden;
+    font-weight: 600; line-height: 1.2; white-space: normal; word-break: break-word;
+  }
 `;

@@ -1,39 +1,37 @@
 import { drawProjectionSymbol } from '@/services/drawing/piece/drawProjectionSymbol';
 import { renderSvg } from '@/services/drawing/shapes/renderSvg';
-import { measureText, truncateText } from '@/services/drawing/shapes/text';
+import { measureText } from '@/services/drawing/shapes/text';
 import { joinDetails } from '@/services/i18n/localizer';
 import type { Piece } from '@/services/model/piece';
 import { valueLength } from '@/services/planning/valuation';
 
 import { html, type Markup, trustMarkup } from '../print/html';
 import { formatNumberRanges, listProgramNumbers } from './sheetPieces';
-import { TITLE_BLOCK_WIDTH } from './sheetStyles';
+import { FRAME_WIDTH, TITLE_BLOCK_COLUMN_COUNT } from './sheetStyles';
 import type { MaterialFacts, SheetsOptions } from './types';
 
-const COLUMN_COUNT = 12;
 const FIELD_PADDING = 14;
-const MIN_FONT_SIZE = 8;
+const SMALL_FIELD = { fontSize: 13, minFontSize: 8, maxLineCount: 2, rowCount: 1 };
+const LARGE_FIELD = { fontSize: 28, minFontSize: 11, maxLineCount: 4, rowCount: 2 };
 
 interface Field {
   label: string;
   value: string;
   columnCount: number;
-  fontSize?: number;
+  isLarge?: boolean;
   symbol?: Markup;
 }
 
-/** A long value gets a smaller type, then a second line, and only then an ellipsis. */
-function renderField({ label, value, columnCount, fontSize = 12, symbol }: Field): Markup {
-  const width = (TITLE_BLOCK_WIDTH * columnCount) / COLUMN_COUNT - FIELD_PADDING;
-  const fittingSize = Math.min(fontSize, width / measureText(value, 1));
-  const twoLineShare = (1.8 * fittingSize) / MIN_FONT_SIZE;
-  const text =
-    twoLineShare < 1 ? truncateText(value, Math.floor(value.length * twoLineShare)) : value;
-  const style = `font-size: ${Math.floor(Math.max(MIN_FONT_SIZE, fittingSize))}px`;
-  return html`<div class="field" style="grid-column: span ${columnCount}">
+/** A long value gets a smaller type, then more lines, and only then an ellipsis. */
+function renderField({ label, value, columnCount, isLarge, symbol }: Field): Markup {
+  const { fontSize, minFontSize, maxLineCount, rowCount } = isLarge ? LARGE_FIELD : SMALL_FIELD;
+  const width = (FRAME_WIDTH * columnCount) / TITLE_BLOCK_COLUMN_COUNT - FIELD_PADDING;
+  const fittingSize = Math.floor(Math.min(fontSize, width / measureText(value, 1)));
+  const style = `font-size: ${Math.max(minFontSize, fittingSize)}px; -webkit-line-clamp: ${maxLineCount}`;
+  return html`<div class="field" style="grid-area: span ${rowCount} / span ${columnCount}">
     ${symbol}
     <div class="label">${label}</div>
-    <div class="value" style="${style}">${text}</div>
+    <div class="value" style="${style}">${value}</div>
   </div>`;
 }
 
@@ -47,7 +45,7 @@ function getProgramsField(
   return {
     label: joinDetails(t('drawing.sheet.programs'), revision),
     value: formatNumberRanges(numbers) || t('drawing.sheet.notPlanned'),
-    columnCount: 6,
+    columnCount: 4,
   };
 }
 
@@ -64,33 +62,33 @@ export function renderTitleBlock(
     return weightKg === null ? '–' : localizer.formatWeight(weightKg);
   };
   const fields: Field[] = [
-    {
-      label: t('common.mark'),
-      value: localizer.formatMark(piece.mark),
-      columnCount: 6,
-      fontSize: 22,
-    },
+    { label: t('common.profile'), value: piece.profile || t('common.noProfile'), columnCount: 5 },
+    { label: t('common.grade'), value: piece.grade || '–', columnCount: 4 },
+    { label: t('drawing.sheet.unitWeight'), value: formatWeight(1), columnCount: 3 },
+    { label: t('drawing.sheet.totalWeight'), value: formatWeight(piece.quantity), columnCount: 2 },
     {
       label: t('common.length'),
       value: localizer.formatLengthWithUnit(piece.lengthMm),
       columnCount: 4,
-      fontSize: 22,
+      isLarge: true,
     },
-    { label: t('common.quantity'), value: String(piece.quantity), columnCount: 2, fontSize: 22 },
-    { label: t('common.profile'), value: piece.profile || t('common.noProfile'), columnCount: 6 },
-    { label: t('common.grade'), value: piece.grade || '–', columnCount: 6 },
-    getProgramsField(piece, facts, options),
-    { label: t('drawing.sheet.unitWeight'), value: formatWeight(1), columnCount: 3 },
-    { label: t('drawing.sheet.totalWeight'), value: formatWeight(piece.quantity), columnCount: 3 },
+    { label: t('common.quantity'), value: String(piece.quantity), columnCount: 2, isLarge: true },
+    {
+      label: t('common.mark'),
+      value: localizer.formatMark(piece.mark),
+      columnCount: 4,
+      isLarge: true,
+    },
     {
       label: joinDetails(t('drawing.sheet.project'), localizer.formatDate(project.updatedAt)),
       value: localizer.formatProjectName(project.name),
-      columnCount: 6,
+      columnCount: 5,
     },
+    getProgramsField(piece, facts, options),
     {
       label: t('drawing.sheet.projection'),
       value: t(`drawing.projections.${projection}`),
-      columnCount: 4,
+      columnCount: 3,
       symbol: trustMarkup(renderSvg(drawProjectionSymbol(projection))),
     },
     { label: t('drawing.sheet.page'), value: pageLabel, columnCount: 2 },

@@ -23,6 +23,14 @@ function doesOutlineDiffer({ lengthMm }: NewPiece, { outlines }: PieceFaces): bo
   return !isNear(max - min, lengthMm, MAX_LENGTH_DIFFERENCE_MM);
 }
 
+/** The start of an outline that has the piece's length, wherever its file put the origin. */
+export function findStart(piece: NewPiece, faces: PieceFaces): number {
+  const { min } = getXInterval(FACES.flatMap((face) => faces.outlines[face].polygons));
+  return min < -TOLERANCE_MM && !doesOutlineDiffer(piece, faces) && !doEndCutsCross(piece, faces)
+    ? min
+    : 0;
+}
+
 function hasHoleOutside({ layers, features }: View): boolean {
   const material = getBounds(layers.flatMap(({ points }) => points));
   return features.some(
