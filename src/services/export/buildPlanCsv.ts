@@ -3,15 +3,16 @@ import type { CutRun } from '@/services/model/plan';
 import { isRemnantProgram } from '@/services/planning/bars';
 import { memoizeByIdentity } from '@/utils/memoize';
 
-import { type CsvRow, formatCsvLength, serializeCsv } from './csv';
+import { type CsvColumn, formatCsvLength, protectText, serializeCsv } from './csv';
 import { listPhysicalCuts, type PhysicalCut } from './physicalCuts';
 import { describeScope, type ExportSelection } from './selection';
 
 export const MAX_CSV_CUT_COUNT = 100_000;
 
-type CsvColumn = [title: string, getCell: (cut: PhysicalCut) => CsvRow[number]];
-
-function listColumns({ project, scope }: ExportSelection, localizer: Localizer): CsvColumn[] {
+function listColumns(
+  { project, scope }: ExportSelection,
+  localizer: Localizer,
+): CsvColumn<PhysicalCut>[] {
   const { t, units, formatNumber } = localizer;
   const words = t('report.csv', { returnObjects: true });
   const scopeText = describeScope(scope, localizer);
@@ -27,10 +28,10 @@ function listColumns({ project, scope }: ExportSelection, localizer: Localizer):
     [t('report.program'), (cut) => cut.programNumber],
     [words.bar, (cut) => cut.barNumber],
     [words.order, (cut) => cut.order],
-    [t('common.mark'), (cut) => cut.cutRun.mark],
+    [t('common.mark'), (cut) => protectText(cut.cutRun.mark)],
     [`${t('common.length')} (${units.lengthSymbol})`, (cut) => formatGeometry(cut.cutRun).length],
-    [t('common.profile'), (cut) => cut.selectedPlan.plan.profile],
-    [t('common.grade'), (cut) => cut.selectedPlan.plan.grade],
+    [t('common.profile'), (cut) => protectText(cut.selectedPlan.plan.profile)],
+    [t('common.grade'), (cut) => protectText(cut.selectedPlan.plan.grade)],
     [
       `${t('report.stockLength')} (${units.lengthSymbol})`,
       (cut) => formatCsvLength(cut.program.stockLengthMm, localizer),
@@ -41,7 +42,7 @@ function listColumns({ project, scope }: ExportSelection, localizer: Localizer):
     [words.flangeEnd, (cut) => formatGeometry(cut.cutRun).flangeEnd],
     [words.source, (cut) => (isRemnantProgram(cut.program) ? words.remnant : words.newBar)],
     [words.status, (cut) => words.statuses[cut.status]],
-    [words.project, () => project.name],
+    [words.project, () => protectText(project.name)],
     [words.scope, () => scopeText],
     [words.revision, (cut) => cut.selectedPlan.plan.revision],
     [words.warning, (cut) => (cut.selectedPlan.isOutOfDate ? outOfDateText : '')],
@@ -50,10 +51,6 @@ function listColumns({ project, scope }: ExportSelection, localizer: Localizer):
 
 /** One row per physical cut. */
 export function buildPlanCsv(selection: ExportSelection, localizer: Localizer): string {
-  const columns = listColumns(selection, localizer);
-  const cellGetters = columns.map(([, getCell]) => getCell);
-  const rows = listPhysicalCuts(selection, MAX_CSV_CUT_COUNT).map((cut) =>
-    cellGetters.map((getCell) => getCell(cut)),
-  );
-  return serializeCsv([columns.map(([title]) => title), ...rows], localizer);
+  const cuts = listPhysicalCuts(selection, MAX_CSV_CUT_COUNT);
+  return serializeCsv(listColumns(selection, localizer), cuts, localizer);
 }

@@ -69,8 +69,7 @@ function buildPlanElement(project: Project, selectedPlan: SelectedPlan): Builder
   const { plan, programs, firstNumber, isOutOfDate } = selectedPlan;
   const { profile, grade, revision, algorithm, goal } = plan;
   const optimal = getPlanProof(plan).isOptimal;
-  const valuation = valuePrograms(programs, resolveMaterial(project, plan));
-  const { weightKg, cost } = valuation;
+  const { weightKg, cost } = valuePrograms(programs, resolveMaterial(project, plan));
   const currency = cost === null ? null : project.settings.currency;
   return {
     ...buildAttributes({

@@ -13,11 +13,26 @@ const BYTE_ORDER_MARK = '\uFEFF';
 /** What Excel would run as a formula. A negative number, such as an angle, is none. */
 const FORMULA_PATTERN = /^(?!-\d+([.,]\d+)?$)[=+\-@\t\r]/;
 
-export type CsvRow = (string | number)[];
+/** What Excel would turn into a date or another number: `1-2`, `3/4`, `007` and `1E5`. */
+const CONVERTIBLE_PATTERN = /^(\d{1,2}[-/]\d{1,4}|0\d+|\d+E\d+)$/i;
 
-export function serializeCsv(rows: CsvRow[], { language }: Localizer): string {
+export type CsvColumn<Row> = [title: string, getCell: (row: Row) => string | number];
+
+/** Prefixes an apostrophe, as formulas get, to a mark or designation that Excel would convert. */
+export function protectText(text: string): string {
+  return CONVERTIBLE_PATTERN.test(text) ? `'${text}` : text;
+}
+
+export function serializeCsv<Row>(
+  columns: CsvColumn<Row>[],
+  rows: Row[],
+  { language }: Localizer,
+): string {
   const delimiter = LOCALES[language].decimalMark === ',' ? ';' : ',';
-  const text = Papa.unparse(rows, { delimiter, escapeFormulae: FORMULA_PATTERN });
+  const fields = columns.map(([title]) => title);
+  const cellGetters = columns.map(([, getCell]) => getCell);
+  const data = rows.map((row) => cellGetters.map((getCell) => getCell(row)));
+  const text = Papa.unparse([fields, ...data], { delimiter, escapeFormulae: FORMULA_PATTERN });
   return `${BYTE_ORDER_MARK}${text}\r\n`;
 }
 

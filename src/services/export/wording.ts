@@ -1,8 +1,11 @@
 // Phrases that several documents share.
 import { joinDetails, type Localizer } from '@/services/i18n/localizer';
 import type { EndAngles } from '@/services/model/angles';
+import type { Plan } from '@/services/model/plan';
 import type { StockUsage } from '@/services/planning/totals';
-import type { Valuation } from '@/services/planning/valuation';
+import type { Valuation, ValuationSum } from '@/services/planning/valuation';
+
+import type { Figure } from './print/blocks';
 
 /** `3` or `3–5`. */
 export function formatRange(first: number, last: number): string {
@@ -51,7 +54,22 @@ export function formatStockUsages(usages: readonly StockUsage[], localizer: Loca
   );
 }
 
-/** `Weight`, or `Weight (incomplete)` for a sum that leaves something out. */
-export function labelSum(label: string, isIncomplete: boolean, { t }: Localizer): string {
-  return isIncomplete ? t('report.incomplete', { label }) : label;
+/** The weight and the cost of several materials. A label says when its sum lacks a value. */
+export function listSumFigures(
+  sum: ValuationSum,
+  currency: string,
+  localizer: Localizer,
+): Figure[] {
+  const { t } = localizer;
+  const { weight, cost } = formatValuation(sum, currency, localizer);
+  const getLabel = (label: string, isIncomplete: boolean): string =>
+    isIncomplete ? t('report.incomplete', { label }) : label;
+  return [
+    { label: getLabel(t('common.weight'), sum.isWeightIncomplete), value: weight },
+    { label: getLabel(t('common.cost'), sum.isCostIncomplete), value: cost },
+  ];
+}
+
+export function formatLatestRevision(plans: readonly Plan[], { t }: Localizer): string {
+  return t('report.revision', { number: Math.max(0, ...plans.map(({ revision }) => revision)) });
 }

@@ -24,6 +24,7 @@ export interface Section {
   opening: Block[];
   /** Starts each later page of the section. */
   continuation: Block[];
+  /** A section with none is left out. */
   groups: BlockGroup[];
   startsPage?: boolean;
 }
@@ -66,8 +67,9 @@ export function paginate(sections: Section[], pageHeight: number): Block[][] {
   }
 
   for (const { opening, continuation, groups, startsPage } of sections) {
+    if (groups.length === 0) continue;
     const maxGroupHeight = pageHeight - sumHeights(continuation);
-    const firstGroupHeight = getStartHeight(groups[0]?.blocks ?? [], maxGroupHeight);
+    const firstGroupHeight = getStartHeight(groups[0].blocks, maxGroupHeight);
     if (startsPage || sumHeights(opening) + firstGroupHeight > freeHeight) startPage([]);
     appendGroup({ blocks: opening }, continuation);
     for (const group of groups) {

@@ -3,7 +3,7 @@ import { joinDetails } from '@/services/i18n/localizer';
 import { sumBy } from '@/utils/collections';
 
 import type { ExportContext } from '../document';
-import { html, trustMarkup } from './html';
+import { html } from './html';
 import { CONTENT_HEIGHT } from './metrics';
 import { type Block, paginate, type Section } from './paginate';
 import { renderDocument } from './renderDocument';
@@ -18,13 +18,11 @@ const FOOTER_COLUMNS: Column[] = [
   { width: 120, className: 'number strong' },
 ];
 
-const BRAND = trustMarkup(
-  '<svg class="logo" width="13" height="13" viewBox="0 0 24 24">' +
-    `<rect width="24" height="24" rx="5" fill="${PRINT_COLORS.ink}"/>` +
-    `<path d="M3 9h10l-4 6H3z" fill="${PRINT_COLORS.paper}"/>` +
-    `<path d="M15.5 9H21v6h-9.5z" fill="${PRINT_COLORS.accent}"/>` +
-    '</svg>Kerfbar',
-);
+const LOGO = html`<svg class="logo" width="13" height="13" viewBox="0 0 100 100">
+  <rect width="100" height="100" rx="22" fill="${PRINT_COLORS.ink}" />
+  <path d="M15 35H58.5L43.5 65H15ZM74.5 35H85V65H59.5Z" fill="${PRINT_COLORS.paper}" />
+  <path d="M72 17H79L46 83H39Z" fill="${PRINT_COLORS.accent}" />
+</svg>`;
 
 interface PagedContent {
   /** The kind of document, such as "Cutting plan". */
@@ -58,7 +56,7 @@ function renderHeader({ projectName, title, subtitle }: PagedContent, date: stri
 }
 
 function renderFooter(legend: string, pageLabel: string): Block {
-  const cells = [BRAND, legend, html`${pageLabel}`];
+  const cells = [html`${LOGO}Kerfbar`, legend, html`${pageLabel}`];
   return renderRow(FOOTER_COLUMNS, cells, { textSize: 'caption', spacing: 12 });
 }
 

@@ -2,7 +2,7 @@ import { sumBy } from '@/utils/collections';
 
 import { html, type Markup } from './html';
 import { CELL_PADDING, CONTENT_WIDTH, TEXT_SIZES, type TextSizeName } from './metrics';
-import { type Block, createBlock } from './paginate';
+import { type Block, createBlock, type Section } from './paginate';
 import { wrapText } from './wrapText';
 
 /** Holds a mark of about 200 characters in the narrowest column, and keeps any row on a page. */
@@ -62,4 +62,26 @@ export function renderRow(columns: Column[], cells: Cell[], style = BODY_ROW): B
 export function renderTableHeader(columns: Column[]): Block {
   const titles = columns.map(({ title = '' }) => title);
   return renderRow(columns, titles, HEADER_ROW);
+}
+
+interface TableContent {
+  heading: Block[];
+  summary?: Block[];
+  columns: Column[];
+  rows: Block[];
+}
+
+/** A section of one table, whose heading and column titles repeat on every page. */
+export function createTableSection({
+  heading,
+  summary = [],
+  columns,
+  rows,
+}: TableContent): Section {
+  const tableHeader = renderTableHeader(columns);
+  return {
+    opening: [...heading, ...summary, tableHeader],
+    continuation: [...heading, tableHeader],
+    groups: rows.map((row) => ({ blocks: [row] })),
+  };
 }

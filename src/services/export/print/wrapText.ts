@@ -21,22 +21,27 @@ function takeFittingText(text: string, width: number, fontSize: number): string 
   return fittingText;
 }
 
+/** Prefers a space, then a hyphen, and otherwise breaks inside a word. */
+function findBreakIndex(text: string, maxIndex: number): number {
+  if (maxIndex === text.length) return maxIndex;
+  const candidates = [text.lastIndexOf(' ', maxIndex), text.lastIndexOf('-', maxIndex - 1) + 1];
+  return candidates.find((index) => index > 1) ?? maxIndex;
+}
+
 /** Stops one line past `maxLineCount`, which is enough to tell that the text is too long. */
 function wrapParagraph(paragraph: string, { width, fontSize, maxLineCount }: TextBox): string[] {
   if (measureText(paragraph, fontSize) <= width) return [paragraph];
   const lines: string[] = [];
   let rest = paragraph.trim();
   while (rest !== '' && lines.length <= maxLineCount) {
-    const fittingLength = takeFittingText(rest, width, fontSize).length;
-    const spaceIndex = fittingLength < rest.length ? rest.lastIndexOf(' ', fittingLength) : -1;
-    const lineLength = spaceIndex > 0 ? spaceIndex : fittingLength;
+    const lineLength = findBreakIndex(rest, takeFittingText(rest, width, fontSize).length);
     lines.push(rest.slice(0, lineLength));
     rest = rest.slice(lineLength).trimStart();
   }
   return lines;
 }
 
-/** Breaks at spaces, or inside a word wider than the box. Text past the last line becomes `…`. */
+/** Returns lines that fit `box`. Text past its last line becomes `…`. */
 export function wrapText(text: string, box: TextBox): string[] {
   const { width, fontSize, maxLineCount } = box;
   const lines = text.split(/[\r\n]+/).flatMap((paragraph) => wrapParagraph(paragraph, box));

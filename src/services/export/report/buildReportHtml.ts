@@ -61,7 +61,7 @@ export function buildReportHtml(
       t(unitSystem === 'MILLIMETRES' ? 'report.legend.metric' : 'report.legend.imperial'),
       t('report.legend.angles'),
     ),
-    sections: sections.filter(({ groups }) => groups.length > 0),
+    sections,
     styles: REPORT_STYLES,
   };
   return renderPagedDocument(content, context, fonts);

@@ -40,7 +40,7 @@ function renderTitle(title: string, program: Program, localizer: Localizer): Blo
 export function createCompactRenderer(localizer: Localizer): ProgramRenderer {
   const { t } = localizer;
   const columns: Column[] = [
-    { title: t('report.cut'), width: 70, className: 'secondary' },
+    { title: t('report.cut'), width: 58, className: 'secondary' },
     ...listCutColumns(localizer, TEXT_SIZES.small.fontSize),
     { title: t('report.doneByBar'), width: TICK_BOXES_WIDTH + 2 * CELL_PADDING },
   ];

@@ -4,6 +4,7 @@ import { getPieceColor } from '@/services/model/pieceColors';
 import type { Plan, Program } from '@/services/model/plan';
 import { getRepeatCount, isRemnantProgram } from '@/services/planning/bars';
 import { type CutRunLayout, getProgramLayout } from '@/services/planning/programLayout';
+import { getLongestBarLength } from '@/services/planning/programStatus';
 
 import { html, type Markup, trustMarkup } from '../print/html';
 import { CELL_PADDING, CONTENT_WIDTH, TEXT_SIZES } from '../print/metrics';
@@ -47,15 +48,16 @@ function renderCutRows(program: Program, columns: Column[], localizer: Localizer
     localizer.t('common.offcut'),
     offcutMm > 0 && describeDisposal(program, localizer),
   );
-  return [...rows, renderRow(columns, ['', offcut, localizer.formatLength(offcutMm)], OFFCUT_ROW)];
+  const offcutCells = ['', localizer.formatLength(offcutMm), '', offcut];
+  return [...rows, renderRow(columns, offcutCells, OFFCUT_ROW)];
 }
 
 /** Each program has a title, its bar drawn to the plan's scale, and a table of its cuts. */
 export function createDrawnRenderer(localizer: Localizer, plan: Plan): ProgramRenderer {
   const { t } = localizer;
-  const scaleLengthMm = Math.max(...plan.programs.map(({ stockLengthMm }) => stockLengthMm));
+  const scaleLengthMm = getLongestBarLength(plan.programs);
   const columns: Column[] = [
-    { title: t('report.cut'), width: 70 },
+    { title: t('report.cut'), width: 50 },
     ...listCutColumns(localizer, TEXT_SIZES.body.fontSize),
     { title: t('report.doneByBar'), width: TICK_BOXES_WIDTH + 2 * CELL_PADDING },
   ];

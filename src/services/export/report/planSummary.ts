@@ -1,10 +1,13 @@
 import { joinDetails, type Localizer } from '@/services/i18n/localizer';
-import { hasGoal } from '@/services/model/plan';
+import { hasGoal, type Program } from '@/services/model/plan';
 import type { Project } from '@/services/model/project';
 import type { SawSettings } from '@/services/model/stock';
+import { isStarted } from '@/services/planning/bars';
 import { resolveMaterial } from '@/services/planning/materials';
+import { listUnstartedBars } from '@/services/planning/programStatus';
 import { getPlanProof } from '@/services/planning/proof';
 import { listUnplannedPieces } from '@/services/planning/quantities';
+import { hasCuttingStarted } from '@/services/planning/summarizeProject';
 import { getTotals, listStockUsage, type Totals } from '@/services/planning/totals';
 import { valuePrograms } from '@/services/planning/valuation';
 import { sumBy } from '@/utils/collections';
@@ -13,6 +16,8 @@ import { renderFact, renderFigures } from '../print/blocks';
 import type { Block } from '../print/paginate';
 import type { SelectedPlan } from '../selection';
 import { formatStockUsages, formatValuation } from '../wording';
+
+const WASTE_PARTS = ['keepMm', 'scrapMm', 'kerfMm', 'trimMm', 'rejectedMm'] as const;
 
 type NamedLength = [name: string, lengthMm: number];
 
@@ -35,25 +40,37 @@ function describeSaw(saw: SawSettings, localizer: Localizer): string {
 
 function describeWaste(totals: Totals, localizer: Localizer): string {
   const { t } = localizer;
-  const parts: NamedLength[] = [
-    [t('report.keptOffcuts'), totals.keepMm],
-    [t('report.scrap'), totals.scrapMm],
-    [t('report.kerfLoss'), totals.kerfMm],
-    [t('common.trim'), totals.trimMm],
-    [t('report.rejectedCuts'), totals.rejectedMm],
-  ];
-  const presentParts = parts.filter(([, lengthMm]) => lengthMm > 0);
-  return describeLengths(presentParts, localizer);
+  const parts = WASTE_PARTS.filter((part) => totals[part] > 0).map((part): NamedLength => [
+    t(`results.breakdown.${part}`),
+    totals[part],
+  ]);
+  return describeLengths(parts, localizer);
 }
 
-/** The proof is about a whole plan and today's job, so a range or a stale plan claims none. */
+/** A proof holds only for a whole plan that is up to date and that was free to use every bar. */
 function describeMethod({ plan, programs, isOutOfDate }: SelectedPlan, { t }: Localizer): string {
-  const hasProof = !isOutOfDate && programs.length === plan.programs.length;
+  const hasProof =
+    !isOutOfDate && programs.length === plan.programs.length && !hasCuttingStarted(plan);
+  const { isOptimal, measure } = getPlanProof(plan);
   return joinDetails(
-    hasProof && t(getPlanProof(plan).isOptimal ? 'report.provenMinimum' : 'report.bestFound'),
+    hasProof && t(`results.proof.${isOptimal ? measure : 'bestFound'}`),
     t(`common.algorithms.${plan.algorithm}`),
     hasGoal(plan.algorithm) && t(`common.goals.${plan.goal}`),
   );
+}
+
+/** A bar on which cutting has started is at the saw already. */
+function renderStockToFetch(programs: Program[], localizer: Localizer): Block[] {
+  const { t } = localizer;
+  const hasStarted = programs.some(({ barGroups }) => barGroups.some(isStarted));
+  const usages = listStockUsage(listUnstartedBars(programs));
+  const newBars = usages.filter(({ isRemnant }) => !isRemnant);
+  const remnants = usages.filter(({ isRemnant }) => isRemnant);
+  const label = t(hasStarted ? 'results.fetch.remainingTitle' : 'results.fetch.title');
+  return [
+    ...renderFact(label, formatStockUsages(newBars, localizer)),
+    ...renderFact(t('report.remnantsToFetch'), formatStockUsages(remnants, localizer)),
+  ];
 }
 
 /** The totals of the selected programs, what to fetch for them, and the saw settings. */
@@ -67,9 +84,6 @@ export function renderPlanSummary(
   const totals = getTotals(programs);
   const valuation = valuePrograms(programs, resolveMaterial(project, plan));
   const { weight, cost } = formatValuation(valuation, project.settings.currency, localizer);
-  const usages = listStockUsage(programs);
-  const newBars = usages.filter(({ isRemnant }) => !isRemnant);
-  const remnants = usages.filter(({ isRemnant }) => isRemnant);
   const unplannedCount = sumBy(listUnplannedPieces(project, plan), ({ quantity }) => quantity);
   const unplannedNote =
     unplannedCount > 0 ? t('report.listedAtEnd', { count: unplannedCount }) : '';
@@ -82,11 +96,10 @@ export function renderPlanSummary(
       { label: t('common.weight'), value: weight },
       { label: t('common.cost'), value: cost },
     ]),
-    ...renderFact(t('report.barsToFetch'), formatStockUsages(newBars, localizer)),
-    ...renderFact(t('report.remnantsToFetch'), formatStockUsages(remnants, localizer)),
+    ...renderStockToFetch(programs, localizer),
     ...renderFact(t('common.waste'), describeWaste(totals, localizer)),
     ...renderFact(t('report.sawSettings'), describeSaw(plan.saw, localizer)),
     ...renderFact(t('report.method'), describeMethod(selectedPlan, localizer)),
-    ...renderFact(t('report.unplanned'), unplannedNote),
+    ...renderFact(t('results.unplanned.title'), unplannedNote),
   ];
 }

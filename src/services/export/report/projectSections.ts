@@ -7,31 +7,17 @@ import { sumBy } from '@/utils/collections';
 
 import { renderFigures, renderHeading, renderWarning } from '../print/blocks';
 import type { Block, Section } from '../print/paginate';
-import { type Column, renderRow, renderTableHeader } from '../print/table';
+import { createTableSection, renderRow } from '../print/table';
 import { type ExportSelection, listSelectedUnplannedPieces, type SelectedPlan } from '../selection';
-import { formatBars, formatValuation, labelSum } from '../wording';
+import { formatBars, formatLatestRevision, formatValuation, listSumFigures } from '../wording';
 
-interface TableContent {
-  title: string;
-  summary: Block[];
-  columns: Column[];
-  rows: string[][];
-}
-
-/** The heading shows the latest revision among the selected plans. */
-function createTableSection(
-  { title, summary, columns, rows }: TableContent,
-  { plans }: ExportSelection,
-  { t }: Localizer,
-): Section {
-  const number = Math.max(0, ...plans.map(({ plan }) => plan.revision));
-  const heading = renderHeading(title, t('report.revision', { number }));
-  const tableHeader = renderTableHeader(columns);
-  return {
-    opening: [...heading, ...summary, tableHeader],
-    continuation: [...heading, tableHeader],
-    groups: rows.map((cells) => ({ blocks: [renderRow(columns, cells)] })),
-  };
+function renderProjectHeading(
+  title: string,
+  selection: ExportSelection,
+  localizer: Localizer,
+): Block[] {
+  const plans = selection.plans.map(({ plan }) => plan);
+  return renderHeading(title, formatLatestRevision(plans, localizer));
 }
 
 function renderProjectSummary(
@@ -41,16 +27,13 @@ function renderProjectSummary(
 ): Block[] {
   const { t } = localizer;
   const totals = getTotals(selection.plans.flatMap(({ programs }) => programs));
-  const sum = sumValuations(valuations);
-  const { weight, cost } = formatValuation(sum, selection.project.settings.currency, localizer);
   const count = sumBy(listSelectedUnplannedPieces(selection), ({ quantity }) => quantity);
   return [
     ...renderFigures([
       { label: t('report.bars'), value: String(totals.barCount) },
       { label: t('report.pieces'), value: String(totals.pieceCount) },
       { label: t('common.efficiency'), value: localizer.formatPercent(totals.efficiencyPct) },
-      { label: labelSum(t('common.weight'), sum.isWeightIncomplete, localizer), value: weight },
-      { label: labelSum(t('common.cost'), sum.isCostIncomplete, localizer), value: cost },
+      ...listSumFigures(sumValuations(valuations), selection.project.settings.currency, localizer),
     ]),
     ...(count > 0 ? renderWarning(t('report.unplannedWarning', { count })) : []),
   ];
@@ -83,7 +66,7 @@ export function createOverviewSection(selection: ExportSelection, localizer: Loc
   const hasCosts = valuations.some(({ cost }) => cost !== null);
   const columns = [
     { title: t('common.profile'), className: 'strong' },
-    { title: t('report.barsToFetch'), width: 170 },
+    { title: t('report.bars'), width: 170 },
     { title: t('report.pieces'), width: 60, className: 'number' },
     { title: t('common.efficiency'), width: 100, className: 'number' },
     { title: t('common.weight'), width: 90, className: 'number' },
@@ -92,11 +75,11 @@ export function createOverviewSection(selection: ExportSelection, localizer: Loc
   const rows = plans.map((selectedPlan, index) => {
     const { currency } = project.settings;
     const { weight, cost } = formatValuation(valuations[index], currency, localizer);
-    return [...listPlanCells(selectedPlan, localizer), weight, cost];
+    return renderRow(columns, [...listPlanCells(selectedPlan, localizer), weight, cost]);
   });
   const summary = renderProjectSummary(selection, valuations, localizer);
-  const content = { title: t('report.overview'), summary, columns, rows };
-  return createTableSection(content, selection, localizer);
+  const heading = renderProjectHeading(t('report.overview'), selection, localizer);
+  return createTableSection({ heading, summary, columns, rows });
 }
 
 /** The section has no groups when every piece is planned. */
@@ -110,13 +93,15 @@ export function createUnplannedSection(selection: ExportSelection, localizer: Lo
     { title: t('common.quantityShort'), width: 60 },
     { title: t('report.reason'), width: 150 },
   ];
-  const rows = listSelectedUnplannedPieces(selection).map(({ piece, quantity, reason }) => [
-    localizer.formatMark(piece.mark),
-    localizer.formatMaterial(piece),
-    localizer.formatLength(piece.lengthMm),
-    `×${quantity}`,
-    reasons[reason],
-  ]);
-  const content = { title: t('report.unplanned'), summary: [], columns, rows };
-  return createTableSection(content, selection, localizer);
+  const rows = listSelectedUnplannedPieces(selection).map(({ piece, quantity, reason }) =>
+    renderRow(columns, [
+      localizer.formatMark(piece.mark),
+      localizer.formatMaterial(piece),
+      localizer.formatLength(piece.lengthMm),
+      `×${quantity}`,
+      reasons[reason],
+    ]),
+  );
+  const heading = renderProjectHeading(t('results.unplanned.title'), selection, localizer);
+  return createTableSection({ heading, columns, rows });
 }

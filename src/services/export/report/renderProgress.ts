@@ -7,7 +7,7 @@ import type { Block } from '../print/paginate';
 import { renderRow, type RowStyle } from '../print/table';
 import { formatRange } from '../wording';
 
-const PROGRESS_ROW: RowStyle = { textSize: 'small', spacing: 6, className: 'progress' };
+const PROGRESS_ROW: RowStyle = { textSize: 'small', spacing: 6, className: 'strong' };
 
 function listProgressPhrases(program: Program, { t }: Localizer): string[] {
   const describeBars = (firstNumber: number, count: number): string =>

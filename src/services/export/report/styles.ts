@@ -16,7 +16,6 @@ export const REPORT_STYLES = `
     text-align: center;
   }
   .program-band { border-top: 1px solid ${rule}; background: ${tint}; }
-  .progress { font-weight: 600; text-align: right; }
   .tick {
     display: inline-block;
     min-width: ${TICK_BOX.minWidth}px;

@@ -1,0 +1,23 @@
+// The phone has Intl and the VM of hermes-engine-cli does not. This stands in for the part that
+// documents use, in en-GB only.
+
+const MONTH_NAMES = 'Jan Feb Mar Apr May Jun Jul Aug Sept Oct Nov Dec'.split(' ');
+
+class NumberFormat {
+  constructor(_, { maximumFractionDigits }) {
+    this.format = (value) =>
+      value.toFixed(maximumFractionDigits).replace(/\B(?=(\d{3})+(?!\d))/g, ',');
+  }
+}
+
+class DateTimeFormat {
+  format(date) {
+    return `${date.getDate()} ${MONTH_NAMES[date.getMonth()]} ${date.getFullYear()}`;
+  }
+}
+
+globalThis.Intl ??= {
+  NumberFormat,
+  DateTimeFormat,
+  getCanonicalLocales: (locales) => [locales].flat(),
+};

@@ -1,0 +1,68 @@
+// Phrases that the order list has on screen and in its documents.
+import { truncateText } from '@/services/drawing/shapes/text';
+import { joinDetails, type Localizer } from '@/services/i18n/localizer';
+import type { PurchaseEntry, PurchaseList, Shortfall } from '@/services/planning/purchaseList';
+import type { Valuation } from '@/services/planning/valuation';
+
+import { formatBars, formatValuation } from '../wording';
+
+const MAX_MARK_LIST_LENGTH = 80;
+
+/** `3,763 kg · €4,327.68`, or as much of it as is known. */
+export function describeValuation(
+  valuation: Valuation,
+  currency: string,
+  localizer: Localizer,
+): string {
+  const { weight, cost } = formatValuation(valuation, currency, localizer);
+  return joinDetails(weight, cost);
+}
+
+export function describeShortfall({ reason, pieceCount }: Shortfall, { t }: Localizer): string {
+  return reason === 'NO_PLAN' || reason === 'AVAILABLE'
+    ? t(`purchaseList.shortfalls.${reason}`, { count: pieceCount })
+    : t(`results.unplanned.${reason}`, { count: pieceCount });
+}
+
+export function formatShortfallMarks({ marks }: Shortfall): string {
+  return truncateText(marks.join(', '), MAX_MARK_LIST_LENGTH);
+}
+
+export function listEntryRemnants({ remnants }: PurchaseEntry, localizer: Localizer): string[] {
+  return remnants.map(({ barCount, lengthMm }) => formatBars(barCount, lengthMm, localizer));
+}
+
+/** One phrase for each reason why the bars of `entry` may not be what the job needs. */
+export function listEntryWarnings(entry: PurchaseEntry, localizer: Localizer): string[] {
+  const warnings = entry.shortfalls.map((shortfall) =>
+    joinDetails(describeShortfall(shortfall, localizer), formatShortfallMarks(shortfall)),
+  );
+  return entry.isOutOfDate ? [localizer.t('purchaseList.outOfDate'), ...warnings] : warnings;
+}
+
+/** Says what the totals leave out. Empty when they cover the whole job. */
+export function describeCoverage(list: PurchaseList, { t }: Localizer): string {
+  const { uncoveredPieceCount, outOfDateCount } = list;
+  const sentences = [
+    uncoveredPieceCount > 0 && t('purchaseList.uncoveredPieces', { count: uncoveredPieceCount }),
+    outOfDateCount > 0 && t('purchaseList.outOfDatePlans', { count: outOfDateCount }),
+  ];
+  return sentences.filter(Boolean).join(' ');
+}
+
+/** Says which sum lacks a value. Empty when none does. */
+export function describeMissingValues(list: PurchaseList, { t }: Localizer): string {
+  const entries = list.entries.filter(({ lines }) => lines.length > 0);
+  const unweighedCount = entries.filter(({ weightKg }) => weightKg === null).length;
+  const unpricedCount = entries.filter(({ cost }) => cost === null).length;
+  const sentences = [
+    list.isWeightIncomplete && t('purchaseList.weightIncomplete', { count: unweighedCount }),
+    list.isCostIncomplete && t('purchaseList.costIncomplete', { count: unpricedCount }),
+  ];
+  return sentences.filter(Boolean).join(' ');
+}
+
+/** Everything that makes the totals incomplete. */
+export function describeOmissions(list: PurchaseList, localizer: Localizer): string {
+  return `${describeCoverage(list, localizer)} ${describeMissingValues(list, localizer)}`.trim();
+}
