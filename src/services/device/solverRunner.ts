@@ -30,8 +30,7 @@ export function createWorkletSolverRunner(): SolverRunner {
 
   return {
     startRun(request, onProgress = () => {}) {
-      // The solver uses no timers, and an event loop would poll for as long as the app runs.
-      runtime ??= createWorkletRuntime({ name: 'solver', enableEventLoop: false });
+      runtime ??= createWorkletRuntime({ name: 'solver' });
       const stopFlag = createSynchronizable(false);
       // Serialisation caches each object by identity, and freezes it in development.
       const requestCopy = structuredClone(request);
