@@ -4,12 +4,13 @@ import { useWindowDimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Notice } from '@/components/ui/Notice';
+import { useReturnCount } from '@/hooks/setup/useReturnCount';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useProject, useProjectEditor } from '@/hooks/useProject';
 import { MAX_ROW_COUNT } from '@/services/model/limits';
 import { getMaterialKey } from '@/services/model/material';
 import type { NewPiece } from '@/services/model/piece';
-import { createPieceDraft } from '@/services/planning/pieceDraft';
+import { resumePieceDraft } from '@/services/planning/pieceDraft';
 import { addPieces, getRemainingRowCount } from '@/services/planning/pieceEdits';
 import type { PieceGroup } from '@/services/planning/pieceList';
 
@@ -28,6 +29,7 @@ export function EntryFooter({ groups, onPieceAdded }: EntryFooterProps): ReactEl
   const { t } = useLocalizer();
   const project = useProject();
   const { editProject } = useProjectEditor();
+  const returnCount = useReturnCount();
   const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
   const freeHeight = useWindowDimensions().height - keyboardHeight;
   const hasRoomForTotals = keyboardHeight === 0 || freeHeight >= MIN_HEIGHT_FOR_TOTALS;
@@ -43,9 +45,9 @@ export function EntryFooter({ groups, onPieceAdded }: EntryFooterProps): ReactEl
       {hasRoomForTotals && <TotalsBar groups={groups} />}
       {getRemainingRowCount(project) > 0 ? (
         <PieceEntryForm
-          // The stored draft follows the job's material, so the form reads it again.
-          key={getMaterialKey(project.settings)}
-          initialDraft={project.pieceDraft ?? createPieceDraft(project)}
+          // Both can change the stored draft, which the form then reads again.
+          key={`${getMaterialKey(project.settings)} ${returnCount}`}
+          initialDraft={resumePieceDraft(project)}
           onAdd={addPiece}
           onDraftChange={(pieceDraft) => editProject((latest) => ({ ...latest, pieceDraft }))}
         />

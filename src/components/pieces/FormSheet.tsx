@@ -1,3 +1,4 @@
+import { usePreventRemove } from 'expo-router/react-navigation';
 import { type ReactElement, useState } from 'react';
 import { Keyboard } from 'react-native';
 
@@ -23,6 +24,9 @@ export function FormSheet(props: FormSheetProps): ReactElement {
     Keyboard.dismiss();
     setIsAsking(true);
   }
+
+  // The iOS back swipe reaches the screen under the sheet.
+  usePreventRemove(hasChanges, askToSave);
 
   const requestClose = hasChanges ? askToSave : onClose;
   return (

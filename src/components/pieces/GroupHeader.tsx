@@ -1,5 +1,5 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SectionIcon } from '@/components/materials/SectionIcon';
@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { SPACING, TOUCH_TARGET } from '@/components/ui/theme';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { joinDetails } from '@/services/i18n/localizer';
-import { getPieceTotals, type PieceGroup } from '@/services/planning/pieceList';
+import { getGroupTotals, type PieceGroup } from '@/services/planning/pieceList';
 
 interface GroupHeaderProps {
   group: PieceGroup;
@@ -23,7 +23,7 @@ interface GroupHeaderProps {
 /** Opens the group's menu or, while rows are being selected, selects the whole group. */
 export function GroupHeader({ group, isSelected, onPress }: GroupHeaderProps): ReactElement {
   const { t, formatMaterial, formatTotalLength } = useLocalizer();
-  const { pieceCount, lengthMm } = useMemo(() => getPieceTotals(group.pieces), [group.pieces]);
+  const { pieceCount, lengthMm } = getGroupTotals(group);
   const name = formatMaterial(group.material);
   const isSelecting = isSelected !== null;
   return (

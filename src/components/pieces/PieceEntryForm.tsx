@@ -19,7 +19,7 @@ export function PieceEntryForm(props: PieceEntryOptions): ReactElement {
   const localizer = useLocalizer();
   const { t } = localizer;
   const { draft, errors, focusRequest, changeDraft, submitDraft } = usePieceEntry(props);
-  const sharedProps = { ...useNextKey(), selectTextOnFocus: true, isErrorMessageHidden: true };
+  const sharedProps = { ...useNextKey(), isErrorMessageHidden: true };
   const markRef = useRef<FieldHandle>(null);
   const lengthRef = useRef<FieldHandle>(null);
   const quantityRef = useRef<FieldHandle>(null);
@@ -38,6 +38,7 @@ export function PieceEntryForm(props: PieceEntryOptions): ReactElement {
           ref={markRef}
           label={t('common.mark')}
           value={draft.mark}
+          selectTextOnFocus
           autoCapitalize="characters"
           maxLength={MAX_TEXT_LENGTH}
           onChangeText={(mark) => changeDraft({ mark })}

@@ -98,6 +98,6 @@ export function PiecesHeader(props: PiecesHeaderProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  searchHeader: { paddingVertical: 2, paddingRight: SPACING.xs },
+  searchHeader: { minHeight: 56, paddingRight: SPACING.xs },
   searchField: { flex: 1, marginRight: SPACING.xs },
 });

@@ -1,41 +1,32 @@
-import { router } from 'expo-router';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
 import { Button, IconButton } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
-import { getProjectHref } from '@/hooks/navigation';
+import { useProjectNavigation } from '@/hooks/calculation/useProjectNavigation';
 import { showToast } from '@/hooks/toast';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useProject, useProjectEditor } from '@/hooks/useProject';
-import { getMaterialKey } from '@/services/model/material';
-import {
-  getPieceTotals,
-  hasPlannablePiece,
-  listUnlockedMaterials,
-  type PieceGroup,
-} from '@/services/planning/pieceList';
+import { type PieceGroup, sumGroupTotals } from '@/services/planning/pieceList';
+import { listWorkloads } from '@/services/planning/workload';
 
 /** The totals of the whole list, Undo and Calculate. */
 export function TotalsBar({ groups }: { groups: PieceGroup[] }): ReactElement {
   const { t, formatTotalLength } = useLocalizer();
-  const { id, pieces, pieceDraft } = useProject();
+  const project = useProject();
+  const { pushScreen } = useProjectNavigation();
   const { canUndo, undoChange } = useProjectEditor();
-  const { pieceCount, lengthMm } = useMemo(() => getPieceTotals(pieces), [pieces]);
-  const canCalculate = useMemo(() => groups.some(hasPlannablePiece), [groups]);
+  const { pieceCount, lengthMm } = sumGroupTotals(groups);
 
   function openCalculation(): void {
-    const materials = listUnlockedMaterials(groups);
+    const workloads = listWorkloads(project);
     Keyboard.dismiss();
-    if (pieceDraft?.lengthText) showToast({ message: t('pieces.entry.notAdded') });
-    router.navigate(
-      materials.length > 1
-        ? getProjectHref(id, 'profile-choice')
-        : getProjectHref(id, 'algorithm', { material: getMaterialKey(materials[0]) }),
-    );
+    if (project.pieceDraft?.lengthText) showToast({ message: t('pieces.entry.notAdded') });
+    if (workloads.length > 1) pushScreen('profile-choice');
+    else pushScreen('algorithm', workloads[0].material);
   }
 
   return (
@@ -54,7 +45,7 @@ export function TotalsBar({ groups }: { groups: PieceGroup[] }): ReactElement {
         trailingIcon={ArrowRight}
         variant="tonal"
         size="small"
-        disabled={!canCalculate}
+        disabled={pieceCount === 0}
         onPress={openCalculation}
       />
     </Row>

@@ -15,10 +15,13 @@ import { findSection } from '@/services/sections/findSection';
 
 import { FieldPair } from './FieldPair';
 
-interface CostFieldsProps {
-  material: Material;
+interface PriceFieldProps {
   /** Applies while the price field is empty. */
   fallbackPricePerKg?: number | null;
+}
+
+function formatPlaceholder(value: number | null, kind: NumberKind, localizer: Localizer): string {
+  return value === null ? '' : formatNumberInput(value, kind, localizer);
 }
 
 function describeWeightSource(
@@ -30,14 +33,31 @@ function describeWeightSource(
   return t(`setup.weightSources.${source}`, { family });
 }
 
-/** The weight, with where it comes from, and the price. */
-export function CostFields({ material, fallbackPricePerKg = null }: CostFieldsProps): ReactElement {
+export function PriceField({ fallbackPricePerKg = null }: PriceFieldProps): ReactElement {
   const localizer = useLocalizer();
-  const { t, units, unitSystem } = localizer;
+  const { currency } = useProject().settings;
+  const { control } = useFormContext<SetupValues>();
+  return (
+    <NumberField
+      control={control}
+      name="pricePerKg"
+      kind="price"
+      label={localizer.t('setup.price')}
+      placeholder={formatPlaceholder(fallbackPricePerKg, 'price', localizer)}
+      suffix={`${currency}/${localizer.units.weight.symbol}`}
+      isOptional
+    />
+  );
+}
+
+/** The weight, with where it comes from, and the price. */
+export function CostFields(props: PriceFieldProps & { material: Material }): ReactElement {
+  const { material, fallbackPricePerKg } = props;
+  const localizer = useLocalizer();
+  const { t, unitSystem } = localizer;
   const project = useProject();
   const { control } = useFormContext<SetupValues>();
-  const formatPlaceholder = (value: number | null, kind: NumberKind): string | undefined =>
-    value === null ? undefined : formatNumberInput(value, kind, localizer);
+  const automaticWeight = getAutomaticWeight(project, material);
   return (
     <Column gap="sm">
       <FieldPair>
@@ -46,18 +66,10 @@ export function CostFields({ material, fallbackPricePerKg = null }: CostFieldsPr
           name="weightPerMetreKg"
           kind="weightPerLength"
           label={t(unitSystem === 'MILLIMETRES' ? 'setup.weightPerMetre' : 'setup.weightPerFoot')}
-          placeholder={formatPlaceholder(getAutomaticWeight(project, material), 'weightPerLength')}
+          placeholder={formatPlaceholder(automaticWeight, 'weightPerLength', localizer)}
           isOptional
         />
-        <NumberField
-          control={control}
-          name="pricePerKg"
-          kind="price"
-          label={t('setup.price')}
-          placeholder={formatPlaceholder(fallbackPricePerKg, 'price')}
-          suffix={`${project.settings.currency}/${units.weight.symbol}`}
-          isOptional
-        />
+        <PriceField fallbackPricePerKg={fallbackPricePerKg} />
       </FieldPair>
       <Text variant="caption" color="textSecondary">
         {describeWeightSource(resolveMaterial(project, material), localizer)}

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 
 import { Button } from '@/components/ui/Button';
@@ -9,13 +9,19 @@ import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { getProjectHref, navigateBack } from '@/hooks/navigation';
+import { useRememberStock } from '@/hooks/setup/useRememberStock';
 import { useSetupForm } from '@/hooks/setup/useSetupForm';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useProject, useProjectEditor } from '@/hooks/useProject';
-import { getJobValues, setJobValues } from '@/services/planning/jobSetup';
+import {
+  getJobValues,
+  hasJobMaterial,
+  isSameStock,
+  setJobValues,
+} from '@/services/planning/jobSetup';
 import { getMaterialSettings } from '@/services/planning/materials';
 
-import { CostFields } from './CostFields';
+import { CostFields, PriceField } from './CostFields';
 import { OverridingMaterials } from './OverridingMaterials';
 import { ProjectCard } from './ProjectCard';
 import { RememberedStockOffer } from './RememberedStockOffer';
@@ -32,6 +38,8 @@ export function JobSetupScreen({ isEditing }: JobSetupScreenProps): ReactElement
   const project = useProject();
   const { settings } = project;
   const { editProject } = useProjectEditor();
+  const rememberStock = useRememberStock();
+  const [initialStock] = useState(settings.stockItems);
   const form = useSetupForm({
     material: settings,
     storedValues: getJobValues(project),
@@ -40,6 +48,9 @@ export function JobSetupScreen({ isEditing }: JobSetupScreenProps): ReactElement
   const followsJobStock = getMaterialSettings(project, settings).stockItems === null;
 
   function openPieces(): void {
+    // The form could not remember a stock that was entered before its profile.
+    const { profile, stockItems } = settings;
+    if (!isSameStock(stockItems, initialStock)) rememberStock(profile, stockItems);
     // A new project is stored from its first edit on, which accepting every default must be too.
     editProject((latest) => latest);
     router.navigate(getProjectHref(project.id, 'pieces'));
@@ -74,8 +85,9 @@ export function JobSetupScreen({ isEditing }: JobSetupScreenProps): ReactElement
           </Card>
           <SectionHeader title={t('setup.weightAndCost')} />
           <Card>
-            <CostFields material={settings} />
+            {hasJobMaterial(project) ? <CostFields material={settings} /> : <PriceField />}
             <OverridingMaterials setting="pricePerKg" />
+            <OverridingMaterials setting="weightPerMetreKg" />
           </Card>
         </ScrollContent>
       </FormProvider>

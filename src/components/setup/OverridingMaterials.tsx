@@ -9,18 +9,22 @@ import { getProjectHref } from '@/hooks/navigation';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useProject } from '@/hooks/useProject';
 import { getMaterialKey } from '@/services/model/material';
-import { listOverridingMaterials } from '@/services/planning/jobSetup';
+import { listOverridingMaterials, type MaterialSettingName } from '@/services/planning/jobSetup';
 import { resolveMaterial } from '@/services/planning/materials';
 
 import { ChipRow } from './ChipRow';
 
-const MESSAGE_KEYS = { stockItems: 'setup.ownStock', pricePerKg: 'setup.ownPrice' } as const;
+const MESSAGE_KEYS = {
+  stockItems: 'setup.ownStock',
+  weightPerMetreKg: 'setup.ownWeight',
+  pricePerKg: 'setup.ownPrice',
+} as const;
 
 /** Names the materials that ignore a default of the job, and leads to their own values. */
 export function OverridingMaterials({
   setting,
 }: {
-  setting: keyof typeof MESSAGE_KEYS;
+  setting: MaterialSettingName;
 }): ReactElement | null {
   const { t, formatMaterial } = useLocalizer();
   const project = useProject();
@@ -28,7 +32,7 @@ export function OverridingMaterials({
   if (materials.length === 0) return null;
   return (
     <Column>
-      <Text variant="caption" weight="medium" color="warning">
+      <Text variant="caption" weight="medium">
         {t(MESSAGE_KEYS[setting], { count: materials.length })}
       </Text>
       <ChipRow>

@@ -61,6 +61,8 @@ export function ProjectCard(): ReactElement {
   const { editProject } = useProjectEditor();
   const [typedMaterial, setTypedMaterial] = useState(getMaterial(settings));
   const profileRef = useRef<FieldHandle>(null);
+  // Another screen can change the material while this one stays mounted below it.
+  const isTypedCurrent = isSameMaterial(normalizeMaterial(typedMaterial), settings);
 
   function changeMaterial(material: Material): void {
     setTypedMaterial(material);
@@ -78,7 +80,11 @@ export function ProjectCard(): ReactElement {
         onChangeText={(text) => editProject((project) => ({ ...project, name: text }))}
         onSubmitEditing={() => profileRef.current?.focus()}
       />
-      <MaterialFields value={typedMaterial} onChange={changeMaterial} profileRef={profileRef} />
+      <MaterialFields
+        value={isTypedCurrent ? typedMaterial : getMaterial(settings)}
+        onChange={changeMaterial}
+        profileRef={profileRef}
+      />
       <ListedPiecesNote />
     </Card>
   );

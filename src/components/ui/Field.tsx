@@ -19,6 +19,7 @@ import { useLocalizer } from '@/hooks/useLocalizer';
 import { Column } from './Flex';
 import { MAX_FONT_SCALE, Text } from './Text';
 import { createStyles, FONT_FAMILIES, RADII, SPACING, TOUCH_TARGET, useColors } from './theme';
+import { useIsNarrow } from './useIsNarrow';
 
 export interface FieldHandle {
   focus: () => void;
@@ -75,6 +76,7 @@ export function Field({
   const styles = useStyles();
   const colors = useColors();
   const { t } = useLocalizer();
+  const inset = useIsNarrow() ? SPACING.sm : SPACING.md;
   const [isFocused, setIsFocused] = useState(false);
   const inputRef = useRef<TextInput>(null);
   useImperativeHandle(ref, () => ({ focus: () => inputRef.current?.focus() }), []);
@@ -88,7 +90,7 @@ export function Field({
         onPress={() => inputRef.current?.focus()}
         style={[styles.box, isFocused && styles.focused, Boolean(errorMessage) && styles.invalid]}
       >
-        {leading && <Column style={styles.leading}>{leading}</Column>}
+        {leading && <Column style={{ paddingLeft: inset }}>{leading}</Column>}
         <TextInput
           ref={inputRef}
           aria-label={label}
@@ -108,11 +110,15 @@ export function Field({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, Boolean(suffix) && styles.inputBeforeSuffix]}
+          style={[
+            styles.input,
+            { paddingLeft: inset, paddingRight: SPACING.xs },
+            inputProps.value === '' && styles.placeholder,
+          ]}
           {...inputProps}
         />
         {Boolean(suffix) && (
-          <Text variant="detail" color="textSecondary" style={styles.suffix}>
+          <Text variant="detail" color="textSecondary" style={{ paddingRight: inset }}>
             {suffix}
           </Text>
         )}
@@ -140,14 +146,12 @@ const useStyles = createStyles((colors) => ({
   },
   focused: { padding: 0, borderWidth: 2, borderColor: colors.accent },
   invalid: { borderColor: colors.error },
-  leading: { paddingLeft: SPACING.md },
   input: {
     flex: 1,
     minWidth: 0,
     minHeight: TOUCH_TARGET,
     // Overlaps the border, so that the box is no higher than the touch target.
     marginVertical: -2,
-    paddingHorizontal: SPACING.md,
     paddingVertical: 0,
     fontFamily: FONT_FAMILIES.medium,
     fontSize: 17,
@@ -156,6 +160,5 @@ const useStyles = createStyles((colors) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  inputBeforeSuffix: { paddingRight: SPACING.xs },
-  suffix: { paddingRight: SPACING.md },
+  placeholder: { fontFamily: FONT_FAMILIES.regular },
 }));

@@ -2,16 +2,13 @@ import { useEffect, useEffectEvent } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
 import { useProjectEditor } from '@/hooks/useProject';
-import { useStores } from '@/hooks/useStores';
 import { getMaterialKey, type Material } from '@/services/model/material';
 import type { Project } from '@/services/model/project';
-import {
-  isSameStock,
-  rememberStock,
-  type SetupValues,
-  setupValuesSchema,
-} from '@/services/planning/jobSetup';
+import { isSameStock, type SetupValues, setupValuesSchema } from '@/services/planning/jobSetup';
 import { replaceInvalidValues } from '@/utils/replaceInvalidValues';
+
+import { useRememberStock } from './useRememberStock';
+import { useReturnCount } from './useReturnCount';
 
 /** Keeps an error from flashing while a valid value is only partly typed. */
 const ERROR_DELAY_MS = 700;
@@ -30,7 +27,8 @@ interface SetupFormOptions {
 export function useSetupForm(options: SetupFormOptions): UseFormReturn<SetupValues> {
   const { material, storedValues, setValues } = options;
   const { editProject } = useProjectEditor();
-  const { settingsStore } = useStores();
+  const rememberStock = useRememberStock();
+  const returnCount = useReturnCount();
   const form = useForm({ defaultValues: storedValues, mode: 'all', delayError: ERROR_DELAY_MS });
   const materialKey = getMaterialKey(material);
   const { reset, subscribe, trigger } = form;
@@ -43,10 +41,7 @@ export function useSetupForm(options: SetupFormOptions): UseFormReturn<SetupValu
     const hasChanged = (name: keyof SetupValues): boolean =>
       name === 'stockItems' ? hasStockChanged : values[name] !== previousValues[name];
     if (names.some(hasChanged)) editProject((project) => setValues(project, values));
-    if (hasStockChanged && material.profile) {
-      const { updateValue } = settingsStore.getState();
-      updateValue((settings) => rememberStock(settings, material.profile, values.stockItems));
-    }
+    if (hasStockChanged) rememberStock(material.profile, values.stockItems);
   });
 
   useEffect(() => {
@@ -68,7 +63,7 @@ export function useSetupForm(options: SetupFormOptions): UseFormReturn<SetupValu
         if (invalidNames.length > 0) void trigger(invalidNames);
       },
     });
-  }, [materialKey, reset, subscribe, trigger]);
+  }, [materialKey, returnCount, reset, subscribe, trigger]);
 
   return form;
 }

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
 import type { AppSettings } from '@/services/model/appSettings';
-import type { Material } from '@/services/model/material';
-import type { Project } from '@/services/model/project';
+import { isSameMaterial, type Material } from '@/services/model/material';
+import type { MaterialSettings, Project } from '@/services/model/project';
 import {
   type SawSettings,
   sawSettingsSchema,
@@ -13,6 +13,7 @@ import { priceSchema, weightPerMetreSchema } from '@/services/model/values';
 import { roundLength } from '@/utils/units';
 
 import {
+  getMaterialPieces,
   getMaterialSettings,
   listMaterials,
   resolveMaterial,
@@ -23,6 +24,7 @@ import { updateJobSettings } from './projectEdits';
 const ALLOWANCE_NAMES = ['kerfMm', 'trimMm', 'clampMm'] as const;
 
 export type AllowanceName = (typeof ALLOWANCE_NAMES)[number];
+export type MaterialSettingName = Exclude<keyof MaterialSettings, keyof Material>;
 
 /** The values of Job setup, and of one material's Stock and price. */
 export interface SetupValues extends SawSettings {
@@ -110,13 +112,22 @@ export function setJobValues(project: Project, values: SetupValues): Project {
   return updateJobSettings(weighedProject, { stockItems, pricePerKg, saw });
 }
 
-/** Lists the materials that the job's default for `setting` does not apply to. */
+/** False for an imported job that names no profile, where a weight would apply to nothing. */
+export function hasJobMaterial(project: Project): boolean {
+  const { settings, pieces } = project;
+  const hasPieces = getMaterialPieces(project, settings).length > 0;
+  return hasPieces || settings.profile !== '' || pieces.length === 0;
+}
+
+/** Lists the materials that Job setup's value for `setting` does not apply to. */
 export function listOverridingMaterials(
   project: Project,
-  setting: 'stockItems' | 'pricePerKg',
+  setting: MaterialSettingName,
 ): Material[] {
-  return listMaterials(project).filter(
-    (material) => getMaterialSettings(project, material)[setting] !== null,
+  return listMaterials(project).filter((material) =>
+    setting === 'weightPerMetreKg'
+      ? !isSameMaterial(material, project.settings)
+      : getMaterialSettings(project, material)[setting] !== null,
   );
 }
 

@@ -2,8 +2,9 @@ import type { Localizer } from '@/services/i18n/localizer';
 import { parseNumberInput } from '@/services/i18n/numberInput';
 import { SQUARE_ENDS } from '@/services/model/angles';
 import { getMaterial } from '@/services/model/material';
-import { createNewPiece, type NewPiece } from '@/services/model/piece';
+import { createNewPiece, type NewPiece, type Piece } from '@/services/model/piece';
 import type { PieceDraft, Project } from '@/services/model/project';
+import { memoizeByIdentity } from '@/utils/memoize';
 
 const FIRST_MARK = 'B1';
 const LAST_NUMBER_PATTERN = /\d{1,9}(?=\D*$)/;
@@ -23,25 +24,35 @@ export function incrementMark(mark: string): string {
   );
 }
 
-function findUnusedMark({ pieces }: Project): string {
-  const usedMarks = new Set(pieces.map(({ mark }) => mark));
-  const lastMark = pieces[pieces.length - 1]?.mark ?? '';
-  let mark = LAST_NUMBER_PATTERN.test(lastMark) ? lastMark : FIRST_MARK;
-  while (usedMarks.has(mark)) mark = incrementMark(mark);
+const getUsedMarks = memoizeByIdentity(
+  (pieces: Piece[]) => new Set(pieces.map(({ mark }) => mark)),
+);
+
+/** Counts up from `firstMark` to a mark that no row has. */
+function findUnusedMark({ pieces }: Project, firstMark: string): string {
+  const usedMarks = getUsedMarks(pieces);
+  let mark = firstMark;
+  while (usedMarks.has(mark) && LAST_NUMBER_PATTERN.test(mark)) mark = incrementMark(mark);
   return mark;
 }
 
 /** Starts a row in the job's material or, when the job names no profile, in the last row's. */
 export function createPieceDraft(project: Project): PieceDraft {
   const { settings, pieces } = project;
-  const material = settings.profile ? settings : (pieces[pieces.length - 1] ?? settings);
+  const lastRow = pieces[pieces.length - 1] ?? { ...settings, mark: FIRST_MARK };
   return {
-    ...getMaterial(material),
-    mark: findUnusedMark(project),
+    ...getMaterial(settings.profile ? settings : lastRow),
+    mark: findUnusedMark(project, lastRow.mark),
     lengthText: '',
     quantityText: '',
     angles: SQUARE_ENDS,
   };
+}
+
+/** Returns the stored draft. While it has no length, its mark skips those added elsewhere. */
+export function resumePieceDraft(project: Project): PieceDraft {
+  const draft = project.pieceDraft ?? createPieceDraft(project);
+  return draft.lengthText ? draft : { ...draft, mark: findUnusedMark(project, draft.mark) };
 }
 
 /** Starts the row that follows `draft`. The material and the angles carry over. */

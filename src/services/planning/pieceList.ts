@@ -1,10 +1,11 @@
 import type { Localizer } from '@/services/i18n/localizer';
-import { type Material, normalizeDesignation } from '@/services/model/material';
+import { normalizeDesignation } from '@/services/model/material';
 import type { Piece } from '@/services/model/piece';
 import type { Plan } from '@/services/model/plan';
 import type { Project } from '@/services/model/project';
 import type { SawSettings } from '@/services/model/stock';
 import { sumBy } from '@/utils/collections';
+import { sumDecimals } from '@/utils/decimal';
 import { memoizeByIdentity } from '@/utils/memoize';
 import { scaleLength, unscaleLength } from '@/utils/units';
 
@@ -41,29 +42,26 @@ export function listPieceGroups(project: Project): PieceGroup[] {
     .filter(({ pieces }) => pieces.length > 0);
 }
 
-/** Leaves out locked rows, as a calculation does. */
-export function getPieceTotals(pieces: readonly Piece[]): PieceTotals {
-  const unlockedPieces = pieces.filter(({ isLocked }) => !isLocked);
-  const scaledLength = sumBy(
-    unlockedPieces,
-    (piece) => scaleLength(piece.lengthMm) * piece.quantity,
-  );
+/** Leaves out the rows that are locked or too long, as a calculation does. */
+export const getGroupTotals = memoizeByIdentity(
+  ({ material, saw, pieces }: PieceGroup): PieceTotals => {
+    const plannablePieces = pieces.filter(
+      ({ isLocked, lengthMm }) => !isLocked && !isTooLong(lengthMm, material.stockItems, saw),
+    );
+    const scaledLength = sumBy(plannablePieces, (row) => scaleLength(row.lengthMm) * row.quantity);
+    return {
+      pieceCount: sumBy(plannablePieces, ({ quantity }) => quantity),
+      lengthMm: unscaleLength(scaledLength),
+    };
+  },
+);
+
+export function sumGroupTotals(groups: readonly PieceGroup[]): PieceTotals {
+  const totals = groups.map(getGroupTotals);
   return {
-    pieceCount: sumBy(unlockedPieces, ({ quantity }) => quantity),
-    lengthMm: unscaleLength(scaledLength),
+    pieceCount: sumBy(totals, ({ pieceCount }) => pieceCount),
+    lengthMm: sumDecimals(totals, ({ lengthMm }) => lengthMm).toNumber(),
   };
-}
-
-export function hasPlannablePiece({ material, saw, pieces }: PieceGroup): boolean {
-  return pieces.some(
-    ({ isLocked, lengthMm }) => !isLocked && !isTooLong(lengthMm, material.stockItems, saw),
-  );
-}
-
-export function listUnlockedMaterials(groups: readonly PieceGroup[]): Material[] {
-  return groups
-    .filter(({ pieces }) => pieces.some(({ isLocked }) => !isLocked))
-    .map(({ material }) => material);
 }
 
 const getSearchTextBuilder = memoizeByIdentity(({ formatLength }: Localizer) =>

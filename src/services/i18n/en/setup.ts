@@ -41,7 +41,10 @@ export const setup = {
   ownStock_other: 'These {{count}} profiles use their own stock instead:',
   ownPrice_one: 'This profile uses its own price instead:',
   ownPrice_other: 'These {{count}} profiles use their own price instead:',
-  newPiecesOnly: 'Profile, grade and weight apply to the pieces that you type next.',
+  ownWeight_one: 'This profile has its own weight:',
+  ownWeight_other: 'These {{count}} profiles have their own weight:',
+  newPiecesOnly:
+    'The profile and grade are for the pieces that you type next. Listed pieces keep theirs.',
   applyToPieces: 'Change the listed pieces to {{material}}',
   materialMissing: 'This profile is no longer in the project',
 

@@ -43,7 +43,10 @@ export const setup: Catalogue['setup'] = {
   ownStock_other: 'Estos {{count}} perfiles usan sus propias barras:',
   ownPrice_one: 'Este perfil usa su propio precio:',
   ownPrice_other: 'Estos {{count}} perfiles usan su propio precio:',
-  newPiecesOnly: 'El perfil, la calidad y el peso valen para las próximas piezas que escriba.',
+  ownWeight_one: 'Este perfil tiene su propio peso:',
+  ownWeight_other: 'Estos {{count}} perfiles tienen su propio peso:',
+  newPiecesOnly:
+    'El perfil y la calidad valen para las próximas piezas que escriba. Las de la lista conservan los suyos.',
   applyToPieces: 'Cambiar las piezas de la lista a {{material}}',
   materialMissing: 'Este perfil ya no está en el proyecto',
 

@@ -37,13 +37,16 @@ export const setup: Catalogue['setup'] = {
   },
 
   materialTitle: 'Stock et prix',
-  useJobStock: 'Reprendre le stock du débit : {{stock}}',
+  useJobStock: 'Reprendre le stock du débit\u00A0: {{stock}}',
   followsJobStock: 'C’est le stock du débit. Une modification ici ne vaut que pour ce profilé.',
-  ownStock_one: 'Ce profilé utilise son propre stock :',
-  ownStock_other: 'Ces {{count}} profilés utilisent leur propre stock :',
-  ownPrice_one: 'Ce profilé utilise son propre prix :',
-  ownPrice_other: 'Ces {{count}} profilés utilisent leur propre prix :',
-  newPiecesOnly: 'Le profilé, la nuance et le poids valent pour les prochaines pièces saisies.',
+  ownStock_one: 'Ce profilé utilise son propre stock\u00A0:',
+  ownStock_other: 'Ces {{count}} profilés utilisent leur propre stock\u00A0:',
+  ownPrice_one: 'Ce profilé utilise son propre prix\u00A0:',
+  ownPrice_other: 'Ces {{count}} profilés utilisent leur propre prix\u00A0:',
+  ownWeight_one: 'Ce profilé a son propre poids\u00A0:',
+  ownWeight_other: 'Ces {{count}} profilés ont leur propre poids\u00A0:',
+  newPiecesOnly:
+    'Le profilé et la nuance valent pour les prochaines pièces saisies. Celles de la liste gardent les leurs.',
   applyToPieces: 'Passer les pièces de la liste en {{material}}',
   materialMissing: 'Ce profilé n’est plus dans le projet',
 

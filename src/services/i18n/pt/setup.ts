@@ -43,7 +43,10 @@ export const setup: Catalogue['setup'] = {
   ownStock_other: 'Estes {{count}} perfis usam o seu próprio stock:',
   ownPrice_one: 'Este perfil usa o seu próprio preço:',
   ownPrice_other: 'Estes {{count}} perfis usam o seu próprio preço:',
-  newPiecesOnly: 'O perfil, a qualidade e o peso valem para as próximas peças que escrever.',
+  ownWeight_one: 'Este perfil tem o seu próprio peso:',
+  ownWeight_other: 'Estes {{count}} perfis têm o seu próprio peso:',
+  newPiecesOnly:
+    'O perfil e a qualidade valem para as próximas peças que escrever. As da lista mantêm os seus.',
   applyToPieces: 'Mudar as peças da lista para {{material}}',
   materialMissing: 'Este perfil já não está no projeto',
 
