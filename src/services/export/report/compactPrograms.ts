@@ -1,6 +1,5 @@
 import { joinDetails, type Localizer } from '@/services/i18n/localizer';
 import type { Program } from '@/services/model/plan';
-import { getRepeatCount, isRemnantProgram } from '@/services/planning/bars';
 import { getProgramLayout } from '@/services/planning/programLayout';
 
 import { CELL_PADDING, TEXT_SIZES } from '../print/metrics';
@@ -8,14 +7,13 @@ import type { Block } from '../print/paginate';
 import { type Column, renderRow, renderTableHeader, type RowStyle } from '../print/table';
 import { formatBars, formatRange } from '../wording';
 import { listCutCells, listCutColumns } from './cutCells';
-import { describeDisposal } from './describeDisposal';
+import { describeDisposal, describeStock } from './programWording';
 import { renderProgress } from './renderProgress';
 import { renderTickBoxes } from './tickBoxes';
 import type { ProgramRenderer } from './types';
 
 const TICK_BOXES_WIDTH = 136;
 const TITLE_COLUMNS: Column[] = [
-  { width: 190, className: 'strong' },
   { className: 'strong' },
   { width: 250, className: 'number' },
 ];
@@ -25,15 +23,12 @@ const CUT_ROW: RowStyle = { textSize: 'small', spacing: 1 };
 function renderTitle(title: string, program: Program, localizer: Localizer): Block {
   const { t, formatLengthWithUnit } = localizer;
   const { offcutMm } = getProgramLayout(program);
-  const stock = joinDetails(
-    formatBars(getRepeatCount(program), program.stockLengthMm, localizer),
-    isRemnantProgram(program) && t('report.remnant'),
-  );
+  const stock = describeStock(program, localizer);
   const offcut = joinDetails(
     `${t('common.offcut')} ${formatLengthWithUnit(offcutMm)}`,
     offcutMm > 0 && describeDisposal(program, localizer),
   );
-  return renderRow(TITLE_COLUMNS, [title, stock, offcut], TITLE_ROW);
+  return renderRow(TITLE_COLUMNS, [joinDetails(title, stock), offcut], TITLE_ROW);
 }
 
 /** All programs share one table, in which a band starts each program. */

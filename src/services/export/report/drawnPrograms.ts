@@ -2,7 +2,6 @@ import { renderBarSvg } from '@/services/drawing/bar/renderBarSvg';
 import { joinDetails, type Localizer } from '@/services/i18n/localizer';
 import { getPieceColor } from '@/services/model/pieceColors';
 import type { Plan, Program } from '@/services/model/plan';
-import { getRepeatCount, isRemnantProgram } from '@/services/planning/bars';
 import { type CutRunLayout, getProgramLayout } from '@/services/planning/programLayout';
 import { getLongestBarLength } from '@/services/planning/programStatus';
 
@@ -12,7 +11,7 @@ import { type Block, createBlock, createGap } from '../print/paginate';
 import { type Column, renderRow, renderTableHeader, type RowStyle } from '../print/table';
 import { formatBars, formatRange } from '../wording';
 import { listCutCells, listCutColumns } from './cutCells';
-import { describeDisposal } from './describeDisposal';
+import { describeDisposal, describeStock } from './programWording';
 import { renderProgress } from './renderProgress';
 import { renderTickBoxes } from './tickBoxes';
 import type { ProgramRenderer } from './types';
@@ -30,10 +29,7 @@ function renderOrderBadge({ firstOrder, lastOrder, colorIndex }: CutRunLayout): 
 }
 
 function renderTitle(title: string, program: Program, localizer: Localizer): Block[] {
-  const stock = joinDetails(
-    isRemnantProgram(program) && localizer.t('report.remnant'),
-    formatBars(getRepeatCount(program), program.stockLengthMm, localizer),
-  );
+  const stock = describeStock(program, localizer);
   return [createGap(10), renderRow(TITLE_COLUMNS, [title, stock], TITLE_ROW)];
 }
 
@@ -57,7 +53,7 @@ export function createDrawnRenderer(localizer: Localizer, plan: Plan): ProgramRe
   const { t } = localizer;
   const scaleLengthMm = getLongestBarLength(plan.programs);
   const columns: Column[] = [
-    { title: t('report.cut'), width: 50 },
+    { title: t('report.cut'), width: 62 },
     ...listCutColumns(localizer, TEXT_SIZES.body.fontSize),
     { title: t('report.doneByBar'), width: TICK_BOXES_WIDTH + 2 * CELL_PADDING },
   ];

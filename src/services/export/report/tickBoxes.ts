@@ -5,7 +5,8 @@ import type { CutRunLayout } from '@/services/planning/programLayout';
 
 import { html, type Markup } from '../print/html';
 
-export const TICK_BOX = { minWidth: 14, gap: 3, padding: 2, fontSize: 7 };
+/** Android's WebView enlarges text that is smaller than 8 px. */
+export const TICK_BOX = { minWidth: 14, gap: 3, padding: 2, fontSize: 8 };
 
 function countBarsPast({ barGroups }: Program, order: number): number {
   return countBars(barGroups.filter(({ completedCutCount }) => completedCutCount >= order));

@@ -36,7 +36,6 @@ export const report = {
 
   program: 'Program',
   stockLength: 'Stock length',
-  remnant: 'Offcut from the rack',
   cut: 'Cut',
   startAngle: 'Start',
   endAngle: 'End',

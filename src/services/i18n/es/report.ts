@@ -38,7 +38,6 @@ export const report: Catalogue['report'] = {
 
   program: 'Programa',
   stockLength: 'Longitud de barra',
-  remnant: 'Retal de la estantería',
   cut: 'Corte',
   startAngle: 'Inicio',
   endAngle: 'Final',

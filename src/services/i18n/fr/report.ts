@@ -38,7 +38,6 @@ export const report: Catalogue['report'] = {
 
   program: 'Programme',
   stockLength: 'Longueur de barre',
-  remnant: 'Chute du râtelier',
   cut: 'Coupe',
   startAngle: 'Début',
   endAngle: 'Fin',

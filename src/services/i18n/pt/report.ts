@@ -38,7 +38,6 @@ export const report: Catalogue['report'] = {
 
   program: 'Programa',
   stockLength: 'Comprimento da barra',
-  remnant: 'Sobra da estante',
   cut: 'Corte',
   startAngle: 'Início',
   endAngle: 'Fim',
