@@ -29,6 +29,8 @@ export interface NormalizedProblem {
   byMark: Instance;
   /** Item `i` of `bySize` is items `markOffsets[i]` to `markOffsets[i + 1] - 1` of `byMark`. */
   markOffsets: number[];
+  /** For each item of `byMark`, its index in `bySize`. */
+  sizeIndices: number[];
   /** The origin of each item of `byMark`. */
   marks: Mark[];
   /** The problem's index of each stock item. */
@@ -77,20 +79,23 @@ function listAvailableStockIndices(stockItems: StockItem[]): number[] {
     );
 }
 
-function mergeEqualSizes(byMark: Instance): Pick<NormalizedProblem, 'bySize' | 'markOffsets'> {
+function mergeEqualSizes(
+  byMark: Instance,
+): Pick<NormalizedProblem, 'bySize' | 'markOffsets' | 'sizeIndices'> {
   const sizes: number[] = [];
   const demands: number[] = [];
   const markOffsets: number[] = [];
-  byMark.sizes.forEach((size, index) => {
+  const sizeIndices = byMark.sizes.map((size, index) => {
     if (index === 0 || size !== byMark.sizes[index - 1]) {
       sizes.push(size);
       demands.push(0);
       markOffsets.push(index);
     }
     demands[demands.length - 1] += byMark.demands[index];
+    return sizes.length - 1;
   });
   markOffsets.push(byMark.sizes.length);
-  return { bySize: { sizes, demands, stockItems: byMark.stockItems }, markOffsets };
+  return { bySize: { sizes, demands, stockItems: byMark.stockItems }, markOffsets, sizeIndices };
 }
 
 /** Sorts items and stock, drops what cannot be used, and divides by the sizes' common divisor. */
@@ -112,9 +117,9 @@ export function normalizeProblem(problem: Problem): NormalizedProblem {
       return { capacity: Math.floor(capacity / divisor), cost, availableCount };
     }),
   };
-  const { bySize, markOffsets } = mergeEqualSizes(byMark);
+  const { bySize, markOffsets, sizeIndices } = mergeEqualSizes(byMark);
   const hasOversizedItem = marks.length < allMarks.length;
-  return { bySize, byMark, markOffsets, marks, stockIndices, hasOversizedItem };
+  return { bySize, byMark, markOffsets, sizeIndices, marks, stockIndices, hasOversizedItem };
 }
 
 /** Translates a column of `byMark` back to the indices of the problem. */

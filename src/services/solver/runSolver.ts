@@ -19,6 +19,8 @@ interface ProgressThrottle {
 
 const PROGRESS_INTERVAL_MS = 100;
 const STOP_POLL_INTERVAL_MS = 20;
+/** The goal phase counts as converged after this share of `goalTimeoutMs` without improvement. */
+const STAGNATION_RATIO = 0.3;
 
 function createProgressThrottle(host: SolverHost): ProgressThrottle {
   let pendingProgress: SolverProgress | null = null;
@@ -48,7 +50,8 @@ function createProgressThrottle(host: SolverHost): ProgressThrottle {
 export function runSolver(request: SolverRequest, host: SolverHost): Solution {
   const throttle = createProgressThrottle(host);
   const deadlineMs = Date.now() + request.timeoutMs;
-  let goalDeadlineMs: number | null = null;
+  let goalStartMs = Infinity;
+  let goalDeadlineMs = Infinity;
   let nextStopPollMs = 0;
   let isStopRequested = false;
 
@@ -59,16 +62,21 @@ export function runSolver(request: SolverRequest, host: SolverHost): Solution {
       throttle.flushIfDue(nowMs);
       isStopRequested = host.isStopRequested();
     }
-    if (isStopRequested || nowMs >= deadlineMs) return true;
-    if (phase === 'cost') return false;
-    if (goalDeadlineMs === null) goalDeadlineMs = nowMs + request.goalTimeoutMs;
-    return nowMs >= goalDeadlineMs;
+    return isStopRequested || nowMs >= deadlineMs || (phase === 'goal' && nowMs >= goalDeadlineMs);
   };
 
-  const solution = solveProblem(request.problem, request.options, {
-    shouldStop,
-    reportProgress: (progress) => throttle.submit(progress, Date.now()),
-  });
+  const reportProgress = (progress: SolverProgress): void => {
+    const nowMs = Date.now();
+    throttle.submit(progress, nowMs);
+    if (progress.phase !== 'goal') return;
+    goalStartMs = Math.min(goalStartMs, nowMs);
+    goalDeadlineMs = Math.min(
+      goalStartMs + request.goalTimeoutMs,
+      nowMs + STAGNATION_RATIO * request.goalTimeoutMs,
+    );
+  };
+
+  const solution = solveProblem(request.problem, request.options, { shouldStop, reportProgress });
   throttle.flush(Date.now());
   return solution;
 }

@@ -20,6 +20,15 @@ export function createResidual(instance: Instance): Residual {
   return { sizes, demands: demands.slice(), stockItems, stockCounts, successors };
 }
 
+function findRemaining(successors: number[], firstIndex: number): number {
+  let index = firstIndex;
+  while (successors[index] !== index) {
+    successors[index] = successors[successors[index]];
+    index = successors[index];
+  }
+  return index;
+}
+
 /**
  * Returns the first index from `firstIndex` on whose item remains and fits `space`, or the item
  * count when there is none.
@@ -33,11 +42,18 @@ export function findLargestFitting(residual: Residual, firstIndex: number, space
     if (sizes[middleIndex] > space) index = middleIndex + 1;
     else endIndex = middleIndex;
   }
-  while (successors[index] !== index) {
-    successors[index] = successors[successors[index]];
-    index = successors[index];
+  return findRemaining(successors, index);
+}
+
+/** Returns up to `maxCount` indices of remaining items that fit `space`, largest item first. */
+export function listLargestFitting(residual: Residual, space: number, maxCount: number): number[] {
+  const indices: number[] = [];
+  let index = findLargestFitting(residual, 0, space);
+  while (index < residual.sizes.length && indices.length < maxCount) {
+    indices.push(index);
+    index = findRemaining(residual.successors, index + 1);
   }
-  return index;
+  return indices;
 }
 
 /** The number of times that the remaining demand and stock allow the bar of `column`. */

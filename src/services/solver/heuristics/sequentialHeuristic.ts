@@ -41,12 +41,11 @@ function selectCheapestColumn(
   return bestColumn;
 }
 
-/** Returns columns that meet every demand, or as much of it as the stock holds. */
-export function buildSequentially(instance: Instance, fillBar: BarFiller): Column[] {
-  const residual = createResidual(instance);
-  const candidates = instance.stockItems
+/** Consumes `residual` until no remaining item fits any remaining stock. */
+export function completeSequentially(residual: Residual, fillBar: BarFiller): Column[] {
+  const candidates = residual.stockItems
     .map(({ cost, capacity }, stockIndex): Candidate => {
-      return { stockIndex, minUnitCost: cost / capacity, column: null };
+      return { stockIndex, minUnitCost: cost / Math.max(1, capacity), column: null };
     })
     .sort(
       (left, right) => left.minUnitCost - right.minUnitCost || left.stockIndex - right.stockIndex,
@@ -59,4 +58,9 @@ export function buildSequentially(instance: Instance, fillBar: BarFiller): Colum
     subtractColumn(residual, column);
     columns.push(column);
   }
+}
+
+/** Returns columns that meet every demand, or as much of it as the stock holds. */
+export function buildSequentially(instance: Instance, fillBar: BarFiller): Column[] {
+  return completeSequentially(createResidual(instance), fillBar);
 }
