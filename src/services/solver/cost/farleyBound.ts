@@ -1,51 +1,68 @@
 'worklet';
 
-// Farley's bound, extended to several stock items. Give each item any nonnegative value. If no bar
-// of stock item j can hold more than `barValues[j]`, the bars of a solution must together be able
-// to hold the value of the whole demand, and the cheapest such bars bound its cost.
+// Farley's bound, extended to several stock items. Give each item any nonnegative value. The bars
+// of a solution must together hold the value of the whole demand, so the cheapest bars that could
+// hold it bound the cost. Every proof of the search rests on this bound.
 
+import { getUsedSize } from '../columns';
+import { getRepeatLimit } from './dominance';
+import { isProper } from './patterns';
 import { getCommittedCost, getCostStep, type SearchNode } from './searchNode';
 import type { CostInstance } from './types';
 
 /**
- * Values are sums of at most 10,000 nonnegative products, so their relative rounding error is
- * below 2e-12. Giving up more than that makes the bound safe, however inexact the values' origin.
+ * A sum of 10,000 nonnegative products has a relative rounding error below 2e-12. Giving up more
+ * than that makes the bound safe, however inexactly the item values were computed.
  */
 const ROUNDING_MARGIN = 1e-11;
 
-export function getDemandValue(demands: number[], itemValues: ArrayLike<number>): number {
+export function getDemandValue(demands: number[], itemValues: number[]): number {
   let value = 0;
   for (let index = 0; index < demands.length; index++) value += demands[index] * itemValues[index];
   return value;
 }
 
+/** The most value that the node's limited patterns can hold in excess of `barValues`. */
+function getExcessValue(node: SearchNode, itemValues: number[], barValues: number[]): number {
+  return node.limits.reduce((value, limit) => {
+    const { repeatCount, stockIndex } = limit;
+    if (repeatCount === 0 || node.maxBarCounts[stockIndex] === 0) return value;
+    if (!isProper(limit, node.demands)) return value;
+    const excessPerBar = Math.max(0, getUsedSize(itemValues, limit) - barValues[stockIndex]);
+    return value + excessPerBar * getRepeatLimit(limit, node.limits);
+  }, 0);
+}
+
 /**
- * Returns a bound on the total cost below `node`, or `Infinity` when its stock cannot hold
- * `demandValue`. `freeValue` is what limited patterns may hold beyond `barValues`.
+ * Returns a bound on the total cost below `node`, or `Infinity` when its stock is insufficient.
+ * No pattern of stock item `j` that the node leaves unlimited may be worth more than `barValues[j]`.
  */
 export function computeFarleyBound(
   instance: CostInstance,
   node: SearchNode,
-  values: { demandValue: number; barValues: number[]; freeValue: number },
+  itemValues: number[],
+  barValues: number[],
 ): number {
   const { stockItems } = instance;
-  const { minBarCounts, maxBarCounts } = node;
-  const { demandValue, barValues, freeValue } = values;
-  let missingValue = barValues.reduce(
-    (value, barValue, index) => value - barValue * minBarCounts[index],
-    demandValue * (1 - ROUNDING_MARGIN) - freeValue,
-  );
-  const getUnitCost = (index: number): number => stockItems[index].cost / barValues[index];
+  const { demands, minBarCounts, maxBarCounts } = node;
+  let missingValue =
+    getDemandValue(demands, itemValues) * (1 - ROUNDING_MARGIN) -
+    getExcessValue(node, itemValues, barValues) -
+    barValues.reduce((value, barValue, index) => value + barValue * minBarCounts[index], 0);
+
+  const unitCosts = stockItems.map((stockItem, index) => stockItem.cost / barValues[index]);
   const stockIndices = stockItems
     .map((_, index) => index)
-    .filter((index) => barValues[index] > 0)
-    .sort((left, right) => getUnitCost(left) - getUnitCost(right) || left - right);
-
+    .filter((index) => barValues[index] > 0 && maxBarCounts[index] > minBarCounts[index])
+    .sort((left, right) => unitCosts[left] - unitCosts[right] || left - right);
+  // Each bar holds a piece, so even unlimited stock holds a limited value.
+  const pieceCount = demands.reduce((count, demand) => count + demand, 0);
   let addedCost = 0;
   for (const index of stockIndices) {
     if (missingValue <= 0) break;
-    const maxValue = (maxBarCounts[index] - minBarCounts[index]) * barValues[index];
-    addedCost += Math.min(missingValue, maxValue) * getUnitCost(index);
+    const maxCount = Math.min(pieceCount, maxBarCounts[index] - minBarCounts[index]);
+    const maxValue = maxCount * barValues[index];
+    addedCost += Math.min(missingValue, maxValue) * unitCosts[index];
     missingValue -= maxValue;
   }
   if (missingValue > 0) return Infinity;
@@ -55,9 +72,6 @@ export function computeFarleyBound(
 
 /** The continuous bound: Farley's bound with the sizes as values. */
 export function computeSizeBound(instance: CostInstance, node: SearchNode): number {
-  return computeFarleyBound(instance, node, {
-    demandValue: getDemandValue(node.demands, instance.sizes),
-    barValues: instance.stockItems.map((stockItem) => stockItem.capacity),
-    freeValue: 0,
-  });
+  const capacities = instance.stockItems.map((stockItem) => stockItem.capacity);
+  return computeFarleyBound(instance, node, instance.sizes, capacities);
 }

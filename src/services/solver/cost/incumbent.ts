@@ -41,7 +41,9 @@ export function offerColumns(incumbent: Incumbent, columns: Column[]): void {
   incumbent.reportProgress(columns, incumbent.lowerBound);
 }
 
-export function raiseLowerBound(incumbent: Incumbent, lowerBound: number): void {
+/** `bound` must hold for every solution that is cheaper than the incumbent. */
+export function raiseLowerBound(incumbent: Incumbent, bound: number): void {
+  const lowerBound = Math.min(bound, incumbent.upperBound);
   if (lowerBound <= incumbent.lowerBound) return;
   incumbent.lowerBound = lowerBound;
   incumbent.reportProgress(incumbent.columns, lowerBound);

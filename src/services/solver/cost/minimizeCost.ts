@@ -1,31 +1,107 @@
 'worklet';
 
-import { mergeEqualColumns } from '../columns';
-import { runBranchAndPrice } from './branchAndPrice';
-import { computeSizeBound } from './farleyBound';
-import { createIncumbent, isGapClosed, raiseLowerBound } from './incumbent';
-import { createRootNode } from './searchNode';
-import type { Column, CostControl, CostInstance, CostResult } from './types';
-import { createWorkMeter, spendWork } from './workMeter';
+// The minimum-cost search: cheap bounds and a heuristic, which settle many jobs, then branch and
+// price. docs/solver-performance.md gives an overview.
 
+import { mergeEqualColumns } from '../columns';
+import { createRandom, type Random } from '../random';
+import { computeSizeBound, getDemandValue } from './farleyBound';
+import {
+  createIncumbent,
+  type Incumbent,
+  isGapClosed,
+  offerColumns,
+  raiseLowerBound,
+} from './incumbent';
+import { computeMartelloTothBound } from './martelloTothBound';
+import { packMinimumSlack } from './minimumBinSlack';
+import { maximizeCoverage } from './search/coverageSearch';
+import { searchWithRestarts } from './search/restartSearch';
+import { createSearchContext } from './search/searchContext';
+import { createRootNode, fixColumns } from './searchNode';
+import type { Column, CostControl, CostInstance, CostResult } from './types';
+import { createWorkMeter, spendWork, type WorkMeter } from './workMeter';
+
+const HEURISTIC_NODES_PER_ITEM = 3;
+const MAX_HEURISTIC_NODES = 200;
+
+function computeCheapBound(instance: CostInstance): number {
+  const root = createRootNode(instance);
+  return Math.max(computeSizeBound(instance, root), computeMartelloTothBound(instance, root));
+}
+
+/** Half of the average offcut of a solution that meets the lower bound. */
+function getAllowedSlack({ instance, lowerBound }: Incumbent): number {
+  if (instance.stockItems.length > 1) return 0;
+  const { capacity, cost } = instance.stockItems[0];
+  const totalSize = getDemandValue(instance.demands, instance.sizes);
+  return (capacity - (totalSize * cost) / lowerBound) / 2;
+}
+
+/** Improves an incumbent that meets every demand until it is proved optimal or `meter` stops. */
+function closeGap(incumbent: Incumbent, meter: WorkMeter, random: Random): void {
+  const { instance } = incumbent;
+  raiseLowerBound(incumbent, computeCheapBound(instance));
+  if (isGapClosed(incumbent) || meter.isStopped) return;
+  const nodeLimit = Math.min(MAX_HEURISTIC_NODES, HEURISTIC_NODES_PER_ITEM * instance.sizes.length);
+  const settings = { allowedSlack: getAllowedSlack(incumbent), nodeLimit };
+  offerColumns(incumbent, packMinimumSlack(instance, settings, meter));
+  if (isGapClosed(incumbent) || meter.isStopped) return;
+  searchWithRestarts(createSearchContext(incumbent, meter, random));
+}
+
+/** Looks for columns that meet every demand, or else the largest part of it, at any cost. */
+function coverDemand(incumbent: Incumbent, meter: WorkMeter, random: Random): void {
+  const { instance } = incumbent;
+  const stockItems = instance.stockItems.map((stockItem) => ({ ...stockItem, cost: 0 }));
+  const coverage = createIncumbent({ ...instance, stockItems }, incumbent.columns, (columns) =>
+    offerColumns(incumbent, columns),
+  );
+  const context = createSearchContext(coverage, meter, random);
+  searchWithRestarts(context);
+  if (coverage.unplannedSize > 0) maximizeCoverage(context);
+}
+
+/** Minimises the cost of the pieces that an incumbent with insufficient stock has planned. */
+function minimizePlannedCost(incumbent: Incumbent, meter: WorkMeter, random: Random): void {
+  const { instance, columns } = incumbent;
+  const unmetDemands = fixColumns(instance, createRootNode(instance), columns).demands;
+  const demands = instance.demands.map((demand, index) => demand - unmetDemands[index]);
+  const planned = createIncumbent({ ...instance, demands }, columns, (cheaperColumns) =>
+    offerColumns(incumbent, cheaperColumns),
+  );
+  closeGap(planned, meter, random);
+}
+
+/** A finite bound for an instance whose stock may be insufficient. */
+function computeUnlimitedStockBound(instance: CostInstance): number {
+  const stockItems = instance.stockItems.map((item) => ({ ...item, availableCount: null }));
+  return computeCheapBound({ ...instance, stockItems });
+}
+
+/**
+ * Returns columns that are no worse than `initialColumns`, with a proved lower bound. A larger
+ * planned size comes before a lower cost. The search is complete: unless `control` stops it, it
+ * ends with a proof, or with the finding that the stock is insufficient.
+ */
 export function minimizeCost(
   instance: CostInstance,
   initialColumns: Column[],
   control: CostControl,
 ): CostResult {
   const meter = createWorkMeter(control.shouldStop);
-  const incumbent = createIncumbent(instance, initialColumns, (c, l) => {
-    control.reportProgress(c, l);
-  });
-  raiseLowerBound(incumbent, computeSizeBound(instance, createRootNode(instance)));
-  let state = control.seed;
-  const random = () => (state = (state * 48271) % 2147483647) / 2147483647;
+  const random = createRandom(control.seed);
+  const incumbent = createIncumbent(instance, initialColumns, control.reportProgress);
   spendWork(meter, 0);
-  if (!isGapClosed(incumbent)) runBranchAndPrice(incumbent, meter, random);
-
+  if (incumbent.unplannedSize > 0) {
+    raiseLowerBound(incumbent, computeUnlimitedStockBound(instance));
+    if (!meter.isStopped) coverDemand(incumbent, meter, random);
+  }
+  if (incumbent.unplannedSize > 0) minimizePlannedCost(incumbent, meter, random);
+  else closeGap(incumbent, meter, random);
   return {
     columns: mergeEqualColumns(incumbent.columns),
     lowerBound: incumbent.lowerBound,
-    isOptimal: incumbent.unplannedSize === 0 && isGapClosed(incumbent),
+    isOptimal: isGapClosed(incumbent),
   };
 }

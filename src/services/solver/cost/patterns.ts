@@ -16,6 +16,7 @@ export function isProper(column: Column, demands: number[]): boolean {
 
 /** Replaces each piece beyond `demands` with the next smaller one that is in demand, if any. */
 export function makeProper(column: Column, demands: number[]): Column {
+  if (isProper(column, demands)) return column;
   const itemIndices: number[] = [];
   const counts: number[] = [];
   let position = 0;

@@ -3,6 +3,8 @@
 // Bounded subset sum: a short depth-first search, which settles most cases, then dynamic
 // programming over a bitset of reachable sums.
 
+import { splitCount } from './binarySplitting';
+
 export interface SubsetSum {
   /** The chosen count of each size. */
   counts: number[];
@@ -70,11 +72,9 @@ function splitIntoBundles(
 ): Bundle[] {
   const bundles: Bundle[] = [];
   for (let itemIndex = 0; itemIndex < sizes.length; itemIndex++) {
-    let remainingCount = Math.min(maxCounts[itemIndex], Math.floor(capacity / sizes[itemIndex]));
-    for (let power = 1; remainingCount > 0; power *= 2) {
-      const count = Math.min(power, remainingCount);
+    const maxCount = Math.min(maxCounts[itemIndex], Math.floor(capacity / sizes[itemIndex]));
+    for (const count of splitCount(maxCount)) {
       bundles.push({ itemIndex, count, size: count * sizes[itemIndex] });
-      remainingCount -= count;
     }
   }
   return bundles;

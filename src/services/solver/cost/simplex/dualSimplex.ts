@@ -56,7 +56,7 @@ function selectEnteringVariable(variables: Variable[], sign: number): Variable |
     const direction = variable.value > variable.lower ? -1 : 1;
     const rate = sign * direction * variable.rowEntry;
     if (rate < PIVOT_TOLERANCE || variable.lower === variable.upper) continue;
-    const ratio = (direction * variable.reducedCost + RATIO_TOLERANCE) / rate;
+    const ratio = (Math.max(0, direction * variable.reducedCost) + RATIO_TOLERANCE) / rate;
     if (ratio < bestRatio) {
       bestVariable = variable;
       bestRatio = ratio;
@@ -95,7 +95,6 @@ export function runDualSimplex(program: LinearProgram): void {
     if (entering === null) break;
     computeTableauColumn(program, entering);
     updateWeights(weights, program.tableauColumn, row);
-
     changeBasis(program, entering, row, value < lower ? lower : upper);
   }
   computeDuals(program);

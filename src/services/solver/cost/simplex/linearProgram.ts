@@ -50,7 +50,7 @@ export interface LinearProgram {
 export const FEASIBILITY_TOLERANCE = 1e-8;
 export const OPTIMALITY_TOLERANCE = 1e-10;
 export const PIVOT_TOLERANCE = 1e-7;
-const MAX_UPDATE_COUNT = 40;
+const MAX_UPDATE_COUNT = 25;
 
 /** Creates a nonbasic variable that ranges from 0 to infinity. */
 export function createVariable(rows: number[], coefficients: number[], cost: number): Variable {
@@ -84,6 +84,14 @@ export function createLinearProgram(unitVariables: Variable[], meter: WorkMeter)
     inverseRow: new Float64Array(rowCount),
     meter,
   };
+}
+
+/** Changes the bounds. `runDualSimplex` must follow before the basic values are used. */
+export function setBounds(variable: Variable, lower: number, upper: number): void {
+  variable.lower = lower;
+  variable.upper = upper;
+  if (variable.isBasic) return;
+  variable.value = variable.reducedCost < 0 && upper < Infinity ? upper : lower;
 }
 
 export function getObjective(program: LinearProgram): number {
@@ -161,14 +169,14 @@ export function computeTableauRow(program: LinearProgram, row: number): void {
 /** Rebuilds the inverse. A unit variable replaces any column that rounding has made dependent. */
 function refactorize(program: LinearProgram): void {
   const previousBasis = program.basis;
-  const pivotRows = factorizeBasis(previousBasis, program.inverse);
+  const pivotRows = factorizeBasis(previousBasis, program.inverse, program.meter);
   program.basis = program.unitVariables.slice();
   previousBasis.forEach((variable, index) => {
     if (pivotRows[index] >= 0) {
       program.basis[pivotRows[index]] = variable;
     } else {
       variable.isBasic = false;
-      variable.value = Math.max(0, variable.lower);
+      variable.value = variable.lower;
     }
   });
   for (const variable of program.basis) variable.isBasic = true;
@@ -221,7 +229,6 @@ export function changeBasis(
   basis[row] = entering;
   appendDenseEta(inverse, row, tableauColumn);
   const work = 2 * inverse.entryCount + 10 * basis.length + 4 * program.variables.length;
-
   spendWork(program.meter, work);
   if (++program.updateCount >= MAX_UPDATE_COUNT) refactorize(program);
 }

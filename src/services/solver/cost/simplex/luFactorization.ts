@@ -3,6 +3,7 @@
 // Sparse LU factorisation by Gaussian elimination, with Markowitz ordering (shortest column, then
 // shortest row) and threshold pivoting. The factors are written as an eta file.
 
+import { spendWork, type WorkMeter } from '../workMeter';
 import {
   appendSparseEta,
   clearEtaFile,
@@ -26,6 +27,7 @@ interface ActiveMatrix {
 /** The least magnitude of a pivot, relative to the largest in its column. */
 const PIVOT_THRESHOLD = 0.2;
 const SINGULARITY_TOLERANCE = 1e-9;
+const WORK_PER_COLUMN = 30;
 
 /** Returns the position of the pivot in `column`, or -1 when the column is dependent. */
 function selectPivotPosition(matrix: ActiveMatrix, column: ActiveColumn): number {
@@ -113,9 +115,10 @@ function createActiveMatrix(columns: ActiveColumn[]): ActiveMatrix {
 
 /**
  * Replaces the contents of `file` with the inverse of the square matrix `vectors`, and returns the
- * row in which each vector pivots: -1 for one that depends on the others.
+ * row in which each vector pivots: -1 for one that depends on the others, or that was not reached
+ * before `meter` stopped. The inverse has a unit vector in each row without a pivot.
  */
-export function factorizeBasis(vectors: SparseVector[], file: EtaFile): number[] {
+export function factorizeBasis(vectors: SparseVector[], file: EtaFile, meter: WorkMeter): number[] {
   const columns = vectors.map((vector): ActiveColumn => ({
     rows: vector.rows.slice(),
     coefficients: vector.coefficients.slice(),
@@ -131,11 +134,12 @@ export function factorizeBasis(vectors: SparseVector[], file: EtaFile): number[]
   while (pendingColumns.length > 0) {
     const longerColumns: ActiveColumn[] = [];
     let minLength = Infinity;
-    for (let index = 0; index < pendingColumns.length; index++) {
+    for (let index = 0; index < pendingColumns.length && !meter.isStopped; index++) {
       const column = pendingColumns[index];
       if (column.rows.length <= maxLength) {
         eliminateColumn(matrix, column, file);
         eliminatedColumns.push(column);
+        spendWork(meter, WORK_PER_COLUMN + column.rows.length ** 2);
       } else {
         longerColumns.push(column);
         if (column.rows.length < minLength) minLength = column.rows.length;

@@ -69,14 +69,18 @@ function selectLeavingRow(program: LinearProgram, direction: number, maxStep: nu
   return bestRow;
 }
 
-/** Takes a feasible basis with current reduced costs to the optimum. */
-export function runPrimalSimplex(program: LinearProgram): void {
+/**
+ * Takes a feasible basis with current reduced costs towards the optimum. Returns false when
+ * `iterationLimit` interrupted it.
+ */
+export function runPrimalSimplex(program: LinearProgram, iterationLimit: number): boolean {
   const { variables, meter } = program;
   for (let index = variables.length - 1; index >= 0; index--) variables[index].weight = 1;
   const maxIterationCount = MAX_ITERATIONS_PER_ROW * program.basis.length;
   for (let iteration = 0; iteration < maxIterationCount && !meter.isStopped; iteration++) {
     const entering = selectEnteringVariable(variables);
-    if (entering === null) return;
+    if (entering === null) return true;
+    if (iteration >= iterationLimit) return false;
     const direction = entering.reducedCost < 0 ? 1 : -1;
     computeTableauColumn(program, entering);
     const maxStep = getMaxStep(program, direction);
@@ -85,10 +89,11 @@ export function runPrimalSimplex(program: LinearProgram): void {
       moveVariable(program, entering, oppositeBound - entering.value);
       continue;
     }
-    if (maxStep === Infinity) return;
+    if (maxStep === Infinity) return true;
     const row = selectLeavingRow(program, direction, maxStep);
     const { lower, upper } = program.basis[row];
     computeTableauRow(program, row);
     changeBasis(program, entering, row, direction * program.tableauColumn[row] > 0 ? lower : upper);
   }
+  return true;
 }

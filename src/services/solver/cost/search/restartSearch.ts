@@ -1,0 +1,27 @@
+'worklet';
+
+// Restarts with doubling effort, until the incumbent is proved optimal or the meter stops.
+
+import { raiseLowerBound } from '../incumbent';
+import { createRootNode } from '../searchNode';
+import { getMaxCost } from '../stock';
+import { searchAssortments } from './assortmentSearch';
+import { boundNode, exploreNode } from './branchAndPrice';
+import { getEffort, isFinished, type SearchContext } from './searchContext';
+
+export function searchWithRestarts(context: SearchContext): void {
+  const { instance, incumbent } = context;
+  const root = createRootNode(instance);
+  root.lowerBound = incumbent.lowerBound;
+  if (instance.stockItems.length > 1 && getMaxCost(instance) > 0) {
+    searchAssortments(context, root);
+    return;
+  }
+  for (let level = 0; !isFinished(context); level++) {
+    const effort = getEffort(context, level);
+    const isOpen = boundNode(context, root, effort);
+    raiseLowerBound(incumbent, root.lowerBound);
+    if (isOpen) exploreNode(context, root, effort);
+    raiseLowerBound(incumbent, root.lowerBound);
+  }
+}
