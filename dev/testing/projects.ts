@@ -1,9 +1,12 @@
 import { createDefaultSettings } from '@/services/model/appSettings';
 import { createNewPiece } from '@/services/model/piece';
+import { getRepeatCount } from '@/services/planning/bars';
 import { calculatePlan } from '@/services/planning/calculatePlan';
+import { completeCut, getSawPosition } from '@/services/planning/cuttingProgress';
 import { createExampleProject } from '@/services/planning/exampleProject';
 import { listMaterials } from '@/services/planning/materials';
 import { addPieces } from '@/services/planning/pieceEdits';
+import { getBarUsage } from '@/services/planning/programLayout';
 import { createProject, setPlans, updateJobSettings } from '@/services/planning/projectEdits';
 import { solveProblem } from '@/services/solver/solveProblem';
 
@@ -56,4 +59,19 @@ export function buildPlannedProject(rows, options = {}) {
 
 export function buildExampleProject() {
   return createExampleProject(APP_SETTINGS, 'Mezzanine', solveDirectly);
+}
+
+/** Describes each program as `repeat count × [cut lengths] + offcut`. */
+export function describePrograms(plan) {
+  return plan.programs.map((program) => {
+    const lengthsMm = program.cutRuns.flatMap(({ count, lengthMm }) => Array(count).fill(lengthMm));
+    return `${getRepeatCount(program)} × [${lengthsMm.join(' ')}] + ${getBarUsage(program).offcutMm}`;
+  });
+}
+
+/** Completes the next `cutCount` cuts. None but the last may leave an offcut to decide. */
+export function completeCuts(plan, cutCount) {
+  return cutCount === 0
+    ? plan
+    : completeCuts(completeCut(plan, getSawPosition(plan)), cutCount - 1);
 }

@@ -17,8 +17,8 @@ import { useLocalizer } from '@/hooks/useLocalizer';
 import { joinDetails } from '@/services/i18n/localizer';
 import type { Program } from '@/services/model/plan';
 import { getRepeatCount, isStarted } from '@/services/planning/bars';
-import { countCuts } from '@/services/planning/cutRuns';
 import { isUnfinished } from '@/services/planning/cuttingProgress';
+import { countCompletedCuts } from '@/services/planning/programStatus';
 import { countCompletedBars } from '@/services/planning/totals';
 
 interface SawProgramCardProps {
@@ -33,7 +33,6 @@ interface SawProgramCardProps {
 function ProgramOverview(props: SawProgramCardProps): ReactElement {
   const { program, number, scaleLengthMm, isCurrent } = props;
   const { t, formatLength } = useLocalizer();
-  const nextBar = program.barGroups.find(({ offcutDisposal }) => !offcutDisposal);
   const progressText = t('saw.barsCut', {
     completed: countCompletedBars(program),
     count: getRepeatCount(program),
@@ -46,18 +45,18 @@ function ProgramOverview(props: SawProgramCardProps): ReactElement {
       <Row gap="sm">
         <Row wrap flex={1} gap="sm" justify="space-between">
           <Text variant="title">{t('common.programNumber', { number })}</Text>
-          {nextBar ? (
+          {isUnfinished(program) ? (
             <Badge tone={isCurrent ? 'accent' : 'neutral'} label={progressText} />
           ) : (
             <Badge tone="success" icon={Check} label={progressText} />
           )}
         </Row>
-        {nextBar && <Icon glyph={ChevronRight} color="textSecondary" />}
+        {isUnfinished(program) && <Icon glyph={ChevronRight} color="textSecondary" />}
       </Row>
       <BarDrawing
         program={program}
         scaleLengthMm={scaleLengthMm}
-        completedCutCount={nextBar?.completedCutCount ?? countCuts(program.cutRuns)}
+        completedCutCount={countCompletedCuts(program)}
       />
       <Text variant="detail" color="textSecondary" numberOfLines={2}>
         {joinDetails(...cutTexts)}

@@ -15,6 +15,7 @@ import { useProjectEditor } from '@/hooks/useProject';
 import type { Plan } from '@/services/model/plan';
 import { listCompletedCuts } from '@/services/planning/cutCorrections';
 import { getSawPosition, selectProgram } from '@/services/planning/cuttingProgress';
+import { getLongestBarLength } from '@/services/planning/programStatus';
 import { setPlanProgress } from '@/services/planning/projectEdits';
 
 import { SawProgramCard } from './SawProgramCard';
@@ -25,7 +26,7 @@ function ProgramList({ plan }: { plan: Plan }): ReactElement {
   const { getCutUndo, cutAgain } = useCutCorrections(plan);
   const [correctedIndex, setCorrectedIndex] = useState<number | null>(null);
   const currentIndex = getSawPosition(plan)?.programIndex;
-  const scaleLengthMm = Math.max(...plan.programs.map(({ stockLengthMm }) => stockLengthMm));
+  const scaleLengthMm = getLongestBarLength(plan.programs);
 
   function jumpToProgram(programIndex: number): void {
     editProject((project) => setPlanProgress(project, selectProgram(plan, programIndex)));

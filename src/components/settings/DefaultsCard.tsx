@@ -1,32 +1,16 @@
-import { type ReactElement, useEffect } from 'react';
-import { useForm } from 'react-hook-form';
+import type { ReactElement } from 'react';
 
 import { Card } from '@/components/ui/Card';
 import { NumberField } from '@/components/ui/NumberField';
 import { TextField } from '@/components/ui/TextField';
+import { useDefaultsForm } from '@/hooks/useDefaultsForm';
 import { useLocalizer } from '@/hooks/useLocalizer';
-import { useSettings, useUpdateSettings } from '@/hooks/useSettings';
 
 const MAX_CURRENCY_LENGTH = 5;
 
 export function DefaultsCard(): ReactElement {
   const { t } = useLocalizer();
-  const { defaultBarMm, defaultKerfMm, currency } = useSettings();
-  const updateSettings = useUpdateSettings();
-  const form = useForm({
-    mode: 'onTouched',
-    defaultValues: { defaultBarMm, defaultKerfMm, currency },
-  });
-  const { control } = form;
-  useEffect(
-    () =>
-      form.subscribe({
-        formState: { values: true },
-        callback: ({ values }) =>
-          values.defaultKerfMm < values.defaultBarMm && updateSettings(values),
-      }),
-    [form, updateSettings],
-  );
+  const { control } = useDefaultsForm();
   return (
     <Card>
       <NumberField
@@ -34,14 +18,18 @@ export function DefaultsCard(): ReactElement {
         name="defaultBarMm"
         kind="length"
         label={t('settings.barLength')}
-        validate={(barMm, values) => !(barMm <= values.defaultKerfMm) || t('settings.barTooShort')}
+        validate={(barMm, values) =>
+          barMm <= values.defaultKerfMm ? t('settings.barTooShort') : true
+        }
       />
       <NumberField
         control={control}
         name="defaultKerfMm"
         kind="allowance"
         label={t('common.kerf')}
-        validate={(kerfMm, values) => !(kerfMm >= values.defaultBarMm) || t('settings.kerfTooWide')}
+        validate={(kerfMm, values) =>
+          kerfMm >= values.defaultBarMm ? t('settings.kerfTooWide') : true
+        }
       />
       <TextField
         control={control}

@@ -6,7 +6,7 @@ import BottomSheet, {
 import { Portal } from '@gorhom/portal';
 import { useFocusEffect } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
-import { type ReactElement, type ReactNode, useCallback } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useState } from 'react';
 import { BackHandler, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -28,6 +28,8 @@ export interface SheetProps {
   onClose: () => void;
   /** For a running task: only the sheet's own buttons and Android's Back end it. */
   isPersistent?: boolean;
+  /** Buttons that stay in view while the content scrolls. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
@@ -51,14 +53,68 @@ function Handle(): ReactElement {
   return <View style={useStyles().handle} />;
 }
 
-/** A bottom sheet that is open while it is mounted. It scrolls, and stays above the keyboard. */
-export function Sheet(props: SheetProps): ReactElement {
-  const { title, subtitle, onClose, isPersistent = false, children } = props;
+function SheetTitle({ title, subtitle, onClose, isPersistent }: SheetProps): ReactElement {
   const styles = useStyles();
   const { t } = useLocalizer();
+  return (
+    <Row>
+      <Column flex={1}>
+        <Text role="heading" variant="heading" numberOfLines={3}>
+          {title}
+        </Text>
+        {Boolean(subtitle) && (
+          <Text variant="detail" color="textSecondary">
+            {subtitle}
+          </Text>
+        )}
+      </Column>
+      {!isPersistent && (
+        <IconButton
+          icon={X}
+          label={t('common.close')}
+          color="textSecondary"
+          onPress={onClose}
+          style={styles.closeButton}
+        />
+      )}
+    </Row>
+  );
+}
+
+function SheetBody(props: SheetProps & { bottomInset: number }): ReactElement {
+  const { title, footer, bottomInset, children } = props;
+  const styles = useStyles();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const paddingBottom = SPACING.lg + bottomInset;
+  // The sheet takes the height of its scrolling content, so the footer lies over that padding.
+  const contentPadding = { paddingBottom: footer ? footerHeight : paddingBottom };
+  return (
+    <Column role="dialog" aria-label={title} flex={1}>
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <Column gap="md" style={[styles.content, contentPadding]}>
+          <SheetTitle {...props} />
+          {children}
+        </Column>
+      </BottomSheetScrollView>
+      {footer && (
+        <Column
+          gap="sm"
+          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+          style={[styles.content, styles.footer, { marginTop: -footerHeight, paddingBottom }]}
+        >
+          {footer}
+        </Column>
+      )}
+    </Column>
+  );
+}
+
+/** A bottom sheet that is open while it is mounted. It scrolls, and stays above the keyboard. */
+export function Sheet(props: SheetProps): ReactElement {
+  const { onClose, isPersistent = false } = props;
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
-  const paddingBottom = SPACING.lg + (keyboardHeight > 0 ? 0 : insets.bottom);
 
   useSheetRegistration();
   useFocusEffect(
@@ -88,37 +144,7 @@ export function Sheet(props: SheetProps): ReactElement {
         onClose={onClose}
         style={styles.sheet}
       >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <Column
-            role="dialog"
-            aria-label={title}
-            gap="md"
-            style={[styles.content, { paddingBottom }]}
-          >
-            <Row>
-              <Column flex={1}>
-                <Text role="heading" variant="heading" numberOfLines={3}>
-                  {title}
-                </Text>
-                {Boolean(subtitle) && (
-                  <Text variant="detail" color="textSecondary">
-                    {subtitle}
-                  </Text>
-                )}
-              </Column>
-              {!isPersistent && (
-                <IconButton
-                  icon={X}
-                  label={t('common.close')}
-                  color="textSecondary"
-                  onPress={onClose}
-                  style={styles.closeButton}
-                />
-              )}
-            </Row>
-            {children}
-          </Column>
-        </BottomSheetScrollView>
+        <SheetBody {...props} bottomInset={keyboardHeight > 0 ? 0 : insets.bottom} />
       </BottomSheet>
     </Portal>
   );
@@ -139,5 +165,6 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.border,
   },
   content: { ...CONTENT_COLUMN, paddingHorizontal: SPACING.lg },
+  footer: { paddingTop: SPACING.md, backgroundColor: colors.surface },
   closeButton: { marginRight: -SPACING.md },
 }));

@@ -46,10 +46,12 @@ export interface ProjectState {
   deleteProject: (projectId: string) => () => void;
 }
 
+function sortSummaries(summaries: ProjectSummary[]): ProjectSummary[] {
+  return [...summaries].sort((left, right) => compareText(right.updatedAt, left.updatedAt));
+}
+
 function insertSummary(summaries: ProjectSummary[], summary: ProjectSummary): ProjectSummary[] {
-  return [summary, ...summaries.filter(({ id }) => id !== summary.id)].sort((left, right) =>
-    compareText(right.updatedAt, left.updatedAt),
-  );
+  return sortSummaries([summary, ...summaries.filter(({ id }) => id !== summary.id)]);
 }
 
 function affectsInventory({ keptRemnants, consumedRemnantIds }: ProjectSummary): boolean {
@@ -101,7 +103,8 @@ export function createProjectStore(options: ProjectStoreOptions): StoreApi<Proje
   }
 
   async function loadSummaries(): Promise<void> {
-    setState(await repository.listProjects());
+    const { summaries, unreadableIds } = await repository.listProjects();
+    setState({ summaries: sortSummaries(summaries), unreadableIds });
   }
 
   async function loadProject(projectId: string): Promise<Project> {

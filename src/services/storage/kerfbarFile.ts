@@ -1,11 +1,12 @@
 // A .kerfbar file is a ZIP archive with one record: one project, or a backup of everything.
-import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
+import { strFromU8, strToU8, zipSync } from 'fflate';
 import { z } from 'zod';
 
 import { appSettingsSchema } from '@/services/model/appSettings';
 import { inventorySchema } from '@/services/model/inventory';
 import { MAX_FILE_BYTES, MAX_UNPACKED_BYTES } from '@/services/model/limits';
 import { type Project, projectSchema } from '@/services/model/project';
+import { unzipVerified } from '@/utils/unzip';
 
 import { parseRecord, RecordError, serializeRecord } from './record';
 import { validPlansSchema } from './validPlans';
@@ -51,9 +52,10 @@ export function isKerfbarFile(bytes: Uint8Array): boolean {
 
 function unpackRecord(bytes: Uint8Array): string {
   try {
-    const entries = unzipSync(bytes, {
-      filter: ({ name, originalSize }) => name === ENTRY_NAME && originalSize <= MAX_UNPACKED_BYTES,
-    });
+    const entries = unzipVerified(
+      bytes,
+      ({ name, originalSize }) => name === ENTRY_NAME && originalSize <= MAX_UNPACKED_BYTES,
+    );
     return strFromU8(entries[ENTRY_NAME]);
   } catch (error) {
     throw new RecordError('DAMAGED', error);

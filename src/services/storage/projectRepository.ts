@@ -1,4 +1,4 @@
-// A project is stored as a small head and immutable chunks: 100 pieces or one plan each. A save
+// A project is stored as a small head and immutable chunks of pieces, or of one plan. A save
 // writes the chunks that changed under new keys, and then the head, which commits them. A failure
 // at any step therefore leaves the last good copy whole, and a cut never rewrites the geometry.
 import { z, type ZodType } from 'zod';
@@ -8,14 +8,12 @@ import { type Project, projectSchema } from '@/services/model/project';
 import { type ProjectSummary, projectSummarySchema } from '@/services/model/projectSummary';
 import { idSchema } from '@/services/model/values';
 import { summarizeProject } from '@/services/planning/summarizeProject';
-import { splitIntoChunks } from '@/utils/collections';
-import { createId } from '@/utils/id';
 
+import { assignChunks, type Chunk } from './chunks';
 import type { KeyValueStore } from './keyValueStore';
 import { readRecord, RecordError, serializeRecord } from './record';
 import { validPlansSchema } from './validPlans';
 
-const HEAD_PREFIX = 'project.';
 const PIECES_PER_CHUNK = 100;
 
 const headSchema = z.object({
@@ -26,11 +24,6 @@ const headSchema = z.object({
 });
 
 const pieceChunkSchema = z.array(pieceSchema);
-
-interface Chunk<Item = object> {
-  id: string;
-  items: Item[];
-}
 
 export interface ProjectRepository {
   /** Reads only the heads. */
@@ -43,24 +36,21 @@ export interface ProjectRepository {
 }
 
 function getHeadKey(projectId: string): string {
-  return `${HEAD_PREFIX}${projectId}`;
+  return `project.${projectId}`;
 }
 
 function getChunkKey(projectId: string, chunkId: string): string {
   return `chunk.${projectId}.${chunkId}`;
 }
 
-function hasSameItems(chunk: Chunk, items: object[]): boolean {
-  return chunk.items.length === items.length && items.every((item, i) => item === chunk.items[i]);
-}
-
 /** Calls that change the same project must not overlap; the save queue sees to that. */
 export function createProjectRepository(store: KeyValueStore): ProjectRepository {
-  const storedChunksByProject = new Map<string, Chunk[]>();
+  const storedChunksByProject = new Map<string, Set<Chunk>>();
   const removedRecordsByProject = new Map<string, Map<string, string>>();
 
-  async function listChunkKeys(projectId: string): Promise<string[]> {
-    return (await store.listKeys()).filter((key) => key.startsWith(getChunkKey(projectId, '')));
+  async function listIds(keyPrefix: string): Promise<string[]> {
+    const keys = (await store.listKeys()).filter((key) => key.startsWith(keyPrefix));
+    return keys.map((key) => key.slice(keyPrefix.length));
   }
 
   async function readHead(projectId: string): Promise<z.infer<typeof headSchema>> {
@@ -80,8 +70,7 @@ export function createProjectRepository(store: KeyValueStore): ProjectRepository
   }
 
   async function listProjects(): ReturnType<ProjectRepository['listProjects']> {
-    const headKeys = (await store.listKeys()).filter((key) => key.startsWith(HEAD_PREFIX));
-    const projectIds = headKeys.map((key) => key.slice(HEAD_PREFIX.length));
+    const projectIds = await listIds(getHeadKey(''));
     const heads = await Promise.all(projectIds.map((id) => readHead(id).catch(() => null)));
     return {
       summaries: heads.flatMap((head) => head?.summary ?? []),
@@ -95,7 +84,14 @@ export function createProjectRepository(store: KeyValueStore): ProjectRepository
       Promise.all(head.pieceChunkIds.map((id) => readChunk(projectId, id, pieceChunkSchema))),
       Promise.all(head.planChunkIds.map((id) => readChunk(projectId, id, validPlansSchema))),
     ]);
-    storedChunksByProject.set(projectId, [...pieceChunks, ...planChunks]);
+    const chunks = [...pieceChunks, ...planChunks];
+    // An interrupted save leaves chunks that no head names. The next save removes them.
+    const orphanChunks = (await listIds(getChunkKey(projectId, '')))
+      .filter((id) => !chunks.some((chunk) => chunk.id === id))
+      .map((id) => ({ id, items: [] }));
+    if (!storedChunksByProject.has(projectId)) {
+      storedChunksByProject.set(projectId, new Set([...chunks, ...orphanChunks]));
+    }
     return {
       ...head.project,
       pieces: pieceChunks.flatMap(({ items }) => items),
@@ -105,13 +101,12 @@ export function createProjectRepository(store: KeyValueStore): ProjectRepository
 
   async function saveProject(project: Project): Promise<void> {
     const { pieces, plans, ...headProject } = project;
-    const storedChunks = storedChunksByProject.get(project.id) ?? [];
-    const getChunk = (items: object[]): Chunk =>
-      storedChunks.find((chunk) => hasSameItems(chunk, items)) ?? { id: createId(), items };
-    const isNew = (chunk: Chunk): boolean => !storedChunks.includes(chunk);
-    const pieceChunks = splitIntoChunks(pieces, PIECES_PER_CHUNK).map(getChunk);
-    const planChunks = plans.map((plan) => getChunk([plan]));
+    const storedChunks = storedChunksByProject.get(project.id) ?? new Set<Chunk>();
+    storedChunksByProject.set(project.id, storedChunks);
+    const pieceChunks = assignChunks(pieces, PIECES_PER_CHUNK, storedChunks);
+    const planChunks = assignChunks(plans, 1, storedChunks);
     const chunks = [...pieceChunks, ...planChunks];
+    const isNew = (chunk: Chunk): boolean => !storedChunks.has(chunk);
 
     // What could not be read back must not replace a good copy. Plans have passed validatePlan.
     for (const chunk of pieceChunks.filter(isNew)) pieceChunkSchema.parse(chunk.items);
@@ -122,23 +117,22 @@ export function createProjectRepository(store: KeyValueStore): ProjectRepository
       planChunkIds: planChunks.map(({ id }) => id),
     });
 
-    storedChunksByProject.set(project.id, storedChunks);
     for (const chunk of chunks.filter(isNew)) {
       await store.set(getChunkKey(project.id, chunk.id), serializeRecord(chunk.items));
-      storedChunks.push(chunk);
+      storedChunks.add(chunk);
     }
     await store.set(getHeadKey(project.id), serializeRecord(head));
 
-    storedChunksByProject.set(project.id, chunks);
-    const currentKeys = new Set(chunks.map(({ id }) => getChunkKey(project.id, id)));
-    for (const key of await listChunkKeys(project.id)) {
-      if (!currentKeys.has(key)) await store.remove(key);
+    for (const chunk of [...storedChunks].filter((stored) => !chunks.includes(stored))) {
+      storedChunks.delete(chunk);
+      await store.remove(getChunkKey(project.id, chunk.id));
     }
   }
 
   async function removeProject(projectId: string): Promise<void> {
     const records = removedRecordsByProject.get(projectId) ?? new Map<string, string>();
-    const keys = [getHeadKey(projectId), ...(await listChunkKeys(projectId))];
+    const chunkIds = await listIds(getChunkKey(projectId, ''));
+    const keys = [getHeadKey(projectId), ...chunkIds.map((id) => getChunkKey(projectId, id))];
     for (const key of keys) {
       const text = await store.get(key);
       if (text !== null) records.set(key, text);

@@ -1,0 +1,33 @@
+import { en } from './en';
+import { es } from './es';
+import { fr } from './fr';
+import { pt } from './pt';
+
+function listMessages(catalogue, prefix = '') {
+  return Object.entries(catalogue).flatMap(([key, value]) =>
+    typeof value === 'string' ? [[prefix + key, value]] : listMessages(value, `${prefix}${key}.`),
+  );
+}
+
+/** A singular form may spell out its count. */
+function listParameters(catalogue) {
+  const entries = listMessages(catalogue).map(([key, message]) => [
+    key,
+    new Set((message.match(/{{\w+}}/g) ?? []).filter((name) => name !== '{{count}}')),
+  ]);
+  return Object.fromEntries(entries);
+}
+
+describe.each(Object.entries({ pt, es, fr }))('the %s catalogue', (_, catalogue) => {
+  test('has the keys and parameters of the English one', () => {
+    expect(listParameters(catalogue)).toEqual(listParameters(en));
+  });
+
+  test('repeats no English phrase', () => {
+    const englishMessages = new Map(listMessages(en));
+    const repeatedPhrases = listMessages(catalogue).filter(
+      ([key, message]) => message === englishMessages.get(key) && /[a-z]{2} [a-z]{2}/.test(message),
+    );
+    expect(repeatedPhrases).toEqual([]);
+  });
+});
