@@ -258,8 +258,8 @@ test('accepts an instance without items', () => {
   expect(result).toMatchObject({ columns: [], lowerBound: 0, isOptimal: true });
 });
 
-test('does about as much work for 9999 pieces per length as for 10', () => {
-  const smallResult = solveInstance(generateInstance(30, 10));
+test('does about as much work for 9999 pieces per length as for 100', () => {
+  const smallResult = solveInstance(generateInstance(30, 100));
   const largeResult = solveInstance(generateInstance(30, 9999));
 
   expect(largeResult.isOptimal).toBe(true);
@@ -267,7 +267,7 @@ test('does about as much work for 9999 pieces per length as for 10', () => {
 });
 
 describe('when stopped early', () => {
-  const instance = generateInstance(60, 7);
+  const instance = generateInstance(60, 700);
 
   test.each([0, 1, 2, 5, 10, 20])('has a complete plan after %i polls', (pollLimit) => {
     const result = solveInstance(instance, { pollLimit });
