@@ -3,7 +3,7 @@ import { SQUARE_ENDS } from '@/services/model/angles';
 import { rejectCut } from '@/services/planning/cutCorrections';
 import { completeBar, completeCut } from '@/services/planning/cuttingProgress';
 import { addPieces, updatePieces } from '@/services/planning/pieceEdits';
-import { setPlanProgress } from '@/services/planning/projectEdits';
+import { setPlanProgress, updateJobSettings } from '@/services/planning/projectEdits';
 
 import { buildPieces, buildProject, calculateProject, IPE200 } from './projects';
 
@@ -51,4 +51,10 @@ export async function buildWorstCaseProject() {
   const started = setPlanProgress(planned, startedPlan);
   const stale = updatePieces(started, [project.pieces[6].id], () => ({ lengthMm: 2100 }));
   return addPieces(stale, buildPieces([[1500, 5, { profile: 'UPN120', mark: 'U1' }]]));
+}
+
+/** Puts every plan out of date. */
+export function changeKerf(project) {
+  const { saw } = project.settings;
+  return updateJobSettings(project, { saw: { ...saw, kerfMm: saw.kerfMm + 1 } });
 }

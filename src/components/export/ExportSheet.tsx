@@ -39,8 +39,10 @@ export function ExportSheet({ plan, range, onClose }: ExportSheetProps): ReactEl
     <Sheet
       title={t('exporting.title')}
       subtitle={describeScope(selection.scope, localizer)}
+      footer={<DocumentButtons document={document} />}
       onClose={onClose}
     >
+      <ExportNotices format={format} selection={selection} document={document} />
       <SegmentedControl
         label={t('exporting.scope')}
         options={scopes.map(({ type }) => type)}
@@ -49,8 +51,6 @@ export function ExportSheet({ plan, range, onClose }: ExportSheetProps): ReactEl
         onChange={setScopeType}
       />
       <FormatPicker value={format} onChange={setFormat} />
-      <ExportNotices format={format} selection={selection} document={document} />
-      <DocumentButtons document={document} />
     </Sheet>
   );
 }

@@ -44,7 +44,11 @@ export function PurchaseShareSheet({ hasPrices, onClose }: PurchaseShareSheetPro
     createExportContext(localizer),
   );
   return (
-    <Sheet title={t('purchaseList.share')} onClose={onClose}>
+    <Sheet
+      title={t('purchaseList.share')}
+      footer={<DocumentButtons document={document} />}
+      onClose={onClose}
+    >
       <RowCard role="radiogroup" aria-label={t('exporting.format')}>
         {FORMATS.map(({ format, icon }) => (
           <FormatRow
@@ -67,7 +71,6 @@ export function PurchaseShareSheet({ hasPrices, onClose }: PurchaseShareSheetPro
           />
         </RowCard>
       )}
-      <DocumentButtons document={document} />
     </Sheet>
   );
 }

@@ -20,7 +20,7 @@ import { formatValuation } from '@/services/export/wording';
 import type { PurchaseEntry, PurchaseList } from '@/services/planning/purchaseList';
 
 /** The characters of display type that fit the card. */
-const MAX_DISPLAY_LENGTHS = { narrow: 9, regular: 12 };
+const MAX_DISPLAY_LENGTHS = { narrow: 10, regular: 12 };
 
 function needsCalculation({ isOutOfDate, shortfalls }: PurchaseEntry): boolean {
   return (
@@ -45,6 +45,8 @@ function TotalsCard({ list }: { list: PurchaseList }): ReactElement {
         <Text
           variant={headline.length > maxDisplayLength ? 'headline' : 'display'}
           color="inverseText"
+          numberOfLines={1}
+          adjustsFontSizeToFit
         >
           {headline}
         </Text>

@@ -2,6 +2,7 @@ import type { PrintFonts } from '@/services/device/types';
 import { joinDetails, type Localizer } from '@/services/i18n/localizer';
 import { hasAngledEnd } from '@/services/model/angles';
 import { getPieceColor } from '@/services/model/pieceColors';
+import { listEndSlopes, type PieceEnd } from '@/services/planning/endCuts';
 import { groupBy, splitIntoChunks } from '@/utils/collections';
 
 import type { ExportContext } from './document';
@@ -11,7 +12,7 @@ import { PX_PER_MM, renderDocument } from './print/renderDocument';
 import { PRINT_COLORS } from './print/styles';
 import { fitFontSize, wrapText } from './print/wrapText';
 import { describeScope, type ExportSelection } from './selection';
-import { describeEnds } from './wording';
+import { describeSlope } from './wording';
 
 /** The grid of Avery L7160 and its many equivalents. */
 const GRID = {
@@ -40,7 +41,6 @@ const STYLES = `
   .label {
     display: flex;
     flex-direction: column;
-    justify-content: space-between;
     width: ${GRID.widthMm}mm;
     height: ${GRID.heightMm}mm;
     margin-right: ${GRID.gapMm}mm;
@@ -48,7 +48,7 @@ const STYLES = `
   }
   .strong { font-weight: 600; }
   .secondary { color: ${PRINT_COLORS.secondaryInk}; }
-  hr { width: 100%; height: 3px; border: 0; }
+  hr { flex: none; height: 3px; margin: auto 0 3px; border: 0; }
 `;
 
 /** Shrinks `text` to fit one line, and wraps it only at the smallest size. */
@@ -65,16 +65,20 @@ function renderFittedText(
 
 /** Renders what all the labels of one cut run have in common. */
 function renderPiece(cut: PhysicalCut, projectName: string, localizer: Localizer): Markup {
-  const { t, formatMark, formatLengthWithUnit, formatMaterial } = localizer;
+  const { t, formatAngle, formatMark, formatLengthWithUnit, formatMaterial } = localizer;
   const { mark, lengthMm, angles, colorIndex } = cut.cutRun;
   const { plan, isOutOfDate } = cut.selectedPlan;
-  const ends = describeEnds(angles, localizer).map((phrases) => phrases.join(' '));
+  const describeEnd = (end: PieceEnd): string =>
+    listEndSlopes(angles, end)
+      .map((slope) => describeSlope(slope, localizer))
+      .join(' ') || formatAngle(0);
   const origin = joinDetails(isOutOfDate && t('exporting.outOfDate'), projectName);
   return html`${[
-    renderFittedText(formatMark(mark), 'strong', 28, 3),
+    renderFittedText(formatMark(mark), 'strong', 27, 3),
     renderFittedText(formatLengthWithUnit(lengthMm), 'strong', 19),
     renderFittedText(formatMaterial(plan), '', 12),
-    hasAngledEnd(angles) && renderFittedText(ends.join(' / '), '', 11),
+    hasAngledEnd(angles) &&
+      renderFittedText(`${describeEnd('start')} / ${describeEnd('end')}`, '', 11),
     html`<hr style="background:${getPieceColor(colorIndex)}" />`,
     renderFittedText(origin, isOutOfDate ? 'strong' : '', 10),
   ]}`;

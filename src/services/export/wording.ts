@@ -1,7 +1,7 @@
 // Phrases that several documents share.
 import { joinDetails, type Localizer } from '@/services/i18n/localizer';
-import type { EndAngles } from '@/services/model/angles';
 import type { Plan } from '@/services/model/plan';
+import type { EndSlope } from '@/services/planning/endCuts';
 import type { StockUsage } from '@/services/planning/totals';
 import type { Valuation, ValuationSum } from '@/services/planning/valuation';
 
@@ -17,22 +17,12 @@ export function formatBars(barCount: number, lengthMm: number, localizer: Locali
   return `${barCount} × ${localizer.formatLengthWithUnit(lengthMm)}`.replace(/ /g, '\u00A0');
 }
 
-function describeEnd(webDeg: number, flangeDeg: number, { t, formatAngle }: Localizer): string[] {
-  const phrases = [];
-  if (webDeg !== 0) phrases.push(t('report.webAngle', { angle: formatAngle(webDeg) }));
-  if (flangeDeg !== 0) phrases.push(t('report.flangeAngle', { angle: formatAngle(flangeDeg) }));
-  return phrases.length > 0 ? phrases : [formatAngle(0)];
-}
-
-/** Each end is `0°`, or one phrase per angle, as in `45° web`. */
-export function describeEnds(
-  angles: EndAngles,
-  localizer: Localizer,
-): [start: string[], end: string[]] {
-  return [
-    describeEnd(angles.webStartDeg, angles.flangeStartDeg, localizer),
-    describeEnd(angles.webEndDeg, angles.flangeEndDeg, localizer),
-  ];
+/** `45° web`. */
+export function describeSlope(
+  { plane, angleDeg }: EndSlope,
+  { t, formatAngle }: Localizer,
+): string {
+  return t(`saw.angles.${plane}`, { angle: formatAngle(angleDeg) });
 }
 
 /** A value that is not known is empty. */

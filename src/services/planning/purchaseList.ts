@@ -36,6 +36,7 @@ export interface PurchaseEntry extends Valuation {
 export interface PurchaseList extends ValuationSum {
   entries: PurchaseEntry[];
   barCount: number;
+  startedBarCount: number;
   uncoveredPieceCount: number;
   outOfDateCount: number;
 }
@@ -87,6 +88,7 @@ export function buildPurchaseList(project: Project, inventory: ProjectInventory)
     entries,
     ...sumValuations(lines),
     barCount: sumBy(lines, ({ barCount }) => barCount),
+    startedBarCount: sumBy(entries, ({ startedBarCount }) => startedBarCount),
     uncoveredPieceCount: sumBy(shortfalls, ({ pieceCount }) => pieceCount),
     outOfDateCount: entries.filter(({ isOutOfDate }) => isOutOfDate).length,
   };

@@ -1,3 +1,4 @@
+import { truncateText } from '@/services/drawing/shapes/text';
 import type { Localizer } from '@/services/i18n/localizer';
 import { getDesignation } from '@/services/import/kiss/materialTypes';
 import { hasAngledEnd } from '@/services/model/angles';
@@ -5,6 +6,8 @@ import type { Piece } from '@/services/model/piece';
 import { dedupeBy } from '@/utils/collections';
 
 import { type KissPart, listKissParts } from './kissFields';
+
+const MAX_EXAMPLE_LENGTH = 24;
 
 type ChangeCode = 'MARK_CHANGED' | 'MATERIAL_CHANGED' | 'LENGTH_ROUNDED';
 
@@ -24,7 +27,7 @@ export function listKissWarnings(pieces: readonly Piece[], localizer: Localizer)
       ({ original }) => original,
     );
     if (changes.length === 0) return '';
-    const example = `${changes[0].original} → ${changes[0].written}`;
+    const example = `${truncateText(changes[0].original, MAX_EXAMPLE_LENGTH)} → ${changes[0].written}`;
     return t(`exporting.kiss.${code}`, { count: changes.length, example });
   }
 

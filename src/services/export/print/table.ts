@@ -5,7 +5,7 @@ import { CELL_PADDING, CONTENT_WIDTH, TEXT_SIZES, type TextSizeName } from './me
 import { type Block, createBlock, type Section } from './paginate';
 import { wrapText } from './wrapText';
 
-/** Holds a mark of about 200 characters in the narrowest column, and keeps any row on a page. */
+/** Holds a mark of over 100 characters in the narrowest column, and keeps any row on a page. */
 const MAX_CELL_LINE_COUNT = 16;
 
 export interface Column {

@@ -5,7 +5,7 @@ import type { PurchaseLine, PurchaseList } from '@/services/planning/purchaseLis
 
 import { type CsvColumn, formatCsvLength, protectText, serializeCsv } from '../csv';
 import { formatStockUsages } from '../wording';
-import { describeOmissions, listEntryWarnings } from './purchaseWording';
+import { describeCaveats, listEntryWarnings } from './purchaseWording';
 
 type PurchaseRow = Partial<Material & PurchaseLine & { note: string }>;
 
@@ -24,7 +24,7 @@ function listRows(list: PurchaseList, localizer: Localizer): PurchaseRow[] {
   const totalRow = {
     ...list,
     profile: t('purchaseList.total'),
-    note: describeOmissions(list, localizer),
+    note: describeCaveats(list, localizer),
   };
   return [...lineRows, totalRow, ...noteRows];
 }

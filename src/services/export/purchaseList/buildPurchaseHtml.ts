@@ -9,27 +9,27 @@ import type { Block, Section } from '../print/paginate';
 import { renderPagedDocument } from '../print/renderPagedDocument';
 import { type Column, createTableSection, renderRow, TOTAL_ROW } from '../print/table';
 import { formatLatestRevision, formatValuation, listSumFigures } from '../wording';
-import { describeOmissions, listEntryRemnants, listEntryWarnings } from './purchaseWording';
+import { describeCaveats, listEntryRemnants, listEntryWarnings } from './purchaseWording';
 
 function listLineColumns(list: PurchaseList, { t }: Localizer): Column[] {
-  const weightColumn = { title: t('common.weight'), width: 110, className: 'number' };
-  const costColumn = { title: t('common.cost'), width: 130, className: 'number' };
+  const weightColumn = { title: t('common.weight'), width: 94, className: 'number' };
+  const costColumn = { title: t('common.cost'), width: 116, className: 'number' };
   return [
     { title: t('common.profile'), className: 'strong' },
-    { title: t('common.grade'), width: 110 },
+    { title: t('common.grade'), width: 100 },
     { title: t('report.stockLength'), width: 124, className: 'number' },
-    { title: t('report.bars'), width: 70, className: 'number strong' },
+    { title: t('report.bars'), width: 60, className: 'number strong' },
     ...(list.weightKg === null ? [] : [weightColumn]),
     ...(list.cost === null ? [] : [costColumn]),
   ];
 }
 
 function renderSummary(list: PurchaseList, currency: string, localizer: Localizer): Block[] {
-  const omissions = describeOmissions(list, localizer);
+  const caveats = describeCaveats(list, localizer);
   const barFigure = { label: localizer.t('report.bars'), value: String(list.barCount) };
   return [
     ...renderFigures([barFigure, ...listSumFigures(list, currency, localizer)]),
-    ...(omissions ? renderWarning(omissions) : []),
+    ...(caveats ? renderWarning(caveats) : []),
   ];
 }
 

@@ -5,7 +5,7 @@ import type { PurchaseEntry, PurchaseList } from '@/services/planning/purchaseLi
 import type { ExportContext } from '../document';
 import { formatBars } from '../wording';
 import {
-  describeOmissions,
+  describeCaveats,
   describeValuation,
   listEntryRemnants,
   listEntryWarnings,
@@ -49,7 +49,7 @@ export function buildPurchaseText(
     joinDetails(t('purchaseList.title'), formatProjectName(name), formatDate(timestamp)),
     ...listParagraphs(list, listBars, localizer),
     t('purchaseList.totalLine', { totals }),
-    describeOmissions(list, localizer),
+    describeCaveats(list, localizer),
     ...addTitle(t('purchaseList.notToOrder'), listParagraphs(list, listEntryRemnants, localizer)),
     ...addTitle(t('purchaseList.notCovered'), listParagraphs(list, listEntryWarnings, localizer)),
   ];

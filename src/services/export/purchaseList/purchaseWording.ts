@@ -8,6 +8,10 @@ import { formatBars, formatValuation } from '../wording';
 
 const MAX_MARK_LIST_LENGTH = 80;
 
+function joinSentences(...sentences: (string | false)[]): string {
+  return sentences.filter(Boolean).join(' ');
+}
+
 /** `3,763 kg · €4,327.68`, or as much of it as is known. */
 export function describeValuation(
   valuation: Valuation,
@@ -43,11 +47,10 @@ export function listEntryWarnings(entry: PurchaseEntry, localizer: Localizer): s
 /** Says what the totals leave out. Empty when they cover the whole job. */
 export function describeCoverage(list: PurchaseList, { t }: Localizer): string {
   const { uncoveredPieceCount, outOfDateCount } = list;
-  const sentences = [
+  return joinSentences(
     uncoveredPieceCount > 0 && t('purchaseList.uncoveredPieces', { count: uncoveredPieceCount }),
     outOfDateCount > 0 && t('purchaseList.outOfDatePlans', { count: outOfDateCount }),
-  ];
-  return sentences.filter(Boolean).join(' ');
+  );
 }
 
 /** Says which sum lacks a value. Empty when none does. */
@@ -55,14 +58,21 @@ export function describeMissingValues(list: PurchaseList, { t }: Localizer): str
   const entries = list.entries.filter(({ lines }) => lines.length > 0);
   const unweighedCount = entries.filter(({ weightKg }) => weightKg === null).length;
   const unpricedCount = entries.filter(({ cost }) => cost === null).length;
-  const sentences = [
+  if (list.isCostIncomplete && unpricedCount === unweighedCount) {
+    return t('purchaseList.bothIncomplete', { count: unpricedCount });
+  }
+  return joinSentences(
     list.isWeightIncomplete && t('purchaseList.weightIncomplete', { count: unweighedCount }),
     list.isCostIncomplete && t('purchaseList.costIncomplete', { count: unpricedCount }),
-  ];
-  return sentences.filter(Boolean).join(' ');
+  );
 }
 
-/** Everything that makes the totals incomplete. */
-export function describeOmissions(list: PurchaseList, localizer: Localizer): string {
-  return `${describeCoverage(list, localizer)} ${describeMissingValues(list, localizer)}`.trim();
+/** Everything that a reader of the totals has to know before ordering. */
+export function describeCaveats(list: PurchaseList, localizer: Localizer): string {
+  const count = list.startedBarCount;
+  return joinSentences(
+    describeCoverage(list, localizer),
+    describeMissingValues(list, localizer),
+    count > 0 && localizer.t('purchaseList.startedBars', { count }),
+  );
 }

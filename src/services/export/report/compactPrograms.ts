@@ -13,10 +13,7 @@ import { renderTickBoxes } from './tickBoxes';
 import type { ProgramRenderer } from './types';
 
 const TICK_BOXES_WIDTH = 136;
-const TITLE_COLUMNS: Column[] = [
-  { className: 'strong' },
-  { width: 250, className: 'number' },
-];
+const TITLE_COLUMNS: Column[] = [{ className: 'strong' }, { width: 250, className: 'number' }];
 const TITLE_ROW: RowStyle = { textSize: 'small', spacing: 3, className: 'program-band' };
 const CUT_ROW: RowStyle = { textSize: 'small', spacing: 1 };
 

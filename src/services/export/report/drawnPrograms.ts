@@ -17,7 +17,7 @@ import { renderTickBoxes } from './tickBoxes';
 import type { ProgramRenderer } from './types';
 
 const BAR_SIZE = { width: CONTENT_WIDTH, height: 28 };
-const TICK_BOXES_WIDTH = 136;
+const TICK_BOXES_WIDTH = 119;
 const TITLE_COLUMNS: Column[] = [{ width: 300 }, { className: 'number' }];
 const TITLE_ROW: RowStyle = { textSize: 'title', spacing: 8, className: 'strong' };
 const CUT_ROW: RowStyle = { textSize: 'body', spacing: 6, className: 'ruled' };

@@ -8,6 +8,8 @@ export const purchaseList = {
   notToOrder: 'From the rack, not to order',
   notCovered: 'Not covered',
   started: 'Of these, already at the saw',
+  startedBars_one: '{{count}} of these bars is already at the saw.',
+  startedBars_other: '{{count}} of these bars are already at the saw.',
   legend: 'Weights are theoretical, for whole bars',
   nothingToBuy: 'Nothing to buy',
   noPlan: 'No plan yet',
@@ -24,6 +26,8 @@ export const purchaseList = {
   weightIncomplete_other: 'The weight leaves out {{count}} profiles.',
   costIncomplete_one: 'The cost leaves out {{count}} profile.',
   costIncomplete_other: 'The cost leaves out {{count}} profiles.',
+  bothIncomplete_one: 'Weight and cost leave out {{count}} profile.',
+  bothIncomplete_other: 'Weight and cost leave out {{count}} profiles.',
   shortfalls: {
     NO_PLAN_one: '{{count}} piece not calculated',
     NO_PLAN_other: '{{count}} pieces not calculated',

@@ -17,7 +17,7 @@ export const report = {
   legend: {
     metric: 'Lengths in mm, long point to long point',
     imperial: 'Lengths long point to long point; ≈ is rounded to 1/16"',
-    angles: '0° is square; positive is anticlockwise',
+    angles: '0° is a square cut',
   },
 
   overview: 'Overview',
@@ -39,8 +39,6 @@ export const report = {
   cut: 'Cut',
   startAngle: 'Start',
   endAngle: 'End',
-  webAngle: '{{angle}} web',
-  flangeAngle: '{{angle}} flange',
   doneByBar: 'Done, by bar',
   keep: 'Keep',
   scrap: 'Scrap',

@@ -10,6 +10,8 @@ export const purchaseList: Catalogue['purchaseList'] = {
   notToOrder: 'De la estantería, no pedir',
   notCovered: 'No incluido',
   started: 'De ellas, ya en la sierra',
+  startedBars_one: '{{count}} de estas barras ya está en la sierra.',
+  startedBars_other: '{{count}} de estas barras ya están en la sierra.',
   legend: 'Pesos teóricos, de barras enteras',
   nothingToBuy: 'Nada que comprar',
   noPlan: 'Aún no hay plan',
@@ -26,6 +28,8 @@ export const purchaseList: Catalogue['purchaseList'] = {
   weightIncomplete_other: 'El peso no incluye {{count}} perfiles.',
   costIncomplete_one: 'El coste no incluye {{count}} perfil.',
   costIncomplete_other: 'El coste no incluye {{count}} perfiles.',
+  bothIncomplete_one: 'El peso y el coste no incluyen {{count}} perfil.',
+  bothIncomplete_other: 'El peso y el coste no incluyen {{count}} perfiles.',
   shortfalls: {
     NO_PLAN_one: '{{count}} pieza sin calcular',
     NO_PLAN_other: '{{count}} piezas sin calcular',

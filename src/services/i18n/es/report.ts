@@ -19,7 +19,7 @@ export const report: Catalogue['report'] = {
   legend: {
     metric: 'Longitudes en mm, de punta a punta',
     imperial: 'Longitudes de punta a punta; ≈ redondeado a 1/16"',
-    angles: '0° es corte recto; positivo es antihorario',
+    angles: '0° es corte recto',
   },
 
   overview: 'Resumen',
@@ -41,8 +41,6 @@ export const report: Catalogue['report'] = {
   cut: 'Corte',
   startAngle: 'Inicio',
   endAngle: 'Final',
-  webAngle: '{{angle}} alma',
-  flangeAngle: '{{angle}} ala',
   doneByBar: 'Hecho, por barra',
   keep: 'Guardar',
   scrap: 'Chatarra',

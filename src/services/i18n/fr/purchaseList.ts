@@ -10,6 +10,8 @@ export const purchaseList: Catalogue['purchaseList'] = {
   notToOrder: 'Du râtelier, à ne pas commander',
   notCovered: 'Non couvert',
   started: 'Dont déjà entamées',
+  startedBars_one: '{{count}} de ces barres est déjà entamée.',
+  startedBars_other: '{{count}} de ces barres sont déjà entamées.',
   legend: 'Poids théoriques, pour des barres entières',
   nothingToBuy: 'Rien à commander',
   noPlan: 'Pas encore de plan',
@@ -26,6 +28,8 @@ export const purchaseList: Catalogue['purchaseList'] = {
   weightIncomplete_other: 'Le poids omet {{count}} profilés.',
   costIncomplete_one: 'Le coût omet {{count}} profilé.',
   costIncomplete_other: 'Le coût omet {{count}} profilés.',
+  bothIncomplete_one: 'Le poids et le coût omettent {{count}} profilé.',
+  bothIncomplete_other: 'Le poids et le coût omettent {{count}} profilés.',
   shortfalls: {
     NO_PLAN_one: '{{count}} pièce non calculée',
     NO_PLAN_other: '{{count}} pièces non calculées',

@@ -18,7 +18,7 @@ export const report: Catalogue['report'] = {
   legend: {
     metric: 'Longueurs hors tout en mm',
     imperial: 'Longueurs hors tout, ≈ arrondi à 1/16"',
-    angles: 'Coupe droite à 0°, sens positif antihoraire',
+    angles: '0° pour une coupe droite',
   },
 
   overview: 'Récapitulatif',
@@ -41,8 +41,6 @@ export const report: Catalogue['report'] = {
   cut: 'Coupe',
   startAngle: 'Début',
   endAngle: 'Fin',
-  webAngle: '{{angle}} âme',
-  flangeAngle: '{{angle}} aile',
   doneByBar: 'Fait, par barre',
   keep: 'À garder',
   scrap: 'Ferraille',

@@ -10,6 +10,8 @@ export const purchaseList: Catalogue['purchaseList'] = {
   notToOrder: 'Da estante, não encomendar',
   notCovered: 'Não incluído',
   started: 'Destas, já na serra',
+  startedBars_one: '{{count}} destas barras já está na serra.',
+  startedBars_other: '{{count}} destas barras já estão na serra.',
   legend: 'Pesos teóricos, de barras inteiras',
   nothingToBuy: 'Nada a comprar',
   noPlan: 'Ainda sem plano',
@@ -26,6 +28,8 @@ export const purchaseList: Catalogue['purchaseList'] = {
   weightIncomplete_other: 'O peso não inclui {{count}} perfis.',
   costIncomplete_one: 'O custo não inclui {{count}} perfil.',
   costIncomplete_other: 'O custo não inclui {{count}} perfis.',
+  bothIncomplete_one: 'O peso e o custo não incluem {{count}} perfil.',
+  bothIncomplete_other: 'O peso e o custo não incluem {{count}} perfis.',
   shortfalls: {
     NO_PLAN_one: '{{count}} peça por calcular',
     NO_PLAN_other: '{{count}} peças por calcular',

@@ -19,7 +19,7 @@ export const report: Catalogue['report'] = {
   legend: {
     metric: 'Comprimentos em mm, de ponta a ponta',
     imperial: 'Comprimentos de ponta a ponta; ≈ arredondado a 1/16"',
-    angles: '0° é corte reto; positivo é anti-horário',
+    angles: '0° é corte reto',
   },
 
   overview: 'Resumo',
@@ -41,8 +41,6 @@ export const report: Catalogue['report'] = {
   cut: 'Corte',
   startAngle: 'Início',
   endAngle: 'Fim',
-  webAngle: '{{angle}} alma',
-  flangeAngle: '{{angle}} banzo',
   doneByBar: 'Feito, por barra',
   keep: 'Guardar',
   scrap: 'Sucata',

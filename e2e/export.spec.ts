@@ -1,0 +1,113 @@
+import Papa from 'papaparse';
+
+import { readPrintFonts } from '../dev/commands/printFonts';
+import { exportPlan, exportPurchaseList } from '../dev/testing/exportContent';
+import {
+  buildCrowdedBarProject,
+  buildProgramsProject,
+  buildWorstCaseProject,
+} from '../dev/testing/exportProjects';
+import { buildPlannedProject } from '../dev/testing/projects';
+import { captureDownload, capturePrintedHtml } from './support/files';
+import { expect, test } from './support/test';
+
+function pressButton(page, name) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+test.describe('the example job', () => {
+  test.beforeEach(async ({ page }) => {
+    await page.goto('/');
+    await pressButton(page, 'Open example');
+    await pressButton(page, 'Export');
+  });
+
+  test('is shared as a CSV with a row for each cut', async ({ page }) => {
+    await page.getByRole('radio', { name: 'CSV' }).click();
+    const file = await captureDownload(page, () => pressButton(page, 'Share'));
+
+    const rows = Papa.parse(file.text.trim(), { header: true }).data;
+    expect(file.name).toBe('Workshop mezzanine - IPE200 S275 - Cut list.csv');
+    expect(rows[0]).toMatchObject({ Program: '1', Bar: '1', Order: '1', Profile: 'IPE200' });
+    expect(new Set(rows.map(({ Program, Bar }) => `${Program} ${Bar}`)).size).toBe(13);
+  });
+
+  test('is printed whole with the network off', async ({ page, context }) => {
+    await context.setOffline(true);
+    await page.getByRole('radio', { name: 'Whole project' }).click();
+    const html = await capturePrintedHtml(page, () => pressButton(page, 'Print'));
+
+    expect(html).toMatch(/Overview.*IPE200 · S275.*HEA160 · S355/s);
+    expect(html.match(/url\(.{5}/g)).toEqual(Array(3).fill('url(data:'));
+  });
+});
+
+/** Runs in the page. Lists the text of whatever reaches past its box or into the footer. */
+function listOverflows() {
+  const boxes = [
+    ...document.querySelectorAll('.page, .row, .row span, .figures, .label, .position'),
+  ];
+  const crowdedBoxes = boxes.filter(
+    (box) =>
+      box.scrollWidth > box.clientWidth + 1 ||
+      (box.matches('.row, .label') && box.scrollHeight > box.offsetHeight + 1),
+  );
+  const coveredFooters = [...document.querySelectorAll('footer')].filter(
+    (footer) =>
+      footer.previousElementSibling.getBoundingClientRect().bottom >
+      footer.getBoundingClientRect().top,
+  );
+  return [...crowdedBoxes, ...coveredFooters].map((element) => element.textContent.slice(0, 80));
+}
+
+test.describe('no page overflows', () => {
+  test.use({ isMobile: false, viewport: { width: 900, height: 1200 } });
+
+  const endlessText = 'WM '.repeat(2000);
+  const endlessFields = { mark: endlessText, profile: endlessText, grade: endlessText };
+  const projectBuilders = {
+    '300 programs': () => buildProgramsProject(300),
+    '60 different pieces on a bar': () => buildCrowdedBarProject(60),
+    'thousands of pieces on a bar': () =>
+      buildPlannedProject(
+        [
+          [2, 1200],
+          [1, 1200],
+        ],
+        { kerfMm: 1 },
+      ),
+    'progress, remnants and long names': buildWorstCaseProject,
+    'names of 6,000 characters': () =>
+      buildPlannedProject(
+        [
+          [1000, 1, endlessFields],
+          [9000, 1, endlessFields],
+        ],
+        { name: endlessText },
+      ),
+  };
+
+  for (const [name, buildProject] of Object.entries(projectBuilders)) {
+    test(`with ${name}`, async ({ page }) => {
+      const project = await buildProject();
+      const options = { fonts: readPrintFonts(), language: 'fr', unitSystem: 'FEET_AND_INCHES' };
+      const firstPrograms = { type: 'range', plan: project.plans[0], range: { from: 1, to: 3 } };
+      const documents = [
+        exportPlan(project, 'report', options),
+        exportPlan(project, 'compact', options),
+        exportPlan(project, 'labels', { ...options, scope: firstPrograms }),
+        exportPurchaseList(project, 'pdf', options),
+      ];
+
+      for (const html of documents) {
+        await page.setContent(html);
+        await page.evaluate(() => document.fonts.ready);
+        expect(await page.evaluate(listOverflows)).toEqual([]);
+
+        const pdf = await page.pdf({ preferCSSPageSize: true });
+        const printedPages = pdf.toString('latin1').match(/\/Type \/Page\b/g);
+        expect(printedPages).toHaveLength(await page.locator('.page').count());
+      }
+    });
+  }
+});

@@ -1,0 +1,43 @@
+import { rejectCut } from '@/services/planning/cutCorrections';
+import { setPlanProgress } from '@/services/planning/projectEdits';
+
+import { exportPlan, listPageTexts } from '../../../dev/testing/exportContent';
+import { buildPlannedProject, completeCuts } from '../../../dev/testing/projects';
+
+/** Returns the labels of each sheet. */
+function listSheets(project) {
+  return listPageTexts(exportPlan(project, 'labels')).map((page) => page.match(/P\d .*?Rev\. \d/g));
+}
+
+test('each piece has a label, in cutting order', async () => {
+  expect(
+    listSheets(
+      await buildPlannedProject([
+        [2000, 2],
+        [3900, 2],
+      ]),
+    ),
+  ).toEqual([
+    [
+      'P2 3900 mm IPE200 Test job Program 1 · Bar 1 · Cut 1 Rev. 1',
+      'P1 2000 mm IPE200 Test job Program 1 · Bar 1 · Cut 2 Rev. 1',
+      'P2 3900 mm IPE200 Test job Program 1 · Bar 2 · Cut 1 Rev. 1',
+      'P1 2000 mm IPE200 Test job Program 1 · Bar 2 · Cut 2 Rev. 1',
+    ],
+  ]);
+});
+
+test('a sheet holds 21 labels', async () => {
+  const sheets = listSheets(await buildPlannedProject([[1000, 45]]));
+  expect(sheets.map((labels) => labels.length)).toEqual([21, 21, 3]);
+});
+
+test('a rejected cut has no label', async () => {
+  const project = await buildPlannedProject([[2900, 2]]);
+  const plan = rejectCut(completeCuts(project.plans[0], 1), {
+    programIndex: 0,
+    barIndex: 0,
+    cutIndex: 0,
+  });
+  expect(listSheets(setPlanProgress(project, plan))).toEqual([[expect.stringContaining('Cut 2')]]);
+});
