@@ -153,6 +153,9 @@ export function buildZip(files: Record<string, string | Uint8Array>): Uint8Array
   return zipSync(Object.fromEntries(entries), { mtime: '2026-01-15' });
 }
 
+const SPREADSHEET_NAMESPACE = 'http://schemas.openxmlformats.org/spreadsheetml/2006/main';
+const PACKAGE_NAMESPACE = 'http://schemas.openxmlformats.org/package/2006/relationships';
+
 type SheetRows = (string | number)[][];
 
 function buildSheetXml(rows: SheetRows): string {
@@ -165,7 +168,7 @@ function buildSheetXml(rows: SheetRows): string {
     });
     return `<row r="${rowIndex + 1}">${cellElements.join('')}</row>`;
   });
-  return `<worksheet><sheetData>${rowElements.join('')}</sheetData></worksheet>`;
+  return `<worksheet xmlns="${SPREADSHEET_NAMESPACE}"><sheetData>${rowElements.join('')}</sheetData></worksheet>`;
 }
 
 export function buildXlsx(rowsBySheetName: Record<string, SheetRows>): Uint8Array {
@@ -179,8 +182,8 @@ export function buildXlsx(rowsBySheetName: Record<string, SheetRows>): Uint8Arra
   const sheetElements = sheets.map(({ element }) => element).join('');
   const relationships = sheets.map(({ relationship }) => relationship).join('');
   return buildZip({
-    'xl/workbook.xml': `<workbook xmlns:r="${namespace}"><sheets>${sheetElements}</sheets></workbook>`,
-    'xl/_rels/workbook.xml.rels': `<Relationships>${relationships}</Relationships>`,
+    'xl/workbook.xml': `<workbook xmlns="${SPREADSHEET_NAMESPACE}" xmlns:r="${namespace}"><sheets>${sheetElements}</sheets></workbook>`,
+    'xl/_rels/workbook.xml.rels': `<Relationships xmlns="${PACKAGE_NAMESPACE}">${relationships}</Relationships>`,
     ...Object.fromEntries(sheets.map(({ path, content }) => [path, content])),
   });
 }

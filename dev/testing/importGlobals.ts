@@ -1,20 +1,24 @@
 // Globals that the import libraries use. The phone and Node have them; the VM of
 // hermes-engine-cli does not.
 
+import { strFromU8 } from 'fflate';
+
 const BASE64_DIGITS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789+/';
-const DIGIT_VALUES = new Map([...BASE64_DIGITS].map((digit, value) => [digit, value]));
+const BITS_PER_DIGIT = 6;
 
 function decodeBase64(text: string): string {
-  return text.replace(/.{1,4}/g, (group) => {
-    const digits = group.replace(/=/g, '');
-    let bits = 0;
-    for (let index = 0; index < 4; index++)
-      bits = (bits << 6) | (DIGIT_VALUES.get(digits[index]) ?? 0);
-    return String.fromCharCode(bits >> 16, (bits >> 8) & 255, bits & 255).slice(
-      0,
-      digits.length - 1,
-    );
-  });
+  const values: number[] = [];
+  [...BASE64_DIGITS].forEach((digit, value) => (values[digit.charCodeAt(0)] = value));
+
+  const bytes = new Uint8Array((text.replace(/=/g, '').length * BITS_PER_DIGIT) >> 3);
+  for (let index = 0; index < bytes.length; index++) {
+    const digitIndex = ((index * 8) / BITS_PER_DIGIT) | 0;
+    const digitPair =
+      (values[text.charCodeAt(digitIndex)] << BITS_PER_DIGIT) |
+      values[text.charCodeAt(digitIndex + 1)];
+    bytes[index] = digitPair >> (4 - ((index * 8) % BITS_PER_DIGIT));
+  }
+  return strFromU8(bytes, true);
 }
 
 if (typeof atob === 'undefined') Object.assign(globalThis, { atob: decodeBase64, Blob: class {} });

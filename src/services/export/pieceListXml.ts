@@ -1,17 +1,10 @@
 import type { Machining } from '@/services/model/machining';
 import type { NewPiece } from '@/services/model/piece';
 
+import { buildAttributes } from './xmlAttributes';
+
 /** An element for fast-xml-parser's `XMLBuilder`: attributes start with `@_`. */
 export type BuilderElement = Record<string, unknown>;
-
-/** Names each attribute after its field, and omits `null`. */
-function buildAttributes(fields: object): BuilderElement {
-  return Object.fromEntries(
-    Object.entries(fields)
-      .filter(([, value]) => value !== null)
-      .map(([name, value]) => [`@_${name}`, String(value)]),
-  );
-}
 
 function buildMachiningElement(machining: Machining): BuilderElement {
   if (!('vertices' in machining)) return buildAttributes(machining);

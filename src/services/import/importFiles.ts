@@ -2,6 +2,7 @@ import { strFromU8, strToU8 } from 'fflate';
 
 import type { InputFile } from '@/services/device/types';
 import { MAX_FILE_BYTES, MAX_IMPORT_FILE_COUNT, MAX_UNPACKED_BYTES } from '@/services/model/limits';
+import { isKerfbarFile } from '@/services/storage/kerfbarFile';
 import { sumBy } from '@/utils/collections';
 
 import { decodeText } from './decodeText';
@@ -16,6 +17,9 @@ import { isZip, listArchiveFiles } from './zip/archive';
 const MAX_ARCHIVE_DEPTH = 3;
 const XML_SIGNATURE_BYTES = 256;
 const LEGACY_EXCEL_SIGNATURE = [0xd0, 0xcf, 0x11, 0xe0];
+
+/** Entries that identify XLSB, OpenDocument and Numbers files. */
+const OTHER_WORKBOOK_ENTRIES = ['xl/workbook.bin', 'META-INF/manifest.xml', 'Index/Document.iwa'];
 
 /** What operating systems and Office leave beside the user's files. */
 const SYSTEM_FILE_PATTERN =
@@ -72,8 +76,8 @@ async function importArchive(
 ): Promise<FileResult[]> {
   const files = listArchiveFiles(bytes).filter(isUserFile);
   const hasEntry = (path: string): boolean => files.some((file) => file.name === path);
-  if (hasEntry('kerfbar.json')) throw new ImportError({ code: 'PROJECT_FILE' });
-  if (['xl/workbook.bin', 'META-INF/manifest.xml', 'Index/Document.iwa'].some(hasEntry)) {
+  if (isKerfbarFile(bytes)) throw new ImportError({ code: 'PROJECT_FILE' });
+  if (OTHER_WORKBOOK_ENTRIES.some(hasEntry)) {
     throw new ImportError({ code: 'UNSUPPORTED_WORKBOOK' });
   }
 

@@ -1,5 +1,6 @@
 import type { EndAngles } from '@/services/model/angles';
 import type { Section, SectionType } from '@/services/model/section';
+import { parseNumber } from '@/utils/parseNumber';
 
 import {
   addFlatWidth,
@@ -56,10 +57,11 @@ function readMark({ headerLines, firstComment }: DstvPart): string {
   return baseName === drawing || baseName === phase ? baseName : mark;
 }
 
-/** A comma separates two lengths, so `1250,5` is refused rather than read as 1250. */
+/** A comma separates two lengths. Text that also reads as one, such as `1250,5`, is refused. */
 function readLengths({ text, line }: Field): number[] {
   const texts = text.split(',');
-  if (texts.length > 2 || /^\d+,\d{1,2}$/.test(text)) {
+  const isAmbiguous = new Set(texts).size === 2 && parseNumber(text, '.').error === null;
+  if (texts.length > 2 || isAmbiguous) {
     throw new ImportError({ code: 'INVALID_LENGTH', line, value: text });
   }
   return texts

@@ -22,9 +22,12 @@ export function findUnitRowUnit(
   return row ? parseUnitName(getCell(row, columns.length)) : null;
 }
 
-/** Returns the rows below the header, without the row of units and the totals. */
+/** Returns the rows below the titles and the header, without the row of units and the totals. */
 export function getDataRows(table: Table, layout: ColumnLayout): TableRow[] {
   const headerRowCount = findUnitRowUnit(table, layout) ? 2 : 1;
-  const firstIndex = layout.headerIndex === null ? 0 : layout.headerIndex + headerRowCount;
-  return table.rows.slice(firstIndex).filter((row) => !isTotalRow(row));
+  const firstIndex =
+    layout.headerIndex === null
+      ? table.rows.findIndex(({ cells }) => /\d/.test(cells.join()))
+      : layout.headerIndex + headerRowCount;
+  return table.rows.slice(Math.max(0, firstIndex)).filter((row) => !isTotalRow(row));
 }

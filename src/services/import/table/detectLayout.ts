@@ -48,7 +48,13 @@ function detectColumns(table: Table): DetectedColumns {
   }
   const headerIndex = findUnknownHeaderIndex(table);
   const { columns, isCertain } = guessColumns(getDataRows(table, { headerIndex, columns: {} }));
-  return { columns, headerIndex, unit: null, isAmbiguous: !isCertain || headerIndex !== null };
+  return {
+    columns,
+    // Without a column of numbers, the first row is prose rather than a header.
+    headerIndex: columns.length === undefined ? null : headerIndex,
+    unit: null,
+    isAmbiguous: !isCertain || headerIndex !== null,
+  };
 }
 
 function findColumnError({

@@ -1,5 +1,6 @@
 import { parseLength } from '@/utils/parseLength';
 
+import { parseDecimal } from '../fields';
 import { countColumns, getCell } from './createTable';
 import type { Columns, TableRow } from './types';
 
@@ -12,10 +13,19 @@ interface ColumnSample {
   median: number;
 }
 
+/** Reads a cell in any notation of a length, to compare the sizes of columns. */
+function estimateValue(cell: string): number | null {
+  return (
+    parseLength(cell, 'mm', cell.includes(',') ? '.' : ',').value ??
+    parseLength(cell, 'in').value ??
+    parseDecimal(cell)
+  );
+}
+
 function sampleColumn(rows: readonly TableRow[], index: number): ColumnSample {
   const cells = rows.map((row) => getCell(row, index)).filter(Boolean);
   const values = cells
-    .flatMap((cell) => parseLength(cell, 'mm', ',').value ?? parseLength(cell, 'in').value ?? [])
+    .flatMap((cell) => estimateValue(cell) ?? [])
     .sort((left, right) => left - right);
   const median = values[Math.floor(values.length / 2)] ?? 0;
   if (cells.length === 0) return { index, kind: 'EMPTY', median };

@@ -7,6 +7,7 @@ import {
   EXCLUDED_WORD_PATTERN,
   HEADER_PATTERNS,
   POSSIBLE_QUANTITY_PATTERN,
+  QUALIFIED_QUANTITY_PATTERN,
   ROW_NUMBER_PATTERN,
 } from './headerNames';
 import type { ColumnRole, Columns, TableRow } from './types';
@@ -54,8 +55,9 @@ export function getColumnRole(cell: string): ColumnRole | null {
 
 /** Finds the quantity among columns whose label alone does not tell. */
 function findUnnamedQuantity(labels: Label[], rows: readonly TableRow[]): Label | undefined {
+  const patterns = [ROW_NUMBER_PATTERN, POSSIBLE_QUANTITY_PATTERN, QUALIFIED_QUANTITY_PATTERN];
   return labels.find(({ text, columnIndex }) => {
-    if (!POSSIBLE_QUANTITY_PATTERN.test(text)) return false;
+    if (!patterns.some((pattern) => pattern.test(text))) return false;
     const cells = rows.map((row) => row.cells[columnIndex]).filter(Boolean);
     const numbers = cells.filter((cell) => /^\d+$/.test(cell)).map(Number);
     const countsRows =
@@ -94,10 +96,12 @@ function hasRival(best: Label | undefined, labels: Label[]): boolean {
 export function readHeader(cells: readonly string[], rows: readonly TableRow[]): Header {
   const labels = cells.map(readLabel);
   const bestLabels = selectBestLabels(labels);
-  let isAmbiguous =
-    hasRival(bestLabels.get('length'), labels) || hasRival(bestLabels.get('quantity'), labels);
-
   const quantity = bestLabels.get('quantity') ?? findUnnamedQuantity(labels, rows);
+  let isAmbiguous =
+    hasRival(bestLabels.get('length'), labels) ||
+    hasRival(bestLabels.get('quantity'), labels) ||
+    labels.some((label) => label !== quantity && QUALIFIED_QUANTITY_PATTERN.test(label.text));
+
   if (quantity) bestLabels.set('quantity', quantity);
   if (quantity && quantity === bestLabels.get('mark')) {
     bestLabels.delete('mark');

@@ -32,9 +32,10 @@ export const DESCRIPTION_PATTERN = matchLabel(
 export const ROW_NUMBER_PATTERN = /^(no?|nr|num|number|numero)$/;
 
 /** Labels that are the quantity when no other column is, and their cells are whole numbers. */
-export const POSSIBLE_QUANTITY_PATTERN = new RegExp(
-  `${ROW_NUMBER_PATTERN.source}|^(nombre|amount|units|un|unid)$|\\b(${QUANTITY})\\b`,
-);
+export const POSSIBLE_QUANTITY_PATTERN = /^(nombre|amount|units|un|unid)$/;
+
+/** `Total qty` and `Qty per assembly`: the quantity when alone, and a question beside another. */
+export const QUALIFIED_QUANTITY_PATTERN = matchWords(QUANTITY, 'totale?|tot|assembly|assy');
 
 /** Patterns for normalised labels, the best first. A column takes the first role that it matches. */
 export const HEADER_PATTERNS: [ColumnRole, RegExp][] = [

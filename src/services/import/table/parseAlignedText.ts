@@ -5,6 +5,9 @@ import { isTotalRow } from './dataRows';
 import { findHeaderRow, getColumnRole, MAX_HEADER_ROW_COUNT, readHeader } from './header';
 import type { Table, TableRow } from './types';
 
+/** In characters; several times the width of a printed page. */
+const MAX_REPORT_WIDTH = 500;
+
 /** Words that single spaces join. */
 const PHRASE_PATTERN = /\S+(?: \S+)*/g;
 /** A word, with the fraction or the unit that belongs to it: `34'-5 1/4"`, `Length (mm)`. */
@@ -18,7 +21,7 @@ interface Span {
 }
 
 function findSpans(text: string, pattern: RegExp, offset = 0): Span[] {
-  return [...text.matchAll(pattern)].map((match) => ({
+  return [...text.slice(0, MAX_REPORT_WIDTH).matchAll(pattern)].map((match) => ({
     text: match[0],
     start: offset + match.index,
     end: offset + match.index + match[0].length,

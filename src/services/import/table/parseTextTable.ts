@@ -29,6 +29,15 @@ function splitRows(text: string, delimiter: string): { rows: TableRow[]; quoteEr
   return { rows, quoteErrorLine: quoteError && rows[quoteError.row ?? 0].line };
 }
 
+/** Whether the header is space-aligned, or names one column of numbers whose commas are decimal. */
+function hasUndelimitedHeader(lines: readonly Field[]): boolean {
+  const { index, score } = findAlignedHeader(lines);
+  if (index === null) return false;
+  if (score >= HEADER_SCORES.withoutLength) return true;
+  const [header, ...rows] = lines.slice(index).map(({ text }) => text.trim());
+  return !/[\t;,]/.test(header) && rows.every((row) => /^[\d .]+(,\d+)?$/.test(row));
+}
+
 /**
  * Chooses the delimiter that reveals a header, or else the first that splits most lines. Papa
  * Parse's own guess counts cells, which title rows and decimal commas mislead.
@@ -50,26 +59,24 @@ function chooseDelimiter(lines: readonly Field[]): string | null {
   );
   if (withHeader) return withHeader.delimiter;
 
-  const { index, score } = findAlignedHeader(leadingLines);
-  const isLengthColumn =
-    index !== null &&
-    leadingLines.slice(index + 1).every(({ text }) => /^[\d\s.]+(,\d+)?\s*$/.test(text));
-  if (
-    score >= HEADER_SCORES.withoutLength ||
-    (isLengthColumn && !/[\t;,]/.test(leadingLines[index].text))
-  )
-    return null;
+  if (hasUndelimitedHeader(leadingLines)) return null;
   return candidates.find(({ splitsMostRows }) => splitsMostRows)?.delimiter ?? null;
+}
+
+/** Counts the lines that have a digit, and stops at the first one past the limit. */
+function hasTooManyRows(text: string): boolean {
+  const rowCount = text.split(/\d.*/, MAX_TABLE_ROW_COUNT + 2).length - 1;
+  return rowCount > MAX_TABLE_ROW_COUNT;
 }
 
 /** Reads delimited or space-aligned text. */
 export function parseTextTable(text: string): Table {
+  if (hasTooManyRows(text)) throw new ImportError({ code: 'TOO_MANY_ROWS' });
   const allLines = splitLines(text);
   const namedDelimiter = DELIMITER_LINE_PATTERN.exec(allLines[0].text)?.[1];
   if (namedDelimiter) allLines[0].text = '';
 
   const lines = allLines.filter((field) => hasContent(field.text));
-  if (lines.length > MAX_TABLE_ROW_COUNT) throw new ImportError({ code: 'TOO_MANY_ROWS' });
   if (lines.some((field) => field.text.length > MAX_LINE_LENGTH)) {
     throw new ImportError({ code: 'UNKNOWN_FORMAT' });
   }

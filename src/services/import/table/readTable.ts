@@ -1,18 +1,18 @@
 import type { NewPiece } from '@/services/model/piece';
-import { groupBy, sumBy } from '@/utils/collections';
+import { groupBy } from '@/utils/collections';
 
 import { createFailedResult, createFileResult } from '../fileResult';
 import { createCountWarnings, ImportError, type ImportIssue } from '../issues';
-import { createPieceCollector } from '../pieceCollector';
+import { createPieceCollector, type PieceFields } from '../pieceCollector';
 import type { FileResult, ImportContext, PieceList } from '../types';
 import { getDataRows } from './dataRows';
 import { detectLayout } from './detectLayout';
 import { HEADER_SCORES, MAX_HEADER_ROW_COUNT, readHeader, scoreHeader } from './header';
 import { readRow } from './readRow';
+import { createTotalDetector } from './totalDetector';
 import type { Table, TableLayout, TableRow, Worksheet } from './types';
 
 const ROWS_PER_STEP = 100;
-const TOTAL_TOLERANCE_MM = 1;
 
 /** Returns the header's cell count, or without a header the most frequent one. */
 function getExpectedCellCount({ rows }: Table, { headerIndex }: TableLayout): number {
@@ -30,19 +30,6 @@ function isFurtherHeader({ cells }: TableRow): boolean {
   return !cells.some((cell) => /^\d/.test(cell)) && scoreHeader(cells) === HEADER_SCORES.complete;
 }
 
-/** Whether the last piece is a row of sums without a label, below pieces that have one. */
-function endsWithTotal(allPieces: readonly NewPiece[]): boolean {
-  const pieces = allPieces.slice(0, -1);
-  const last = allPieces[pieces.length];
-  const isLabelled = ({ mark, profile }: NewPiece): boolean => mark !== '' || profile !== '';
-  if (pieces.length < 2 || isLabelled(last) || !pieces.some(isLabelled)) return false;
-  const totalsMm = [
-    sumBy(pieces, ({ lengthMm }) => lengthMm),
-    sumBy(pieces, ({ lengthMm, quantity }) => lengthMm * quantity),
-  ];
-  return totalsMm.some((totalMm) => Math.abs(totalMm - last.lengthMm) <= TOTAL_TOLERANCE_MM);
-}
-
 async function readRows(
   table: Table,
   layout: TableLayout,
@@ -53,7 +40,17 @@ async function readRows(
   const headerText =
     layout.headerIndex === null ? null : table.rows[layout.headerIndex].cells.join();
   const collector = createPieceCollector();
+  const isTotal = createTotalDetector();
   let rowLayout = layout;
+
+  function readPieceRow(row: TableRow): PieceFields {
+    const { line, cells } = row;
+    if (cells.slice(cellCount).some(Boolean))
+      throw new ImportError({ code: 'TOO_MANY_FIELDS', line });
+    const fields = readRow(row, rowLayout);
+    if (isTotal(fields)) throw new ImportError({ code: 'UNLABELLED_TOTAL', line });
+    return fields;
+  }
 
   for (const [index, row] of rows.entries()) {
     if (index % ROWS_PER_STEP === 0) await context.yieldControl();
@@ -66,21 +63,10 @@ async function readRows(
       );
       rowLayout = { ...layout, columns, unit: unit ?? layout.unit };
     } else {
-      collector.addRow(row.line, () => {
-        if (!row.cells.slice(cellCount).some(Boolean)) return readRow(row, rowLayout);
-        throw new ImportError({ code: 'TOO_MANY_FIELDS', line: row.line });
-      });
+      collector.addRow(row.line, () => readPieceRow(row));
     }
   }
-
-  const { pieces, warnings } = collector.getPieceList();
-  if (!endsWithTotal(pieces)) return { pieces, warnings };
-  const failedLines = new Set(warnings.map(({ line }) => line));
-  const line = rows.filter((row) => !failedLines.has(row.line)).at(-1)?.line;
-  return {
-    pieces: pieces.slice(0, -1),
-    warnings: [{ code: 'UNLABELLED_TOTAL', line }, ...warnings],
-  };
+  return collector.getPieceList();
 }
 
 /** A profile written once for a group of rows, as in merged cells, leaves the others without. */

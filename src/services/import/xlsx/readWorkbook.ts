@@ -1,9 +1,11 @@
-import { unzipSync, zipSync } from 'fflate';
+import { zipSync } from 'fflate';
 import readXlsxFile, { type Sheet } from 'read-excel-file/universal';
+
+import { unzipVerified } from '@/utils/unzip';
 
 import { ImportError } from '../issues';
 import { createTable, formatNumberCell } from '../table/createTable';
-import type { Worksheet } from '../table/types';
+import type { TableRow, Worksheet } from '../table/types';
 
 const ISO_DATE_LENGTH = 10;
 
@@ -13,10 +15,16 @@ function formatCell(value: unknown): string {
   return String(value ?? '');
 }
 
+function listFilledRows(data: Sheet['data']): TableRow[] {
+  return data.flatMap((row, index) =>
+    row.some((value) => value !== null) ? { line: index + 1, cells: row.map(formatCell) } : [],
+  );
+}
+
 async function readSheets(bytes: Uint8Array): Promise<Sheet[]> {
   try {
     // The library inflates large entries in a Worker, which Hermes lacks. Stored ones need none.
-    const entries = unzipSync(bytes, { filter: ({ name }) => /\.(xml|rels)$/.test(name) });
+    const entries = unzipVerified(bytes, ({ name }) => /\.(xml|rels)$/.test(name));
     return await readXlsxFile(zipSync(entries, { level: 0 }));
   } catch {
     throw new ImportError({ code: 'DAMAGED_WORKBOOK' });
@@ -27,6 +35,6 @@ async function readSheets(bytes: Uint8Array): Promise<Sheet[]> {
 export async function readWorkbook(bytes: Uint8Array): Promise<Worksheet[]> {
   return (await readSheets(bytes)).map(({ sheet, data }) => ({
     name: sheet,
-    table: createTable(data.map((row, index) => ({ line: index + 1, cells: row.map(formatCell) }))),
+    table: createTable(listFilledRows(data)),
   }));
 }
