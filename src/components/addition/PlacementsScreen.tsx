@@ -42,8 +42,8 @@ function RecipientCard({ plan, programIndex, placements }: Recipient): ReactElem
   const { t, formatMaterial } = useLocalizer();
   const program = plan.programs[programIndex];
   return (
-    <Card style={styles.card}>
-      <Column gap="xs">
+    <Card>
+      <Column gap="xs" style={styles.program}>
         <Row>
           <ProgramTitle program={program} number={programIndex + 1} />
         </Row>
@@ -120,5 +120,5 @@ export function PlacementsScreen(props: PlacementsScreenProps): ReactElement {
 
 const styles = StyleSheet.create({
   header: { paddingBottom: SPACING.md },
-  card: { paddingTop: SPACING.xs },
+  program: { marginTop: -SPACING.md },
 });

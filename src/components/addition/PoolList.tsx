@@ -4,17 +4,17 @@ import { StyleSheet } from 'react-native';
 import { PieceEntryForm } from '@/components/pieces/PieceEntryForm';
 import { StalePlanNotice } from '@/components/results/StalePlanNotice';
 import { Button } from '@/components/ui/Button';
-import { Card, CardSegment } from '@/components/ui/Card';
+import { CardSegment, RowCard } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Flex';
 import { List } from '@/components/ui/List';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/components/ui/theme';
 import type { AdditionPool } from '@/hooks/results/useAdditionPool';
 import { useLocalizer } from '@/hooks/useLocalizer';
-import { useProject } from '@/hooks/useProject';
+import { useProject, useProjectEditor } from '@/hooks/useProject';
 import { getMaterialKey, isSameMaterial, type Material } from '@/services/model/material';
 import type { Plan } from '@/services/model/plan';
-import { createPieceDraft } from '@/services/planning/pieceDraft';
+import { getAdditionDraft } from '@/services/planning/additionPool';
 import { getRemainingRowCount } from '@/services/planning/pieceEdits';
 
 import { PoolRow } from './PoolRow';
@@ -57,15 +57,22 @@ interface PoolListProps {
 /** The entry form, at the top so that it is clear of the keyboard, and the pieces to choose from. */
 export function PoolList({ material, pool, stalePlans }: PoolListProps): ReactElement {
   const project = useProject();
-  const [initialDraft] = useState(() => ({ ...createPieceDraft(project), ...material }));
+  const { editProject } = useProjectEditor();
+  const [initialDraft] = useState(() => getAdditionDraft(project, material));
 
   const header = (
     <>
       <Column gap="md">
         {getRemainingRowCount(project) > 0 && (
-          <Card style={styles.form}>
-            <PieceEntryForm initialDraft={initialDraft} onAdd={pool.addTypedPiece} />
-          </Card>
+          <RowCard>
+            <Column style={styles.form}>
+              <PieceEntryForm
+                initialDraft={initialDraft}
+                onAdd={pool.addTypedPiece}
+                onDraftChange={(pieceDraft) => editProject((latest) => ({ ...latest, pieceDraft }))}
+              />
+            </Column>
+          </RowCard>
         )}
         {stalePlans.map((plan) => (
           <StalePlanNotice key={getMaterialKey(plan)} plan={plan} showsMaterial />

@@ -60,6 +60,6 @@ const useStyles = createStyles((colors) => ({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
-  settings: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
-  inset: { paddingLeft: TEXT_INSET },
+  settings: { paddingLeft: SPACING.xs, paddingRight: SPACING.xs, paddingBottom: SPACING.md },
+  inset: { paddingLeft: TEXT_INSET, paddingRight: SPACING.lg },
 }));

@@ -49,7 +49,7 @@ export function AlgorithmScreen({ workloads }: { workloads: Workload[] }): React
       <ScrollContent>
         <RowCard>
           {workloads.length === 1 ? (
-            <WorkloadRow workload={workloads[0]} />
+            <WorkloadRow workload={workloads[0]} showsStock />
           ) : (
             <AllWorkloadsRow workloads={workloads} />
           )}

@@ -13,22 +13,25 @@ import { sumBy } from '@/utils/collections';
 
 interface WorkloadRowProps {
   workload: Workload;
+  showsStock?: boolean;
   onPress?: () => void;
 }
 
-export function WorkloadRow({ workload, onPress }: WorkloadRowProps): ReactElement {
+export function WorkloadRow({ workload, showsStock, onPress }: WorkloadRowProps): ReactElement {
   const { t, formatMaterial, formatLengthWithUnit } = useLocalizer();
   const { material, pieceCount, lengthCount } = workload;
   const { stockItems, section } = material;
+  const stock =
+    stockItems.length === 1
+      ? t('calculation.barsOfLength', { length: formatLengthWithUnit(stockItems[0].lengthMm) })
+      : t('calculation.stockLengths', { count: stockItems.length });
   return (
     <ListRow
       title={formatMaterial(material)}
       subtitle={joinDetails(
         t('common.pieces', { count: pieceCount }),
         t('calculation.lengths', { count: lengthCount }),
-        stockItems.length === 1
-          ? t('calculation.barsOfLength', { length: formatLengthWithUnit(stockItems[0].lengthMm) })
-          : t('calculation.stockLengths', { count: stockItems.length }),
+        showsStock && stock,
       )}
       leading={<SectionTile type={section?.type} />}
       onPress={onPress}

@@ -9,6 +9,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import { createStyles, RADII, SPACING, TOUCH_TARGET } from '@/components/ui/theme';
+import { useIsNarrow } from '@/components/ui/useIsNarrow';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { joinDetails, type Localizer } from '@/services/i18n/localizer';
 import { hasAngledEnd } from '@/services/model/angles';
@@ -46,6 +47,7 @@ function CutButton({ cutRun, isCompleted, isHighlighted, onPress }: CutButtonPro
   const { t, formatLength, formatLengthWithUnit } = localizer;
   const styles = useStyles();
   const isTablet = useWindowDimensions().width >= MIN_TABLET_WIDTH;
+  const gap = useIsNarrow() ? 'xs' : 'sm';
   const note = getNote(cutRun, localizer);
   const label = joinDetails(
     t('results.program.cuts', { count, first, last }),
@@ -60,20 +62,30 @@ function CutButton({ cutRun, isCompleted, isHighlighted, onPress }: CutButtonPro
       accessibilityHint={t('results.program.openDrawing')}
       hitSlop={HIT_SLOP}
       onPress={onPress}
-      style={[styles.cut, isTablet && styles.tabletCut, isHighlighted && styles.highlighted]}
+      style={[
+        styles.cut,
+        { gap: SPACING[gap] },
+        isTablet && styles.tabletCut,
+        isHighlighted && styles.highlighted,
+      ]}
     >
       <MarkBadge
         label={count === 1 ? String(first) : `${first}–${last}`}
         colorIndex={cutRun.colorIndex}
       />
       <Column style={styles.shrinking}>
-        <Row gap="sm" align="baseline">
+        <Row gap={gap} align="baseline">
           <Text variant="strong" style={rejection && styles.rejected}>
             {formatLength(lengthMm)}
           </Text>
           <Text variant="detail" color="textSecondary" numberOfLines={2} style={styles.shrinking}>
             {mark}
           </Text>
+          {isCompleted && (
+            <Column style={styles.check}>
+              <Icon glyph={Check} size={16} color="success" />
+            </Column>
+          )}
         </Row>
         {note !== null && (
           <Text variant="caption" color={rejection ? 'error' : 'textSecondary'}>
@@ -81,7 +93,6 @@ function CutButton({ cutRun, isCompleted, isHighlighted, onPress }: CutButtonPro
           </Text>
         )}
       </Column>
-      {isCompleted && <Icon glyph={Check} size={16} color="success" />}
     </Pressable>
   );
 }
@@ -109,16 +120,18 @@ const useStyles = createStyles((colors) => ({
   // A cut that is wider than its column takes the next one too.
   cut: {
     flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
+    alignItems: 'flex-start',
     minWidth: '50%',
     maxWidth: '100%',
     minHeight: ROW_HEIGHT,
     paddingHorizontal: SPACING.xs,
+    paddingTop: 10,
+    paddingBottom: SPACING.xs,
     borderRadius: RADII.badge,
   },
   tabletCut: { minWidth: '25%' },
   highlighted: { backgroundColor: colors.accentSurface },
+  check: { alignSelf: 'center' },
   shrinking: { flexShrink: 1 },
   rejected: { textDecorationLine: 'line-through' },
 }));

@@ -2,10 +2,12 @@ import Coins from 'lucide-react-native/icons/coins';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { ProgressSheet } from '@/components/calculation/ProgressSheet';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
+import { SPACING } from '@/components/ui/theme';
 import { useCalculation } from '@/hooks/calculation/useCalculation';
 import { useProjectNavigation } from '@/hooks/calculation/useProjectNavigation';
 import { useImprovement } from '@/hooks/results/useImprovement';
@@ -76,10 +78,11 @@ function MissingValueButton({ plan }: PlanProps): ReactElement | null {
   return (
     <Button
       label={t(`results.summary.${weightPerMetreKg === null ? 'addWeight' : 'addPrice'}`)}
-      variant="tonal"
+      variant="link"
       size="small"
       icon={Coins}
       onPress={() => pushScreen('material', plan)}
+      style={styles.link}
     />
   );
 }
@@ -95,3 +98,7 @@ export function PlanHints({ plan }: PlanProps): ReactElement | null {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  link: { marginVertical: -SPACING.sm },
+});

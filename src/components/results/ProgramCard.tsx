@@ -6,8 +6,8 @@ import { StyleSheet } from 'react-native';
 import { BarDrawing } from '@/components/drawing/BarDrawing';
 import { Badge } from '@/components/ui/Badge';
 import { IconButton } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
-import { Row } from '@/components/ui/Flex';
+import { RowCard } from '@/components/ui/Card';
+import { Column, Row } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/components/ui/theme';
 import { useLocalizer } from '@/hooks/useLocalizer';
@@ -90,35 +90,38 @@ export function ProgramCard(props: ProgramCardProps): ReactElement {
   const { t } = useLocalizer();
   const hasProgress = program.barGroups.some(isStarted);
   return (
-    <Card style={styles.card}>
-      <Row>
-        <ProgramTitle program={program} number={number} />
-        <IconButton
-          icon={EllipsisVertical}
-          label={t('common.moreActionsFor', { name: t('common.programNumber', { number }) })}
-          color="textSecondary"
-          onPress={onOpenMenu}
-          style={styles.menuButton}
-        />
-      </Row>
-      {(showsStock || hasProgress) && (
-        <Row wrap gap="xs" style={styles.badges}>
-          {showsStock && <StockBadge program={program} />}
-          <ProgressBadges program={program} />
+    <RowCard style={styles.card}>
+      <Column style={styles.content}>
+        <Row>
+          <ProgramTitle program={program} number={number} />
+          <IconButton
+            icon={EllipsisVertical}
+            label={t('common.moreActionsFor', { name: t('common.programNumber', { number }) })}
+            color="textSecondary"
+            onPress={onOpenMenu}
+            style={styles.menuButton}
+          />
         </Row>
-      )}
-      <BarDrawing
-        program={program}
-        scaleLengthMm={scaleLengthMm}
-        completedCutCount={countCompletedCuts(program)}
-      />
-      <CutList program={program} cutFilter={cutFilter} onOpenPiece={onOpenPiece} />
-    </Card>
+        {(showsStock || hasProgress) && (
+          <Row wrap gap="xs" style={styles.badges}>
+            {showsStock && <StockBadge program={program} />}
+            <ProgressBadges program={program} />
+          </Row>
+        )}
+        <BarDrawing
+          program={program}
+          scaleLengthMm={scaleLengthMm}
+          completedCutCount={countCompletedCuts(program)}
+        />
+        <CutList program={program} cutFilter={cutFilter} onOpenPiece={onOpenPiece} />
+      </Column>
+    </RowCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingVertical: 0, marginBottom: SPACING.md },
+  card: { marginBottom: SPACING.md },
+  content: { paddingHorizontal: SPACING.lg },
   title: { paddingVertical: SPACING.sm },
   menuButton: { marginRight: -SPACING.lg, marginLeft: -SPACING.xs },
   badges: { paddingBottom: SPACING.md },

@@ -8,6 +8,7 @@ import { SearchField } from '@/components/ui/SearchField';
 import { Text } from '@/components/ui/Text';
 import { createStyles, SPACING } from '@/components/ui/theme';
 import { useIsNarrow } from '@/components/ui/useIsNarrow';
+import { useBackButton } from '@/hooks/pieces/useBackButton';
 import type { ProgramSearch } from '@/hooks/results/useProgramSearch';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { joinDetails, type Localizer } from '@/services/i18n/localizer';
@@ -27,9 +28,34 @@ function describeMatches({ plan, search }: SearchBarProps, { t }: Localizer): st
   return shown === plan.programs.length ? total : t('results.search.matches', { shown, total });
 }
 
+function QueryRow({ search }: { search: ProgramSearch }): ReactElement {
+  const { openedBy, texts, setText, closeSearch } = search;
+  const { t } = useLocalizer();
+  const styles = useStyles();
+  useBackButton(closeSearch);
+  return (
+    <Row>
+      <SearchField
+        label={t('results.search.query')}
+        value={texts.query}
+        autoFocus={openedBy === 'query'}
+        onChangeText={(text) => setText('query', text)}
+        style={styles.filling}
+      />
+      <Button
+        label={t('common.close')}
+        aria-label={t('results.search.close')}
+        variant="link"
+        size="small"
+        onPress={closeSearch}
+      />
+    </Row>
+  );
+}
+
 /** The program count and the from-to fields, and the mark or length field once it is open. */
 export function ProgramSearchBar(props: SearchBarProps): ReactElement {
-  const { openedBy, texts, openSearch, setText, closeSearch } = props.search;
+  const { openedBy, texts, openSearch, setText } = props.search;
   const localizer = useLocalizer();
   const { t } = localizer;
   const styles = useStyles();
@@ -65,24 +91,7 @@ export function ProgramSearchBar(props: SearchBarProps): ReactElement {
           ))}
         </Row>
       </Row>
-      {openedBy && (
-        <Row>
-          <SearchField
-            label={t('results.search.query')}
-            value={texts.query}
-            autoFocus={openedBy === 'query'}
-            onChangeText={(text) => setText('query', text)}
-            style={styles.filling}
-          />
-          <Button
-            label={t('common.close')}
-            aria-label={t('results.search.close')}
-            variant="link"
-            size="small"
-            onPress={closeSearch}
-          />
-        </Row>
-      )}
+      {openedBy && <QueryRow search={props.search} />}
     </Column>
   );
 }

@@ -12,6 +12,7 @@ import { Pressable } from '@/components/ui/Pressable';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/components/ui/theme';
+import { useIsNarrow } from '@/components/ui/useIsNarrow';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useProject } from '@/hooks/useProject';
 import { useStaleReasons } from '@/hooks/useProjectInventory';
@@ -24,7 +25,7 @@ import { getTotals } from '@/services/planning/totals';
 import { valueLength, valuePrograms } from '@/services/planning/valuation';
 
 import { BreakdownSheet } from './BreakdownSheet';
-import { describeBars, describeExtraBars, describeProof, describeSavedBars } from './describePlan';
+import { describeBars, describeProof, describeSaving } from './describePlan';
 
 interface PlanProps {
   plan: Plan;
@@ -66,7 +67,10 @@ function ProofBadge({ plan }: PlanProps): ReactElement {
   const { isOptimal } = getPlanProof(plan);
   return (
     <Badge
-      label={joinDetails(describeProof(plan, localizer), describeSavedBars(plan, localizer))}
+      label={joinDetails(
+        describeProof(plan, localizer),
+        isOptimal && describeSaving(plan, localizer),
+      )}
       tone={isOptimal ? 'inverseSuccess' : 'inverseWarning'}
       icon={isOptimal ? CircleCheck : Info}
     />
@@ -93,7 +97,7 @@ function Figure({ label, value }: { label: string; value: string }): ReactElemen
       <Text variant="caption" color="inverseTextSecondary">
         {label}
       </Text>
-      <Text variant="strong" color="inverseText">
+      <Text variant={useIsNarrow() ? 'label' : 'strong'} color="inverseText">
         {value}
       </Text>
     </Column>
@@ -131,7 +135,7 @@ export function SummaryCard({ plan }: PlanProps): ReactElement {
   const details = joinDetails(
     t('common.programs', { count: programCount }),
     t('results.changes', { count: changeCount }),
-    describeExtraBars(plan, localizer),
+    !getPlanProof(plan).isOptimal && describeSaving(plan, localizer),
   );
   return (
     <>

@@ -36,19 +36,12 @@ export function describeProof(plan: Plan, { t, formatLengthWithUnit }: Localizer
   return joinDetails(t('results.proof.bestFound'), t('results.proof.excess', { amount }));
 }
 
-/** Negative when the plan takes more bars than Greedy, and 0 when the two are not comparable. */
-function countSavedBars({ greedyBarCount, programs }: Plan): number {
-  return greedyBarCount === null ? 0 : greedyBarCount - getTotals(programs).barCount;
-}
-
-export function describeSavedBars(plan: Plan, { t }: Localizer): string | null {
-  const count = countSavedBars(plan);
-  return count > 0 ? t('results.proof.saved', { count }) : null;
-}
-
-export function describeExtraBars(plan: Plan, { t }: Localizer): string | null {
-  const count = -countSavedBars(plan);
-  if (count <= 0) return null;
+/** Compares the bar count with Greedy's. Returns `null` when they are equal or not comparable. */
+export function describeSaving(plan: Plan, { t }: Localizer): string | null {
+  if (plan.greedyBarCount === null) return null;
+  const savedCount = plan.greedyBarCount - getTotals(plan.programs).barCount;
+  if (savedCount === 0) return null;
+  if (savedCount > 0) return t('results.proof.saved', { count: savedCount });
   const isDeliberate = plan.algorithm === 'GROUPED' && plan.goal === 'CHANGES';
-  return t(isDeliberate ? 'results.proof.spent' : 'results.proof.extra', { count });
+  return t(isDeliberate ? 'results.proof.spent' : 'results.proof.extra', { count: -savedCount });
 }

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState } from 'react';
 
 import { hideToast } from '@/hooks/toast';
 import { type SolverTask, useSolverTask } from '@/hooks/useSolverTask';
@@ -25,6 +26,10 @@ export interface PlanningTask extends Omit<SolverTask, 'runTask'> {
 export function usePlanningTask(): PlanningTask {
   const { runTask, ...solverTask } = useSolverTask();
   const [position, setPosition] = useState<TaskPosition | null>(null);
+
+  // Another screen could change the plans that the task is about to replace.
+  const { cancelTask } = solverTask;
+  useFocusEffect(useCallback(() => cancelTask, [cancelTask]));
 
   const runRequests: PlanningTask['runRequests'] = (requests, handleRequest) =>
     runTask(async (solver) => {

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useLocalizer } from '@/hooks/useLocalizer';
@@ -37,6 +37,14 @@ export function useProgramSearch(plan: Plan | null): ProgramSearch {
   const [openedBy, setOpenedBy] = useState<SearchFieldName | null>(null);
   const [texts, setTexts] = useState(EMPTY_TEXTS);
 
+  // A new calculation starts with its summary in view. An edit keeps the search.
+  const [searchedCreatedAt, setSearchedCreatedAt] = useState(plan?.createdAt);
+  if (plan?.createdAt !== searchedCreatedAt) {
+    setSearchedCreatedAt(plan?.createdAt);
+    setOpenedBy(null);
+    setTexts(EMPTY_TEXTS);
+  }
+
   const result = useMemo(() => {
     const range = { from: parseProgramNumber(texts.from), to: parseProgramNumber(texts.to) };
     const cutFilter = createCutFilter(texts.query, localizer);
@@ -53,11 +61,11 @@ export function useProgramSearch(plan: Plan | null): ProgramSearch {
     setTexts((current) => ({ ...current, [field]: value }));
   }
 
-  function closeSearch(): void {
+  const closeSearch = useCallback(() => {
     Keyboard.dismiss();
     setOpenedBy(null);
     setTexts(EMPTY_TEXTS);
-  }
+  }, []);
 
   return { ...result, openedBy, texts, openSearch, setText, closeSearch };
 }

@@ -1,7 +1,8 @@
-import { isSameMaterial, type Material } from '@/services/model/material';
-import type { Project } from '@/services/model/project';
+import { getMaterial, isSameMaterial, type Material } from '@/services/model/material';
+import type { PieceDraft, Project } from '@/services/model/project';
 
 import { findPlan, listMaterials } from './materials';
+import { createPieceDraft, resumePieceDraft } from './pieceDraft';
 import { listUnplannedPieces, type UnplannedPiece } from './quantities';
 
 export interface PoolEntry extends UnplannedPiece {
@@ -31,4 +32,11 @@ export function listAdditionPool(
     }))
     .filter(({ piece, isPreselected }) => isPreselected || findPlan(project, piece))
     .sort((left, right) => getRank(right) - getRank(left));
+}
+
+/** Resumes the unfinished row if it is of `material`, and otherwise starts one that is. */
+export function getAdditionDraft(project: Project, material: Material): PieceDraft {
+  const draft = resumePieceDraft(project);
+  if (isSameMaterial(draft, material)) return draft;
+  return { ...createPieceDraft(project), ...getMaterial(material) };
 }

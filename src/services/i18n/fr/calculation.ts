@@ -11,7 +11,7 @@ export const calculation: Catalogue['calculation'] = {
   planReplaced_other: '{{count}} plans recalculés',
 
   profileChoice: {
-    title: 'Quel profilé ?',
+    title: 'Quel profilé\u00A0?',
     subtitle: 'Chaque profilé a son propre plan.',
   },
 
@@ -42,7 +42,7 @@ export const calculation: Catalogue['calculation'] = {
     label: 'Avancement du calcul',
     titles: {
       START: 'Calcul en cours…',
-      BARS: 'Réduction du nombre de barres…',
+      BARS: 'Réduction des barres…',
       LENGTH: 'Réduction de la matière…',
       WASTE: 'Regroupement des chutes…',
       CHANGES: 'Réduction des programmes…',
