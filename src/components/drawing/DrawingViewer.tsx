@@ -50,12 +50,16 @@ export function DrawingViewer(props: DrawingViewerProps & { children?: ReactNode
           />
         )}
         <Row gap="sm" justify="space-between" style={styles.toolbar}>
-          <Chip
-            label={t('drawing.trueScale')}
-            isSelected={isTrueScale}
-            onPress={() => onTrueScaleChange(!isTrueScale)}
-          />
-          <ProjectionSymbol />
+          <View>
+            {(isTrueScale || drawing?.hasBreaks) && (
+              <Chip
+                label={t('drawing.trueScale')}
+                isSelected={isTrueScale}
+                onPress={() => onTrueScaleChange(!isTrueScale)}
+              />
+            )}
+          </View>
+          <ProjectionSymbol isCompact={Boolean(children)} />
           {children}
         </Row>
       </View>

@@ -46,9 +46,9 @@ export function PieceDrawingScreen({ browser }: { browser: PieceBrowser }): Reac
     <Header
       title={formatMark(piece.mark)}
       subtitle={joinDetails(
+        `×${piece.quantity}`,
         formatMaterial(piece),
         formatLengthWithUnit(piece.lengthMm),
-        `×${piece.quantity}`,
       )}
       actions={
         <IconButton

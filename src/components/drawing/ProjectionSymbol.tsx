@@ -11,13 +11,13 @@ import { ShapeView } from './ShapeView';
 
 const MIN_WINDOW_WIDTH_FOR_NAME = 375;
 
-export function ProjectionSymbol(): ReactElement {
+export function ProjectionSymbol({ isCompact }: { isCompact: boolean }): ReactElement {
   const { t } = useLocalizer();
   const { projection } = useSettings();
   const { width, fontScale } = useWindowDimensions();
   return (
     <Row accessible role="img" aria-label={t(`drawing.projectionLabels.${projection}`)} gap="xs">
-      {width / fontScale >= MIN_WINDOW_WIDTH_FOR_NAME && (
+      {!isCompact && width / fontScale >= MIN_WINDOW_WIDTH_FOR_NAME && (
         <Text variant="caption" color="textSecondary">
           {t(`drawing.projections.${projection}`)}
         </Text>

@@ -4,7 +4,13 @@ import { getCutLayout, getProgramLayout } from '@/services/planning/programLayou
 import { groupBy } from '@/utils/collections';
 
 import { toRadians } from '../shapes/angles';
-import { createLine, createPaths, createPolygon, createRectangle } from '../shapes/paths';
+import {
+  createLine,
+  createPaths,
+  createPolygon,
+  createRectangle,
+  growBounds,
+} from '../shapes/paths';
 import { createText, getTextBounds, measureText } from '../shapes/text';
 import type { Drawing, Polyline, Shape, Size, TextShape } from '../shapes/types';
 import { type BarBlock, getBarBlocks, MIN_KERF_WIDTH } from './barBlocks';
@@ -24,6 +30,7 @@ const HATCH_PITCH = 6;
 const COMPLETED_OPACITY = 0.25;
 const MAX_FONT_SIZE = 17;
 const MIN_FONT_SIZE = 8;
+const LABEL_MARGIN = 1.5;
 const MIN_SLANT = 4;
 const OUTLINE_STYLE = { stroke: 'ink', strokeWidth: 0.6 } as const;
 
@@ -104,7 +111,7 @@ function drawRunNumbers(blocks: BarBlock[], options: BarOptions): Shape[] {
   const { height } = options;
   const fontSize = Math.max(MIN_FONT_SIZE, Math.min(MAX_FONT_SIZE, Math.round(height / 5 + 6)));
   const drawLabel = (text: string, block: BarBlock): TextShape[] => {
-    if (measureText(text, fontSize) + 2 > block.right - block.left) return [];
+    if (measureText(text, fontSize) + 2 * LABEL_MARGIN > block.right - block.left) return [];
     const center = { x: (block.left + block.right) / 2, y: height / 2 };
     const fill = isDimmed(block, options) ? 'ink' : { color: PIECE_TEXT_COLOR };
     return [createText(text, center, { fontSize, fill, isBold: true })];
@@ -116,7 +123,7 @@ function drawRunNumbers(blocks: BarBlock[], options: BarOptions): Shape[] {
 
   const wholeRun = { ...blocks[blocks.length - 1], left };
   return drawLabel(`${cutRun.firstOrder}–${cutRun.lastOrder}`, wholeRun).flatMap((label) => [
-    ...createPaths([createRectangle(getTextBounds(label))], {
+    ...createPaths([createRectangle(growBounds(getTextBounds(label), LABEL_MARGIN))], {
       fill: isDimmed(wholeRun, options) ? 'waste' : { color: getPieceColor(cutRun.colorIndex) },
     }),
     label,

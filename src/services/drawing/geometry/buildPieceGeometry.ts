@@ -4,7 +4,6 @@ import { dedupeBy, groupBy } from '@/utils/collections';
 
 import { createRectangle, getBounds, getExtremePoints } from '../shapes/paths';
 import type { Point, Polyline } from '../shapes/types';
-import { ANGLE_TOLERANCE_DEG } from './contourFeatures';
 import { getFaceOutline } from './faceOutlines';
 import {
   FACES,
@@ -14,7 +13,7 @@ import {
   isWallShared,
   OPPOSITE_FACES,
 } from './faces';
-import { isThrough } from './feature';
+import { isSameCut, isThrough } from './feature';
 import { isNear, TOLERANCE_MM } from './intervals';
 import { readSurface, type Surface } from './pieceSurfaces';
 import { resolveSection } from './resolveSection';
@@ -122,11 +121,6 @@ function buildView(model: PieceModel, name: ViewName): View {
     xPoints: contours.flatMap((contour) => listShortenedEnds(model, contour)),
     yPoints: isSizeKnown ? sidePoints : sidePoints.filter(({ y }) => isNear(y, 0)),
   };
-}
-
-function isSameCut(left: FeatureSpec, right: FeatureSpec): boolean {
-  if (left.type !== 'ANGLED_CUT' || right.type !== 'ANGLED_CUT') return false;
-  return left.end === right.end && isNear(left.angleDeg, right.angleDeg, ANGLE_TOLERANCE_DEG);
 }
 
 /** The front and the top are always drawn; another view only when it shows something more. */

@@ -3,14 +3,13 @@ import { createPolygon, createPolyline, getBounds } from '../shapes/paths';
 import type { Bounds, Point, Polyline } from '../shapes/types';
 import { type Edge, flattenEdges, getMidpoint } from './arcs';
 import { dimensionEdges } from './edgeDimensions';
-import { createOutlineFeature, getExtent } from './feature';
+import { ANGLE_TOLERANCE_DEG, createOutlineFeature, getExtent } from './feature';
 import { findSpans, isNear, TOLERANCE_MM } from './intervals';
 import type { Feature, PieceEnd, ViewName } from './types';
 
 /** Files give square ends with noise of about 0.1°. */
 const SQUARE_TOLERANCE_DEG = 0.15;
 const MAX_CUT_ANGLE_DEG = 80;
-export const ANGLE_TOLERANCE_DEG = 0.3;
 
 interface Contour {
   viewName: ViewName;

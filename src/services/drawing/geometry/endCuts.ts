@@ -39,7 +39,7 @@ function createCutPlane(
   const flangeSlope = -inwardSign * Math.tan(toRadians(getEndAngle(piece.angles, 'TOP', end)));
   const getInset = ({ x, y }: Point): number => x * flangeSlope + y * webSlope;
 
-  const [outline] = getSectionOutline(section);
+  const [outline] = getSectionOutline({ ...section, radiusMm: 0 });
   const minInset =
     'points' in outline
       ? outline.points.reduce((min, point) => Math.min(min, getInset(point)), 0)

@@ -1,7 +1,10 @@
 import { getBounds, getExtremePoints } from '../shapes/paths';
 import type { Bounds, Point, Subpath } from '../shapes/types';
 import { isWebView } from './faces';
+import { isNear } from './intervals';
 import type { Feature, FeatureSpec, OutlineDimensions, ViewName } from './types';
+
+export const ANGLE_TOLERANCE_DEG = 0.3;
 
 /** Hides the floating-point noise that would split equal features into two groups. */
 export function roundSize(sizeMm: number): number {
@@ -55,4 +58,9 @@ export function isMarking({ type }: FeatureSpec): boolean {
 /** Whether the feature is a closed shape cut through its wall. */
 export function isThrough(spec: FeatureSpec): boolean {
   return spec.type === 'OPENING' || ('depthMm' in spec && spec.depthMm === null);
+}
+
+export function isSameCut(left: FeatureSpec, right: FeatureSpec): boolean {
+  if (left.type !== 'ANGLED_CUT' || right.type !== 'ANGLED_CUT') return false;
+  return left.end === right.end && isNear(left.angleDeg, right.angleDeg, ANGLE_TOLERANCE_DEG);
 }

@@ -1,9 +1,11 @@
+import type { Face } from '@/services/model/machining';
 import type { NewPiece } from '@/services/model/piece';
 
 import { doBoundsOverlap, getBounds, getExtremePoints } from '../shapes/paths';
 import { traceEndCut } from './endCuts';
 import { FACES } from './faces';
 import { getXInterval, isNear, TOLERANCE_MM } from './intervals';
+import type { Surface } from './pieceSurfaces';
 import type { DrawingWarning, View } from './types';
 import type { PieceFaces } from './viewBody';
 
@@ -41,10 +43,15 @@ function hasHoleOutside({ layers, features }: View): boolean {
 }
 
 /** What a fabricator must know before trusting the drawing. */
-export function listWarnings(piece: NewPiece, faces: PieceFaces, views: View[]): DrawingWarning[] {
+export function listWarnings(
+  piece: NewPiece,
+  faces: PieceFaces & { surfaces: Record<Face, Surface> },
+  views: View[],
+): DrawingWarning[] {
   const checks: [DrawingWarning, boolean][] = [
     ['CUTS_CROSS', doEndCutsCross(piece, faces)],
     ['OUTLINE_DIFFERS', doesOutlineDiffer(piece, faces)],
+    ['ANGLES_DIFFER', FACES.some((face) => faces.surfaces[face].hasAngleConflict)],
     ['MACHINING_OUTSIDE', views.some(hasHoleOutside)],
     ['SECTION_UNKNOWN', !faces.section.isHeightKnown || !faces.section.isWidthKnown],
   ];

@@ -5,8 +5,8 @@ import { createPolygon, createPolyline } from '../shapes/paths';
 import type { Polyline } from '../shapes/types';
 import { flattenEdges, listEdges } from './arcs';
 import { getEndAngle, PIECE_ENDS, traceEndCut } from './endCuts';
-import { isPrimaryView, isRound, isViewSizeKnown, listPerpendicularFaces } from './faces';
-import { createOutlineFeature } from './feature';
+import { isRound, isViewSizeKnown, listPerpendicularFaces } from './faces';
+import { ANGLE_TOLERANCE_DEG, createOutlineFeature, isSameCut } from './feature';
 import { listFeatures } from './machiningFeatures';
 import type { DrawnSection, Feature, PieceEnd, ViewName } from './types';
 
@@ -17,6 +17,8 @@ const MIN_ANGLE_DEG = 0.05;
 export interface Surface {
   contours: Polyline[];
   features: Feature[];
+  /** Whether the piece has an end angle that the contours lack. */
+  hasAngleConflict: boolean;
 }
 
 /** The front of a round section is unrolled when its y runs on past the diameter. */
@@ -51,7 +53,7 @@ function createEndCut(piece: NewPiece, section: DrawnSection, face: Face, end: P
   );
 }
 
-/** The piece's end angles that no contour of `face` shows already. */
+/** The piece's end angles that none of `features` shows already. */
 function listEndCuts(
   piece: NewPiece,
   section: DrawnSection,
@@ -59,8 +61,8 @@ function listEndCuts(
   features: Feature[],
 ): Feature[] {
   return PIECE_ENDS.filter((end) => Math.abs(getEndAngle(piece.angles, face, end)) >= MIN_ANGLE_DEG)
-    .filter((end) => !features.some(({ spec }) => spec.type === 'ANGLED_CUT' && spec.end === end))
-    .map((end) => createEndCut(piece, section, face, end));
+    .map((end) => createEndCut(piece, section, face, end))
+    .filter((cut) => !features.some(({ spec }) => isSameCut(spec, cut.spec)));
 }
 
 export function readSurface(piece: NewPiece, section: DrawnSection, viewName: ViewName): Surface {
@@ -70,6 +72,12 @@ export function readSurface(piece: NewPiece, section: DrawnSection, viewName: Vi
     .map(({ vertices }) => createPolygon(flattenEdges(listEdges(vertices, true)).slice(0, -1)))
     .filter(({ points }) => points.length > 2);
   const features = machining.flatMap((item) => listFeatures(item, viewName, piece.angles));
-  if (viewName === 'UNROLLED' || !isPrimaryView(viewName)) return { contours, features };
-  return { contours, features: [...features, ...listEndCuts(piece, section, viewName, features)] };
+  const endCuts =
+    viewName === 'FRONT' || viewName === 'TOP'
+      ? listEndCuts(piece, section, viewName, features)
+      : [];
+  const hasAngleConflict =
+    contours.length > 0 &&
+    endCuts.some(({ spec }) => 'angleDeg' in spec && Math.abs(spec.angleDeg) > ANGLE_TOLERANCE_DEG);
+  return { contours, features: [...features, ...endCuts], hasAngleConflict };
 }

@@ -83,7 +83,8 @@ export function getSectionOutline(section: DrawnSection): Subpath[] {
 
   const outline = traceSymmetric(listLowerCorners(section), heightMm);
   if (type !== 'TUBE_RECT') return [outline];
-  const innerRadiusMm = Math.max(0, radiusMm - webMm);
+  // Cold-formed corners are concentric. Hot-finished ones have radii of 1.5 and 1 wall thickness.
+  const innerRadiusMm = Math.max(radiusMm - webMm, Math.min(webMm, radiusMm / 1.5));
   const hollow: Corner[] = [
     [webMm, flangeMm, innerRadiusMm],
     [widthMm - webMm, flangeMm, innerRadiusMm],

@@ -93,7 +93,7 @@ export interface View extends ViewBody, DimensionPoints {
 }
 
 export type DrawingWarning =
-  'SECTION_UNKNOWN' | 'CUTS_CROSS' | 'OUTLINE_DIFFERS' | 'MACHINING_OUTSIDE';
+  'SECTION_UNKNOWN' | 'CUTS_CROSS' | 'OUTLINE_DIFFERS' | 'ANGLES_DIFFER' | 'MACHINING_OUTSIDE';
 
 export interface PieceGeometry {
   /** The x from which the overall length runs. A few files put the origin inside the piece. */

@@ -51,6 +51,14 @@ function listExposedWalls({ section, outlines }: PieceFaces, face: Face): Polyli
   });
 }
 
+/** For a face that the contours of the perpendicular faces never reach. */
+function getSilhouette({ section, outlines }: PieceFaces, face: Face): Polyline {
+  const { min, max } = getXInterval(
+    listPerpendicularFaces(face).flatMap((side) => outlines[side].polygons),
+  );
+  return createRectangle({ minX: min, maxX: max, minY: 0, maxY: getViewSize(section, face) });
+}
+
 function listLengthwiseLines(polygons: Polyline[], y: number): Polyline[] {
   return findSpans(polygons, y).map(({ min, max }) => createLine(min, y, max, y));
 }
@@ -118,7 +126,8 @@ export function buildViewBody(faces: PieceFaces, face: Face): ViewBody {
   const wallEdges = listWallEdges(faces, face);
   const areWallsHidden = isOutermost(section, face);
   const { visibleEdges, hiddenEdges, recesses } = listSideProfiles(faces, face);
-  const layers = [...farPolygons, ...listExposedWalls(faces, face), ...polygons];
+  const walls = [...farPolygons, ...listExposedWalls(faces, face), ...polygons];
+  const layers = walls.length > 0 ? walls : [getSilhouette(faces, face)];
   return {
     layers,
     visibleEdges: [...(areWallsHidden ? [] : wallEdges), ...visibleEdges],

@@ -1,5 +1,5 @@
 import type { Localizer } from '@/services/i18n/localizer';
-import { MM_PER_UNIT } from '@/utils/units';
+import { MM_PER_UNIT, scaleLength } from '@/utils/units';
 
 import { isWebView } from '../geometry/faces';
 import type { DrawnSection, FeatureGroup, FeatureSpec } from '../geometry/types';
@@ -11,7 +11,8 @@ const FILE_ROUNDING_MM = 0.02;
 
 /** Lengths with the same count read the same on a drawing. */
 export function countDimensionSteps(lengthMm: number, { unitSystem }: Localizer): number {
-  return Math.round(lengthMm / (unitSystem === 'MILLIMETRES' ? METRIC_STEP_MM : IMPERIAL_STEP_MM));
+  const stepMm = unitSystem === 'MILLIMETRES' ? METRIC_STEP_MM : IMPERIAL_STEP_MM;
+  return Math.round(scaleLength(lengthMm) / scaleLength(stepMm));
 }
 
 /** Formats to 0.1 mm, or to 1/16 in with a sign when that is not exact. */

@@ -12,6 +12,8 @@ export interface PieceOptions extends LayoutOptions {
 }
 
 export interface PieceDrawing extends Drawing {
+  /** Whether any stretch of the piece is drawn shortened. */
+  hasBreaks: boolean;
   warnings: (DrawingWarning | 'LABELS_OMITTED')[];
 }
 
@@ -32,6 +34,7 @@ export function drawPiece(geometry: PieceGeometry, options: PieceOptions): Piece
     width: layout.width,
     height: layout.height,
     shapes: [...drawOverallLength(layout, geometry), ...viewShapes],
+    hasBreaks: layout.breakXs.length > 0,
     warnings: layout.hasOmittedLabels
       ? [...geometry.warnings, 'LABELS_OMITTED']
       : geometry.warnings,

@@ -53,6 +53,10 @@ export function getExtremePoints(subpath: Subpath): Point[] {
   ];
 }
 
+export function growBounds({ minX, minY, maxX, maxY }: Bounds, margin: number): Bounds {
+  return { minX: minX - margin, minY: minY - margin, maxX: maxX + margin, maxY: maxY + margin };
+}
+
 export function doBoundsOverlap(left: Bounds, right: Bounds): boolean {
   return (
     left.minX < right.maxX &&

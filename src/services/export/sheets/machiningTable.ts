@@ -7,7 +7,7 @@ import {
 import { getBounds, getExtremePoints } from '@/services/drawing/shapes/paths';
 import { measureText } from '@/services/drawing/shapes/text';
 import type { Localizer } from '@/services/i18n/localizer';
-import { groupBy } from '@/utils/collections';
+import { groupBy, splitIntoChunks } from '@/utils/collections';
 
 import { CELL_PADDING, CELL_WIDTHS, TABLE_FONT_SIZE } from './sheetStyles';
 
@@ -134,8 +134,5 @@ export function paginateMachiningTable(
     if (columns.length <= COLUMNS_PER_PAGE) return [columns];
   }
   const columns = splitIntoColumns(blocks, FULL_PAGE_LINE_COUNT);
-  const pages = groupBy(columns, (column) =>
-    Math.floor(columns.indexOf(column) / COLUMNS_PER_PAGE),
-  );
-  return [[], ...pages.values()];
+  return [[], ...splitIntoChunks(columns, COLUMNS_PER_PAGE)];
 }

@@ -80,6 +80,7 @@ export const drawing = {
     SECTION_UNKNOWN: 'Section size unknown, so it is not to scale.',
     CUTS_CROSS: 'The end cuts cross. Check the length and the angles.',
     OUTLINE_DIFFERS: 'The outline and the piece length differ. Check before cutting.',
+    ANGLES_DIFFER: 'The outline and the end angles differ. Check before cutting.',
     MACHINING_OUTSIDE: 'Some machining lies outside the piece. Check before cutting.',
     LABELS_OMITTED: 'Too many dimensions to draw. The printed table lists every hole.',
   },

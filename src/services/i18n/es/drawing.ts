@@ -82,6 +82,7 @@ export const drawing: Catalogue['drawing'] = {
     SECTION_UNKNOWN: 'Medidas de la sección desconocidas: no está a escala.',
     CUTS_CROSS: 'Los cortes de los extremos se cruzan. Revise la longitud y los ángulos.',
     OUTLINE_DIFFERS: 'El contorno y la longitud de la pieza difieren. Revíselo antes de cortar.',
+    ANGLES_DIFFER: 'El contorno y los ángulos de los extremos difieren. Revíselo antes de cortar.',
     MACHINING_OUTSIDE: 'Hay mecanizado fuera de la pieza. Revíselo antes de cortar.',
     LABELS_OMITTED: 'Demasiadas cotas para dibujar. La tabla impresa recoge todos los taladros.',
   },

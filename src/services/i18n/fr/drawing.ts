@@ -82,6 +82,7 @@ export const drawing: Catalogue['drawing'] = {
     SECTION_UNKNOWN: 'Dimensions inconnues : la section n’est pas à l’échelle.',
     CUTS_CROSS: 'Les coupes se croisent. Vérifiez la longueur et les angles.',
     OUTLINE_DIFFERS: 'Le contour et la longueur de la pièce diffèrent. Vérifiez avant de couper.',
+    ANGLES_DIFFER: 'Le contour et les angles de coupe diffèrent. Vérifiez avant de couper.',
     MACHINING_OUTSIDE: 'Un usinage se trouve hors de la pièce. Vérifiez avant de couper.',
     LABELS_OMITTED: 'Trop de cotes à dessiner. Le tableau imprimé donne tous les trous.',
   },

@@ -82,6 +82,7 @@ export const drawing: Catalogue['drawing'] = {
     SECTION_UNKNOWN: 'Medidas da secção desconhecidas: não está à escala.',
     CUTS_CROSS: 'Os cortes dos topos cruzam-se. Verifique o comprimento e os ângulos.',
     OUTLINE_DIFFERS: 'O contorno e o comprimento da peça diferem. Verifique antes de cortar.',
+    ANGLES_DIFFER: 'O contorno e os ângulos dos topos diferem. Verifique antes de cortar.',
     MACHINING_OUTSIDE: 'Há maquinação fora da peça. Verifique antes de cortar.',
     LABELS_OMITTED: 'Demasiadas cotas para desenhar. A tabela impressa indica todos os furos.',
   },

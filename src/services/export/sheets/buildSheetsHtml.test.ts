@@ -1,0 +1,111 @@
+import { buildHole, buildTextMarking, ENGLISH } from '../../../../dev/testing/drawings';
+import { buildPlannedProject, buildProject } from '../../../../dev/testing/projects';
+import { buildSheetsHtml, countSheetPages } from './buildSheetsHtml';
+
+const FONTS = { regular: '', medium: '', semibold: '' };
+
+function buildHtml(project, options = {}) {
+  return buildSheetsHtml({
+    project,
+    pieces: project.pieces,
+    projection: 'EU',
+    localizer: ENGLISH,
+    fonts: FONTS,
+    ...options,
+  });
+}
+
+/** The text outside the drawings. */
+function readText(html) {
+  return html.replace(/<(svg|style)[^]*?<\/\1>|<[^>]+>/g, ' ').replace(/\s+/g, ' ');
+}
+
+const countPages = (html) => html.split('class="page"').length - 1;
+
+function buildDrilledProject(holeCount) {
+  const machining = Array.from({ length: holeCount }, (_, index) =>
+    buildHole('FRONT', 1001 + 10 * index, 40 + (index % 100)),
+  );
+  return buildProject([[5000, 1, { machining }]]);
+}
+
+test('each mark has one landscape sheet, whatever its quantity', () => {
+  const html = buildHtml(
+    buildProject([
+      [2000, 5],
+      [1000, 3],
+    ]),
+  );
+  expect(countPages(html)).toBe(2);
+  expect(html).toContain('size: A4 landscape');
+});
+
+test.each([
+  'Test job',
+  'Mark P1',
+  'Profile IPE200',
+  'Grade S275',
+  'Length 2500 mm',
+  'Quantity 3',
+  'Weight each 56 kg',
+  'Total weight 168 kg',
+  'Projection American',
+  'Programs · plan revision 1 1–2',
+  'Page 1 / 1',
+])('the title block says "%s"', async (expected) => {
+  const project = await buildPlannedProject([[2500, 3, { grade: 'S275' }]]);
+  expect(readText(buildHtml(project, { projection: 'US' }))).toContain(expected);
+});
+
+test('a piece on no bar says so', () => {
+  expect(readText(buildHtml(buildProject([[2000]])))).toContain('Programs Not in a plan');
+});
+
+test('a sheet says when its plan is out of date', async () => {
+  const project = await buildPlannedProject([[2000]]);
+  const pieces = [{ ...project.pieces[0], lengthMm: 2100 }];
+  expect(buildHtml(project)).not.toContain('out of date');
+  expect(buildHtml({ ...project, pieces })).toContain('The cutting plan is out of date.');
+});
+
+test('a sheet carries the warnings of its drawing', () => {
+  expect(buildHtml(buildProject([[2000, 1, { profile: 'ZED' }]]))).toContain(
+    'Section size unknown',
+  );
+});
+
+test('the hole table lists every x along each y', () => {
+  const machining = [
+    buildHole('FRONT', 950, 60),
+    buildHole('FRONT', 50, 140),
+    buildHole('FRONT', 50, 60),
+  ];
+  expect(readText(buildHtml(buildProject([[1000, 1, { machining }]])))).toContain(
+    '3 holes Ø18 Web 60 50 · 950 140 50',
+  );
+});
+
+test('a table that runs over several pages loses no hole', () => {
+  const project = buildDrilledProject(300);
+  const words = new Set(readText(buildHtml(project)).split(' '));
+  expect(project.pieces[0].machining.filter(({ xMm }) => !words.has(String(xMm)))).toEqual([]);
+});
+
+test.each([
+  [0, 1],
+  [24, 1],
+  [25, 2],
+  [300, 3],
+])('%d scattered holes are counted and printed as %d pages', (holeCount, expected) => {
+  const project = buildDrilledProject(holeCount);
+  expect(countSheetPages(project.pieces, ENGLISH)).toBe(expected);
+  expect(countPages(buildHtml(project))).toBe(expected);
+});
+
+test('markup in names and markings stays text', () => {
+  const text = '<img src=x>';
+  const machining = [buildTextMarking('FRONT', 100, 100, text)];
+  const html = buildHtml(buildProject([[1000, 1, { mark: text, machining }]], { name: text }));
+  expect(html).not.toContain('<img');
+  expect(html).toContain('&lt;img src=x&gt;');
+});
