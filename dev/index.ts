@@ -6,6 +6,7 @@ import { createElement } from 'react';
 import { App } from '@/App';
 
 import { createBrowserServices } from './browser/browserServices';
+import './browser/preview.css';
 
 const services = createBrowserServices();
 
