@@ -4,6 +4,7 @@
 // price. docs/solver-performance.md gives an overview.
 
 import { mergeEqualColumns } from '../columns';
+import { packFirstFitDecreasing } from '../heuristics/firstFitDecreasing';
 import { createRandom, type Random } from '../random';
 import { computeSizeBound, getDemandValue } from './farleyBound';
 import {
@@ -13,10 +14,11 @@ import {
   offerColumns,
   raiseLowerBound,
 } from './incumbent';
+import { groupItems, ungroupColumns } from './linearGrouping';
 import { computeMartelloTothBound } from './martelloTothBound';
 import { packMinimumSlack } from './minimumBinSlack';
 import { maximizeCoverage } from './search/coverageSearch';
-import { searchWithRestarts } from './search/restartSearch';
+import { diveOnce, searchWithRestarts } from './search/restartSearch';
 import { createSearchContext } from './search/searchContext';
 import { createRootNode, fixColumns } from './searchNode';
 import type { Column, CostControl, CostInstance, CostResult } from './types';
@@ -24,6 +26,8 @@ import { createWorkMeter, spendWork, type WorkMeter } from './workMeter';
 
 const HEURISTIC_NODES_PER_ITEM = 3;
 const MAX_HEURISTIC_NODES = 200;
+const FIRST_GROUP_COUNT = 60;
+const MIN_ITEMS_PER_GROUP = 4;
 
 function computeCheapBound(instance: CostInstance): number {
   const root = createRootNode(instance);
@@ -38,6 +42,22 @@ function getAllowedSlack({ instance, lowerBound }: Incumbent): number {
   return (capacity - (totalSize * cost) / lowerBound) / 2;
 }
 
+/** Dives on ever finer groupings, for a good solution long before the full relaxation is solved. */
+function diveOnGroupings(incumbent: Incumbent, meter: WorkMeter, random: Random): void {
+  const { instance } = incumbent;
+  const maxGroupCount = instance.sizes.length / MIN_ITEMS_PER_GROUP;
+  for (let groupCount = FIRST_GROUP_COUNT; groupCount <= maxGroupCount; groupCount *= 2) {
+    if (isGapClosed(incumbent) || meter.isStopped) return;
+    const grouping = groupItems(instance, groupCount);
+    const initialColumns = packFirstFitDecreasing(grouping.instance);
+    const grouped = createIncumbent(grouping.instance, initialColumns, () => {});
+    diveOnce(createSearchContext(grouped, meter, random));
+    if (grouped.upperBound < incumbent.upperBound && !meter.isStopped) {
+      offerColumns(incumbent, ungroupColumns(instance, grouping, grouped.columns, meter));
+    }
+  }
+}
+
 /** Improves an incumbent that meets every demand until it is proved optimal or `meter` stops. */
 function closeGap(incumbent: Incumbent, meter: WorkMeter, random: Random): void {
   const { instance } = incumbent;
@@ -46,6 +66,7 @@ function closeGap(incumbent: Incumbent, meter: WorkMeter, random: Random): void 
   const nodeLimit = Math.min(MAX_HEURISTIC_NODES, HEURISTIC_NODES_PER_ITEM * instance.sizes.length);
   const settings = { allowedSlack: getAllowedSlack(incumbent), nodeLimit };
   offerColumns(incumbent, packMinimumSlack(instance, settings, meter));
+  diveOnGroupings(incumbent, meter, random);
   if (isGapClosed(incumbent) || meter.isStopped) return;
   searchWithRestarts(createSearchContext(incumbent, meter, random));
 }

@@ -2,7 +2,8 @@
 
 // Operations that adapt the pattern of one bar to the remaining demand.
 
-import { getUsedSize } from '../columns';
+import { copyWithRepeatCount, getUsedSize } from '../columns';
+import { getMaxRepeatCount, type Residual, subtractColumn } from '../heuristics/residual';
 import type { Column, CostInstance } from './types';
 
 /** Whether the pattern holds no more of any item than `demands`. */
@@ -34,6 +35,21 @@ export function makeProper(column: Column, demands: number[]): Column {
     vacantCount -= count;
   }
   return { stockIndex: column.stockIndex, itemIndices, counts, repeatCount: 1 };
+}
+
+/** Takes up to `barCount` bars of `pattern` from `residual`, adapting it as items run out. */
+export function cutBars(residual: Residual, pattern: Column, barCount: number): Column[] {
+  const columns: Column[] = [];
+  for (let remainingCount = barCount; remainingCount > 0;) {
+    const properPattern = makeProper(pattern, residual.demands);
+    const repeatCount = Math.min(remainingCount, getMaxRepeatCount(residual, properPattern));
+    if (properPattern.counts.length === 0 || repeatCount === 0) break;
+    const column = copyWithRepeatCount(properPattern, repeatCount);
+    subtractColumn(residual, column);
+    columns.push(column);
+    remainingCount -= repeatCount;
+  }
+  return columns;
 }
 
 /** Fills the offcut of a proper pattern with pieces that are in demand, largest first. */

@@ -2,10 +2,9 @@
 
 // Residual rounding: round the fractional solution down, and pack what is left heuristically.
 
-import { copyWithRepeatCount } from '../../columns';
-import { createResidual, getMaxRepeatCount, subtractColumn } from '../../heuristics/residual';
+import { createResidual } from '../../heuristics/residual';
 import { packMinimumSlack } from '../minimumBinSlack';
-import { makeProper } from '../patterns';
+import { cutBars } from '../patterns';
 import { fixColumns, getResidualInstance, type SearchNode } from '../searchNode';
 import type { Column } from '../types';
 import { spendWork } from '../workMeter';
@@ -20,19 +19,9 @@ const RESIDUAL_NODE_LIMIT = 50;
  */
 export function roundDown(master: MasterProblem, node: SearchNode, freeCount: number): SearchNode {
   const residual = createResidual(getResidualInstance(master.instance, node));
-  const columns: Column[] = [];
-  for (const fractionalColumn of getFractionalColumns(master)) {
-    let barCount = Math.floor(fractionalColumn.repeatCount + INTEGRALITY_TOLERANCE) - freeCount;
-    while (barCount > 0) {
-      const pattern = makeProper(fractionalColumn, residual.demands);
-      const repeatCount = Math.min(barCount, getMaxRepeatCount(residual, pattern));
-      if (pattern.counts.length === 0 || repeatCount === 0) break;
-      const column = copyWithRepeatCount(pattern, repeatCount);
-      subtractColumn(residual, column);
-      columns.push(column);
-      barCount -= repeatCount;
-    }
-  }
+  const columns = getFractionalColumns(master).flatMap((column) =>
+    cutBars(residual, column, Math.floor(column.repeatCount + INTEGRALITY_TOLERANCE) - freeCount),
+  );
   spendWork(master.program.meter, 60 * master.program.basis.length);
   return fixColumns(master.instance, node, columns);
 }

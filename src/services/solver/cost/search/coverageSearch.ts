@@ -27,7 +27,7 @@ export function maximizeCoverage(context: SearchContext): void {
   const stack = [{ node: createRootNode(instance), discrepancy: 0 }];
   for (let entry = stack.pop(); entry && !meter.isStopped; entry = stack.pop()) {
     const { node, discrepancy } = entry;
-    if (discrepancy > 0 && meter.spentWork > endWork) return;
+    if (meter.spentWork > endWork) return;
     approximateRelaxation(master, node, OBJECTIVE_GAP);
     if (getShortfallSize(context) > incumbent.unplannedSize - 0.5) continue;
     offerColumns(incumbent, roundSolution(master, node));

@@ -7,7 +7,15 @@ import { createRootNode } from '../searchNode';
 import { getMaxCost } from '../stock';
 import { searchAssortments } from './assortmentSearch';
 import { boundNode, exploreNode } from './branchAndPrice';
+import { runDive } from './diving';
 import { getEffort, isFinished, type SearchContext } from './searchContext';
+
+/** Makes only the first dive, which finds a good solution without proving it. */
+export function diveOnce(context: SearchContext): void {
+  const root = createRootNode(context.instance);
+  const effort = getEffort(context, 0);
+  if (boundNode(context, root, effort)) runDive(context, root, effort);
+}
 
 export function searchWithRestarts(context: SearchContext): void {
   const { instance, incumbent } = context;
