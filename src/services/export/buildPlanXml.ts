@@ -5,7 +5,6 @@ import type { Project } from '@/services/model/project';
 import { getRepeatCount } from '@/services/planning/bars';
 import { resolveMaterial } from '@/services/planning/materials';
 import { type CutRunLayout, getProgramLayout } from '@/services/planning/programLayout';
-import { getPlanProof } from '@/services/planning/proof';
 import type { UnplannedPiece } from '@/services/planning/quantities';
 import { getTotals, isOffcutKept } from '@/services/planning/totals';
 import { valuePrograms } from '@/services/planning/valuation';
@@ -13,6 +12,7 @@ import { valuePrograms } from '@/services/planning/valuation';
 import { type BuilderElement, buildPieceListElement } from './pieceListXml';
 import {
   type ExportSelection,
+  getSelectedProof,
   listSelectedPieces,
   listSelectedUnplannedPieces,
   type SelectedPlan,
@@ -68,7 +68,7 @@ function buildProgramElement(program: Program, number: number): BuilderElement {
 function buildPlanElement(project: Project, selectedPlan: SelectedPlan): BuilderElement {
   const { plan, programs, firstNumber, isOutOfDate } = selectedPlan;
   const { profile, grade, revision, algorithm, goal } = plan;
-  const optimal = getPlanProof(plan).isOptimal;
+  const optimal = getSelectedProof(selectedPlan)?.isOptimal ?? false;
   const { weightKg, cost } = valuePrograms(programs, resolveMaterial(project, plan));
   const currency = cost === null ? null : project.settings.currency;
   return {

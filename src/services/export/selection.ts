@@ -9,12 +9,14 @@ import {
   listProgramsInRange,
   type ProgramRange,
 } from '@/services/planning/programSearch';
+import { getPlanProof, type PlanProof } from '@/services/planning/proof';
 import {
   getPieceQuantities,
   listUnplannedPieces,
   type UnplannedPiece,
 } from '@/services/planning/quantities';
 import { listStaleReasons } from '@/services/planning/staleness';
+import { hasCuttingStarted } from '@/services/planning/summarizeProject';
 
 import { formatRange } from './wording';
 
@@ -80,6 +82,12 @@ export function listSelectedPieces({ project, scope, plans }: ExportSelection): 
 export function listSelectedUnplannedPieces({ project, scope }: ExportSelection): UnplannedPiece[] {
   const materials = scope.type === 'project' ? listMaterials(project) : [scope.plan];
   return materials.flatMap((material) => listUnplannedPieces(project, material));
+}
+
+/** A proof holds only for a whole plan that is up to date and was free to arrange every bar. */
+export function getSelectedProof({ plan, programs, isOutOfDate }: SelectedPlan): PlanProof | null {
+  const isWholePlan = programs.length === plan.programs.length;
+  return isWholePlan && !isOutOfDate && !hasCuttingStarted(plan) ? getPlanProof(plan) : null;
 }
 
 /** `IPE200 · S275 · Programs 2–4 of 9`. */

@@ -5,7 +5,7 @@ import { getProgramLayout } from '@/services/planning/programLayout';
 import { CELL_PADDING, TEXT_SIZES } from '../print/metrics';
 import type { Block } from '../print/paginate';
 import { type Column, renderRow, renderTableHeader, type RowStyle } from '../print/table';
-import { formatBars, formatRange } from '../wording';
+import { formatRange } from '../wording';
 import { listCutCells, listCutColumns } from './cutCells';
 import { describeDisposal, describeStock } from './programWording';
 import { renderProgress } from './renderProgress';

@@ -7,7 +7,7 @@ import { describeSlope } from '../wording';
 
 /** The columns that both layouts have, for the cells of `listCutCells`. */
 export function listCutColumns({ t, unitSystem }: Localizer, fontSize: number): Column[] {
-  const lengthWidthEm = unitSystem === 'MILLIMETRES' ? 7 : 8.25;
+  const lengthWidthEm = unitSystem === 'MILLIMETRES' ? 7 : 8.5;
   return [
     { title: t('common.length'), width: lengthWidthEm * fontSize, className: 'number strong' },
     { title: t('common.quantityShort'), width: 4 * fontSize },

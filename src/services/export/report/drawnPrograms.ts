@@ -9,7 +9,8 @@ import { html, type Markup, trustMarkup } from '../print/html';
 import { CELL_PADDING, CONTENT_WIDTH, TEXT_SIZES } from '../print/metrics';
 import { type Block, createBlock, createGap } from '../print/paginate';
 import { type Column, renderRow, renderTableHeader, type RowStyle } from '../print/table';
-import { formatBars, formatRange } from '../wording';
+import { fitFontSize } from '../print/wrapText';
+import { formatRange } from '../wording';
 import { listCutCells, listCutColumns } from './cutCells';
 import { describeDisposal, describeStock } from './programWording';
 import { renderProgress } from './renderProgress';
@@ -17,6 +18,7 @@ import { renderTickBoxes } from './tickBoxes';
 import type { ProgramRenderer } from './types';
 
 const BAR_SIZE = { width: CONTENT_WIDTH, height: 28 };
+const ORDER_TEXT_WIDTH = 44;
 const TICK_BOXES_WIDTH = 119;
 const TITLE_COLUMNS: Column[] = [{ width: 300 }, { className: 'number' }];
 const TITLE_ROW: RowStyle = { textSize: 'title', spacing: 8, className: 'strong' };
@@ -24,8 +26,10 @@ const CUT_ROW: RowStyle = { textSize: 'body', spacing: 6, className: 'ruled' };
 const OFFCUT_ROW: RowStyle = { textSize: 'body', spacing: 6, className: 'secondary' };
 
 function renderOrderBadge({ firstOrder, lastOrder, colorIndex }: CutRunLayout): Markup {
-  const style = `background:${getPieceColor(colorIndex)}`;
-  return html`<b class="order" style="${style}">${formatRange(firstOrder, lastOrder)}</b>`;
+  const text = formatRange(firstOrder, lastOrder);
+  const fontSize = fitFontSize(text, ORDER_TEXT_WIDTH, TEXT_SIZES.small.fontSize);
+  const style = `background:${getPieceColor(colorIndex)};font-size:${fontSize}px`;
+  return html`<b class="order" style="${style}">${text}</b>`;
 }
 
 function renderTitle(title: string, program: Program, localizer: Localizer): Block[] {
@@ -53,7 +57,7 @@ export function createDrawnRenderer(localizer: Localizer, plan: Plan): ProgramRe
   const { t } = localizer;
   const scaleLengthMm = getLongestBarLength(plan.programs);
   const columns: Column[] = [
-    { title: t('report.cut'), width: 62 },
+    { title: t('report.cut'), width: ORDER_TEXT_WIDTH + 4 * CELL_PADDING },
     ...listCutColumns(localizer, TEXT_SIZES.body.fontSize),
     { title: t('report.doneByBar'), width: TICK_BOXES_WIDTH + 2 * CELL_PADDING },
   ];

@@ -5,16 +5,14 @@ import type { SawSettings } from '@/services/model/stock';
 import { isStarted } from '@/services/planning/bars';
 import { resolveMaterial } from '@/services/planning/materials';
 import { listUnstartedBars } from '@/services/planning/programStatus';
-import { getPlanProof } from '@/services/planning/proof';
 import { listUnplannedPieces } from '@/services/planning/quantities';
-import { hasCuttingStarted } from '@/services/planning/summarizeProject';
 import { getTotals, listStockUsage, type Totals } from '@/services/planning/totals';
 import { valuePrograms } from '@/services/planning/valuation';
 import { sumBy } from '@/utils/collections';
 
 import { renderFact, renderFigures } from '../print/blocks';
 import type { Block } from '../print/paginate';
-import type { SelectedPlan } from '../selection';
+import { getSelectedProof, type SelectedPlan } from '../selection';
 import { formatStockUsages, formatValuation } from '../wording';
 
 const WASTE_PARTS = ['keepMm', 'scrapMm', 'kerfMm', 'trimMm', 'rejectedMm'] as const;
@@ -47,13 +45,11 @@ function describeWaste(totals: Totals, localizer: Localizer): string {
   return describeLengths(parts, localizer);
 }
 
-/** A proof holds only for a whole plan that is up to date and that was free to use every bar. */
-function describeMethod({ plan, programs, isOutOfDate }: SelectedPlan, { t }: Localizer): string {
-  const hasProof =
-    !isOutOfDate && programs.length === plan.programs.length && !hasCuttingStarted(plan);
-  const { isOptimal, measure } = getPlanProof(plan);
+function describeMethod(selectedPlan: SelectedPlan, { t }: Localizer): string {
+  const { plan } = selectedPlan;
+  const proof = getSelectedProof(selectedPlan);
   return joinDetails(
-    hasProof && t(`results.proof.${isOptimal ? measure : 'bestFound'}`),
+    proof && t(`results.proof.${proof.isOptimal ? proof.measure : 'bestFound'}`),
     t(`common.algorithms.${plan.algorithm}`),
     hasGoal(plan.algorithm) && t(`common.goals.${plan.goal}`),
   );

@@ -10,7 +10,6 @@ export const REPORT_STYLES = `
     min-width: 24px;
     padding: 0 4px;
     border-radius: 4px;
-    font-size: 10.5px;
     line-height: 15px;
     font-weight: 600;
     text-align: center;
