@@ -222,6 +222,18 @@ test.each([
   expect(solveInstance(instance)).toMatchObject({ cost: expectedCost, isOptimal: true });
 });
 
+test('combines stock lengths when that costs less than either alone', () => {
+  const stockItems = [
+    { capacity: 15, cost: 15, availableCount: null },
+    { capacity: 10, cost: 11, availableCount: null },
+  ];
+
+  // Seven pieces take 15 + 2 × 11, against 3 × 15, 2 × 15 + 11 and 4 × 11.
+  const result = solveInstance(createInstance(stockItems, [[5, 7]]));
+
+  expect(result).toMatchObject({ cost: 37, isOptimal: true });
+});
+
 test('completes a plan for which first-fit decreasing runs out of stock', () => {
   const stockItems = [{ capacity: 10, cost: 1, availableCount: 2 }];
 

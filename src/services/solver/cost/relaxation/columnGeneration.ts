@@ -5,7 +5,7 @@
 // the objective is possible: pricing either finds patterns that lead towards it, or finds none,
 // and then Farley's bound excludes it.
 
-import { computeSizeBound, computeFarleyBound, getDemandValue } from '../farleyBound';
+import { computeFarleyBound, computeSizeBound, getDemandValue } from '../farleyBound';
 import { type Incumbent, offerColumns } from '../incumbent';
 import { findImprovingColumns } from '../pricing/multiplePricing';
 import { getCostStep, roundUpCost, type SearchNode } from '../searchNode';
@@ -15,7 +15,7 @@ import { spendWork } from '../workMeter';
 import { addColumns, loadNode, type MasterProblem } from './masterProblem';
 import { roundSolution } from './residualRounding';
 
-/** The error allowed for in the objective, in units of the dearest bar. */
+/** The error allowed for in the objective, in units of the costliest bar. */
 const OBJECTIVE_TOLERANCE = 1e-7;
 /** With several stock items the steps can be tiny, and a tighter bound is not worth its pricing. */
 const MIXED_STOCK_TOLERANCE = 0.03;

@@ -47,7 +47,7 @@ export interface MasterProblem {
 export const INTEGRALITY_TOLERANCE = 1e-6;
 /** The cost of a shortfall as long as the longest bar, in units of `costUnit`. */
 const SHORTFALL_COST = 1000;
-/** Keeps the shortfall of a small item dearer than a bar, in units of the dearest bar. */
+/** Keeps the shortfall of a small item costlier than a bar, in units of the costliest bar. */
 const MIN_SHORTFALL_COST = 10;
 /** Pool sizes, in patterns per row, at which the usable and the unusable patterns are trimmed. */
 const MAX_USABLE_PER_ROW = 3;

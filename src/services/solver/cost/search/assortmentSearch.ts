@@ -92,7 +92,7 @@ export function searchAssortments(context: SearchContext, root: SearchNode): voi
   const { incumbent } = context;
   const frontier: Frontier = { ranges: [root], assortments: [] };
   for (let level = 0; !isFinished(context); level++) {
-    // Dives from the root keep the incumbent good while the cheapest assortments resist.
+    // Dives from the root keep the incumbent good while the cheapest assortments are undecided.
     const diveEffort = getEffort(context, Math.floor(level / 2));
     const isOpen = boundNode(context, root, getEffort(context, 0));
     raiseLowerBound(incumbent, root.lowerBound);

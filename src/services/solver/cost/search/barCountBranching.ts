@@ -19,7 +19,7 @@ function restrictBarCount(
 }
 
 /**
- * Branches on the dearest stock item whose bar count in `master` is fractional, the nearer integer
+ * Branches on the costliest stock item whose bar count in `master` is fractional, the nearer integer
  * first. Returns no children when all counts are whole.
  */
 export function branchOnBarCount(master: MasterProblem, node: SearchNode): SearchNode[] {
@@ -38,7 +38,7 @@ export function branchOnBarCount(master: MasterProblem, node: SearchNode): Searc
 
 /**
  * Splits `node` into the assortment, which has exactly the whole bar counts in `master`, and nodes
- * that cover all other counts. The assortment's cost is known, so any way to cut it is optimal.
+ * that cover all other counts.
  */
 export function isolateAssortment(
   master: MasterProblem,
@@ -48,7 +48,8 @@ export function isolateAssortment(
   let rest = node;
   master.barCounts.forEach(({ value, lower, upper }, stockIndex) => {
     if (lower === upper) return;
-    const count = Math.max(lower, Math.min(upper, Math.round(value)));
+    // The nodes must cover every count even when the simplex method has failed, with NaN too.
+    const count = Math.max(lower, Math.min(upper, Math.round(value) || 0));
     if (count > lower) others.push(restrictBarCount(rest, stockIndex, lower, count - 1));
     if (count < upper) others.push(restrictBarCount(rest, stockIndex, count + 1, upper));
     rest = restrictBarCount(rest, stockIndex, count, count);

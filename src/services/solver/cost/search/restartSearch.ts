@@ -21,6 +21,7 @@ export function searchWithRestarts(context: SearchContext): void {
   const { instance, incumbent } = context;
   const root = createRootNode(instance);
   root.lowerBound = incumbent.lowerBound;
+  // Free stock poses only the question whether the pieces fit, in which bar counts play no part.
   if (instance.stockItems.length > 1 && getMaxCost(instance) > 0) {
     searchAssortments(context, root);
     return;

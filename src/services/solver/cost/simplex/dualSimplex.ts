@@ -16,18 +16,21 @@ import {
   type Variable,
 } from './linearProgram';
 
+/** Guards against cycling. */
 const MAX_ITERATIONS_PER_ROW = 20;
 /** Added to each reduced cost in the ratio test, so that ties go to the largest pivot. */
 const RATIO_TOLERANCE = 1e-9;
+/** Perturbations are multiples of this. They break the ties that make the method stall. */
 const COST_PERTURBATION = 1e-9;
+const PERTURBATION_COUNT = 97;
 
-/** Gives every reduced cost the sign that dual feasibility requires, and no two the same zero. */
+/** Gives every reduced cost the sign that dual feasibility requires, and perturbs those near 0. */
 function shiftCosts(variables: Variable[]): void {
   for (let index = variables.length - 1; index >= 0; index--) {
     const variable = variables[index];
     if (variable.isBasic) continue;
     const sign = variable.value > variable.lower ? -1 : 1;
-    const minMagnitude = COST_PERTURBATION * (1 + (index % 97));
+    const minMagnitude = COST_PERTURBATION * (1 + (index % PERTURBATION_COUNT));
     if (sign * variable.reducedCost < minMagnitude) variable.reducedCost = sign * minMagnitude;
   }
 }
