@@ -35,7 +35,7 @@ function getExcessValue(node: SearchNode, itemValues: number[], barValues: numbe
 
 /**
  * Returns a bound on the total cost below `node`, or `Infinity` when its stock is insufficient.
- * No pattern of stock item `j` that the node leaves unlimited may be worth more than `barValues[j]`.
+ * No pattern of stock item `j` that the node leaves unlimited may exceed `barValues[j]` in value.
  */
 export function computeFarleyBound(
   instance: CostInstance,

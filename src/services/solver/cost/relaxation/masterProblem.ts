@@ -40,7 +40,7 @@ export interface MasterProblem {
   shortfalls: Variable[];
   /** Every variable that is not a pattern. */
   permanentVariables: Variable[];
-  /** The known patterns. The program holds those that the loaded node allows, and the basic ones. */
+  /** The known patterns. The program holds those that are basic or that the node allows. */
   pool: PoolEntry[];
 }
 

@@ -19,8 +19,8 @@ function restrictBarCount(
 }
 
 /**
- * Branches on the costliest stock item whose bar count in `master` is fractional, the nearer integer
- * first. Returns no children when all counts are whole.
+ * Branches on the costliest stock item whose bar count in `master` is fractional, the nearer
+ * integer first. Returns no children when all counts are whole.
  */
 export function branchOnBarCount(master: MasterProblem, node: SearchNode): SearchNode[] {
   const scores = master.barCounts.map(({ value, cost }) =>
