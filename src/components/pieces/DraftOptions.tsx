@@ -39,10 +39,10 @@ function DraftMaterialSheet({ draft, onChange, onClose }: DraftSheetProps): Reac
     <Sheet
       title={t('pieces.entry.material')}
       subtitle={t('pieces.entry.carriesOver')}
+      footer={<Button label={t('common.done')} onPress={onClose} />}
       onClose={onClose}
     >
       <MaterialFields value={typedMaterial} onChange={changeMaterial} />
-      <Button label={t('common.done')} onPress={onClose} />
     </Sheet>
   );
 }
@@ -59,12 +59,12 @@ function DraftAnglesSheet({ draft, onChange, onClose }: DraftSheetProps): ReactE
       title={t('pieces.angles.title')}
       subtitle={t('pieces.entry.carriesOver')}
       isPersistent={form.formState.errors.angles !== undefined}
+      footer={<Button label={t('common.done')} onPress={saveAngles} />}
       onClose={saveAngles}
     >
       <FormProvider {...form}>
         <AngleFields />
       </FormProvider>
-      <Button label={t('common.done')} onPress={saveAngles} />
     </Sheet>
   );
 }

@@ -29,9 +29,8 @@ export function FormSheet(props: FormSheetProps): ReactElement {
   usePreventRemove(hasChanges, askToSave);
 
   const requestClose = hasChanges ? askToSave : onClose;
-  return (
-    <Sheet {...sheetProps} isPersistent={hasChanges} onClose={requestClose}>
-      {children}
+  const footer = (
+    <>
       {isAsking && (
         <Text role="alert" variant="strong" align="center">
           {t('pieces.edit.unsaved')}
@@ -45,6 +44,11 @@ export function FormSheet(props: FormSheetProps): ReactElement {
         )}
         <Button label={t('common.save')} fillsRow onPress={hasChanges ? onSave : onClose} />
       </Row>
+    </>
+  );
+  return (
+    <Sheet {...sheetProps} isPersistent={hasChanges} footer={footer} onClose={requestClose}>
+      {children}
     </Sheet>
   );
 }

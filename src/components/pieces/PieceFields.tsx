@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 
 import { Disclosure } from '@/components/setup/Disclosure';
@@ -24,8 +24,8 @@ export interface PieceValues extends Pick<
   material: Material;
 }
 
-/** Every field of a piece, in the surrounding form. */
-export function PieceFields(): ReactElement {
+/** Every field of a piece, in the surrounding form. `notice` stands under the length. */
+export function PieceFields({ notice }: { notice: ReactNode }): ReactElement {
   const { t } = useLocalizer();
   const { control, formState, getValues, trigger } = useFormContext<PieceValues>();
   const { field: materialField } = useController({ control, name: 'material' });
@@ -61,6 +61,7 @@ export function PieceFields(): ReactElement {
         </Row>
         <FieldError message={(errors.lengthMm ?? errors.quantity)?.message} />
       </Column>
+      {notice}
       <MaterialFields value={materialField.value} onChange={materialField.onChange} />
       <Disclosure
         title={t('pieces.angles.title')}

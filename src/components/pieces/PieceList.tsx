@@ -25,7 +25,8 @@ interface ListItem {
 
 interface PieceListProps {
   groups: PieceGroup[];
-  isSearching: boolean;
+  /** `null` while the search is closed. */
+  query: string | null;
   /** Scrolled into view once. */
   addedPieceId: string | null;
   selection: PieceSelection;
@@ -47,13 +48,17 @@ function getItemType({ piece }: ListItem): string {
 }
 
 export const PieceList = memo(function PieceList(props: PieceListProps): ReactElement {
-  const { groups, isSearching, addedPieceId, selection, actions, onEditPiece, onOpenGroupMenu } =
-    props;
+  const { groups, query, addedPieceId, selection, actions, onEditPiece, onOpenGroupMenu } = props;
   const { isSelecting, areSelected, togglePieces } = selection;
+  const isSearching = query !== null;
   const localizer = useLocalizer();
   const items = useMemo(() => listItems(groups), [groups]);
   const listRef = useRef<FlashListRef<ListItem>>(null);
   const revealedIdRef = useRef(addedPieceId);
+
+  useEffect(() => {
+    if (query) listRef.current?.scrollToTop();
+  }, [query]);
 
   useEffect(() => {
     if (addedPieceId === revealedIdRef.current) return;

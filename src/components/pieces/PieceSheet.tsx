@@ -12,6 +12,7 @@ import { useLocalizer } from '@/hooks/useLocalizer';
 import { useProject, useProjectEditor } from '@/hooks/useProject';
 import { getMaterial } from '@/services/model/material';
 import type { NewPiece, Piece } from '@/services/model/piece';
+import { countInvalidatedCuts } from '@/services/planning/cutPieces';
 import { normalizeMaterial } from '@/services/planning/materialEdits';
 import { updatePieces } from '@/services/planning/pieceEdits';
 
@@ -46,7 +47,7 @@ export function PieceSheet({
   onClose: () => void;
 }): ReactElement {
   const { t } = useLocalizer();
-  const { id } = useProject();
+  const project = useProject();
   const { editProject } = useProjectEditor();
   const { deletePieces } = usePieceActions();
   const form = useForm({ defaultValues: getPieceValues(piece), mode: 'onTouched' });
@@ -57,13 +58,16 @@ export function PieceSheet({
   });
 
   function savePiece(): void {
-    if (isDirty) editProject((project) => updatePieces(project, [piece.id], () => changes));
+    // The notice may be scrolled out of view, so a toast repeats it and offers Undo.
+    const count = countInvalidatedCuts(project, [piece], changes);
+    const message = count > 0 ? t('pieces.edit.alreadyCut', { count }) : undefined;
+    if (isDirty) editProject((latest) => updatePieces(latest, [piece.id], () => changes), message);
     onClose();
   }
 
   function openDrawing(): void {
     savePiece();
-    router.navigate(getProjectHref(id, 'drawing', { pieceId: piece.id }));
+    router.navigate(getProjectHref(project.id, 'drawing', { pieceId: piece.id }));
   }
 
   function deletePiece(): void {
@@ -80,7 +84,7 @@ export function PieceSheet({
       onClose={onClose}
     >
       <FormProvider {...form}>
-        <PieceFields />
+        <PieceFields notice={<AlreadyCutNotice pieces={[piece]} changes={changes} />} />
       </FormProvider>
       <Row gap="sm">
         <Button
@@ -100,7 +104,6 @@ export function PieceSheet({
           onPress={deletePiece}
         />
       </Row>
-      <AlreadyCutNotice pieces={[piece]} changes={changes} />
     </FormSheet>
   );
 }

@@ -80,7 +80,7 @@ export function PieceSummary({
 
 const styles = StyleSheet.create({
   stripe: { width: 6, height: 36, marginRight: SPACING.xs, borderRadius: 3 },
-  mark: { flex: 1 },
+  mark: { flex: 1, minWidth: 0 },
   detail: { flexShrink: 1 },
-  quantity: { minWidth: 40 },
+  quantity: { flexShrink: 0, minWidth: 40 },
 });

@@ -41,7 +41,7 @@ export function PiecesScreen(): ReactElement {
     >
       <PieceList
         groups={search.visibleGroups}
-        isSearching={isSearching}
+        query={search.query}
         addedPieceId={addedPieceId}
         selection={selection}
         actions={actions}
