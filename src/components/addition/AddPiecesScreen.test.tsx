@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { addPieces } from '@/services/planning/pieceEdits';
 import { updateJobSettings } from '@/services/planning/projectEdits';
 
-import { buildPlannedProject } from '../../../dev/testing/projects';
+import { buildPieces, buildPlannedProject } from '../../../dev/testing/projects';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { pressControl, typeText } from '../../../dev/testing/userActions';
 
@@ -36,6 +37,17 @@ test('New bars leaves the offcuts as they are', async () => {
 
   expect(await screen.findByText('Keep 1500 mm')).toBeVisible();
   expect(screen.getByText('Keep 4997 mm')).toBeVisible();
+});
+
+test('a piece of another material goes to its own plan', async () => {
+  const project = await buildPlannedProject([...ROWS, [3000, 1, { profile: 'HEA200' }]]);
+  await openAddPieces(addPieces(project, buildPieces([[1000, 1, { profile: 'HEA200' }]])));
+  await pressControl(/HEA200/, 'checkbox');
+  await pressControl('Add 1 piece to the plan');
+  await pressControl('Done');
+
+  expect(await screen.findByRole('tab', { name: 'HEA200' })).toBeSelected();
+  expect(screen.getByText('Keep 1994 mm')).toBeVisible();
 });
 
 test('a piece that finds no stock is named', async () => {

@@ -17,9 +17,9 @@ import type { Algorithm } from '@/services/solver/types';
 const COLUMN_FLEX: Record<Metric, number> = {
   barCount: 4,
   stockMm: 6,
-  programCount: 5,
-  changeCount: 5,
-  longestOffcutMm: 7,
+  programCount: 5.5,
+  changeCount: 5.5,
+  longestOffcutMm: 8,
 };
 
 function formatScore({ metric, value }: Score, localizer: Localizer): string {
@@ -44,6 +44,8 @@ export function ComparisonHeader({ metrics }: { metrics: Metric[] }): ReactEleme
           key={metric}
           variant="caption"
           color="textSecondary"
+          numberOfLines={1}
+          adjustsFontSizeToFit
           style={{ flex: COLUMN_FLEX[metric] }}
         >
           {t(`calculation.compare.columns.${metric}`)}
@@ -55,12 +57,14 @@ export function ComparisonHeader({ metrics }: { metrics: Metric[] }): ReactEleme
 
 function ScoreCell({ score }: { score: Score }): ReactElement {
   const localizer = useLocalizer();
+  const isCompact = useIsNarrow() || localizer.unitSystem !== 'MILLIMETRES';
   return (
-    <Row flex={COLUMN_FLEX[score.metric]} gap="xs" wrap>
+    <Row flex={COLUMN_FLEX[score.metric]} gap="xs">
       <Text
-        variant={useIsNarrow() ? 'detail' : 'body'}
+        variant={isCompact ? 'detail' : 'body'}
         weight={score.isBest ? 'semibold' : 'regular'}
         color={score.isBest ? 'success' : 'text'}
+        style={useStyles().score}
       >
         {formatScore(score, localizer)}
       </Text>
@@ -123,5 +127,6 @@ export function ComparisonRow(props: ComparisonRowProps): ReactElement {
 const useStyles = createStyles((colors) => ({
   row: { rowGap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
   selected: { backgroundColor: colors.accentSurface },
+  score: { flexShrink: 1 },
   name: { flex: 1 },
 }));

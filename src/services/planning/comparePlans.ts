@@ -24,23 +24,23 @@ function measurePlan({ programs }: Plan, metric: Metric): number {
   return programs.reduce((longest, program) => Math.max(longest, getBarUsage(program).offcutMm), 0);
 }
 
+function filterByMaximum(plans: readonly Plan[], getValue: (plan: Plan) => number): Plan[] {
+  const maximum = Math.max(...plans.map(getValue));
+  return plans.filter((plan) => getValue(plan) === maximum);
+}
+
 /**
  * Scores `plan` against `plans`, which include it. A plan that cuts less than another is never the
  * best, and a long offcut counts only on the least stock, as an extra bar always leaves one.
  */
 export function scorePlan(plan: Plan, plans: readonly Plan[]): Score[] {
   const fullestPlans = filterByMaximum(plans, ({ programs }) => getTotals(programs).piecesMm);
-  const leanestPlans = filterByMaximum(fullestPlans, (other) => -measurePlan(other, 'stockMm'));
+  const leastStockPlans = filterByMaximum(fullestPlans, (other) => -measurePlan(other, 'stockMm'));
   return listMetrics(plans).map((metric) => {
     const bestPlans =
       metric === 'longestOffcutMm'
-        ? filterByMaximum(leanestPlans, (other) => measurePlan(other, metric))
+        ? filterByMaximum(leastStockPlans, (other) => measurePlan(other, metric))
         : filterByMaximum(fullestPlans, (other) => -measurePlan(other, metric));
     return { metric, value: measurePlan(plan, metric), isBest: bestPlans.includes(plan) };
   });
-}
-
-function filterByMaximum(plans: readonly Plan[], getValue: (plan: Plan) => number): Plan[] {
-  const maximum = Math.max(...plans.map(getValue));
-  return plans.filter((plan) => getValue(plan) === maximum);
 }
