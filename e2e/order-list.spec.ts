@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
 
-import { captureDownload, chooseFiles, createUpload } from './support/files';
+import { importFiles, pressButtons } from './support/actions';
+import { captureDownload } from './support/files';
 import { expect, test } from './support/test';
 
 const BAR_MM = 12000;
@@ -33,10 +34,6 @@ function sum(values) {
   return values.reduce((total, value) => total + value, 0);
 }
 
-function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
 async function importJob(page) {
   const rows = MATERIALS.flatMap(({ profile, grade, pieces }) =>
     pieces.map(({ mark, lengthMm, quantity }) => ({
@@ -48,10 +45,8 @@ async function importJob(page) {
     })),
   );
   await page.goto('/');
-  await pressButton(page, 'Import files');
-  const upload = createUpload('Warehouse.csv', Papa.unparse(rows));
-  await chooseFiles(page, () => pressButton(page, 'Choose files'), upload);
-  await pressButton(page, /^Add \d+ pieces/);
+  await importFiles(page, { 'Warehouse.csv': Papa.unparse(rows) });
+  await pressButtons(page, /^Add \d+ pieces/);
 }
 
 function getExpectedFigures(barCount, weightKg) {
@@ -64,9 +59,7 @@ test('14 profiles in two grades are calculated in one run and ordered from one l
   await importJob(page);
   await page.getByRole('textbox', { name: 'Stock bar length' }).fill(String(BAR_MM));
   await page.getByRole('textbox', { name: 'Price' }).fill(String(PRICE_PER_KG));
-  for (const name of ['Continue', 'Calculate', /^All profiles/, 'Run', 'Order list']) {
-    await pressButton(page, name);
-  }
+  await pressButtons(page, 'Continue', 'Calculate', /^All profiles/, 'Run', 'Order list');
 
   const barCount = sum(MATERIALS.map((material) => material.barCount));
   const weightKg = sum(MATERIALS.map((material) => material.weightKg));
@@ -76,10 +69,10 @@ test('14 profiles in two grades are calculated in one run and ordered from one l
   });
   await expect(page.getByText(cost, { exact: true })).toBeVisible();
 
-  await pressButton(page, 'Share order list');
+  await pressButtons(page, 'Share order list');
   await page.getByRole('radio', { name: 'CSV' }).click();
   await page.getByRole('checkbox', { name: 'Include prices' }).click();
-  const file = await captureDownload(page, () => pressButton(page, 'Share'));
+  const file = await captureDownload(page, () => pressButtons(page, 'Share'));
 
   expect(file.name).toBe('Warehouse - Order list.csv');
   expect(Papa.parse(file.text.trim(), { dynamicTyping: true }).data.slice(1)).toEqual([

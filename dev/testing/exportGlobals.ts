@@ -4,20 +4,26 @@
 const MONTH_NAMES = 'Jan Feb Mar Apr May Jun Jul Aug Sept Oct Nov Dec'.split(' ');
 
 class NumberFormat {
-  constructor(_, { maximumFractionDigits }) {
+  format: (value: number) => string;
+
+  constructor(_locale: string, { maximumFractionDigits }: Intl.NumberFormatOptions) {
     this.format = (value) =>
       value.toFixed(maximumFractionDigits).replace(/\B(?=(\d{3})+(?!\d))/g, ',');
   }
 }
 
 class DateTimeFormat {
-  format(date) {
+  format(date: Date): string {
     return `${date.getDate()} ${MONTH_NAMES[date.getMonth()]} ${date.getFullYear()}`;
   }
 }
 
-globalThis.Intl ??= {
-  NumberFormat,
-  DateTimeFormat,
-  getCanonicalLocales: (locales) => [locales].flat(),
-};
+function getCanonicalLocales(locales: string | string[]): string[] {
+  return [locales].flat();
+}
+
+if (typeof Intl === 'undefined') {
+  Object.assign(globalThis, { Intl: { NumberFormat, DateTimeFormat, getCanonicalLocales } });
+}
+
+export {};

@@ -9,16 +9,12 @@ import { useDocumentActions } from '@/hooks/export/useDocumentActions';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import type { ShareableDocument } from '@/services/export/document';
 
-interface DocumentButtonsProps {
-  document: ShareableDocument | null;
-}
-
 /** Print, Save and Share. Each is enabled only for a document that it can handle. */
-export function DocumentButtons({ document }: DocumentButtonsProps): ReactElement {
+export function DocumentButtons({ document }: { document: ShareableDocument }): ReactElement {
   const { t } = useLocalizer();
   const { printDocument, saveDocument, shareDocument, busyAction } = useDocumentActions();
-  const canPrint = document?.type === 'pdf';
-  const canSave = document !== null && document.type !== 'message';
+  const canPrint = document.type === 'pdf';
+  const canSave = document.type !== 'message';
   return (
     <Row gap="sm" wrap>
       <Button
@@ -43,9 +39,8 @@ export function DocumentButtons({ document }: DocumentButtonsProps): ReactElemen
         label={t('exporting.share')}
         icon={Share}
         fillsRow
-        disabled={!document}
         isBusy={busyAction === 'share'}
-        onPress={() => document && shareDocument(document)}
+        onPress={() => shareDocument(document)}
       />
     </Row>
   );

@@ -10,10 +10,23 @@ import { countPhysicalCuts } from '@/services/export/physicalCuts';
 import { MAX_CUT_COUNTS } from '@/services/export/planDocuments';
 import { listSelectedPieces } from '@/services/export/selection';
 
-type ExportNoticesProps = Pick<PlanExport, 'format' | 'selection' | 'document'>;
+type ExportNoticesProps = Pick<PlanExport, 'format' | 'selection'>;
+
+export function CutLimitNotice({ format, selection }: ExportNoticesProps): ReactElement {
+  const { t } = useLocalizer();
+  const counts = { maximum: MAX_CUT_COUNTS[format], total: countPhysicalCuts(selection) };
+  return (
+    <Notice
+      tone="error"
+      icon={CircleAlert}
+      title={t('exporting.tooManyCuts')}
+      message={t('exporting.tooManyCutsAdvice', counts)}
+    />
+  );
+}
 
 /** What the user should know before the document leaves the app. */
-export function ExportNotices({ format, selection, document }: ExportNoticesProps): ReactElement {
+export function ExportNotices({ format, selection }: ExportNoticesProps): ReactElement {
   const localizer = useLocalizer();
   const { t } = localizer;
   const kissWarnings = useMemo(
@@ -22,17 +35,6 @@ export function ExportNotices({ format, selection, document }: ExportNoticesProp
   );
   return (
     <>
-      {!document && (
-        <Notice
-          tone="error"
-          icon={CircleAlert}
-          title={t('exporting.tooManyCuts')}
-          message={t('exporting.tooManyCutsAdvice', {
-            maximum: MAX_CUT_COUNTS[format],
-            total: countPhysicalCuts(selection),
-          })}
-        />
-      )}
       {selection.plans.some(({ isOutOfDate }) => isOutOfDate) && (
         <Notice
           tone="warning"

@@ -126,5 +126,5 @@ test('too many labels are refused with the reason', async () => {
   );
   await pressControl(/Labels/, 'radio');
   expect(screen.getByText(/10500 at most, and this has 19998/)).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Share' })).toBeDisabled();
+  expect(screen.queryByRole('button', { name: 'Share' })).toBeNull();
 });

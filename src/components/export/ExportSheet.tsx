@@ -10,7 +10,7 @@ import type { Plan } from '@/services/model/plan';
 import type { ProgramRange } from '@/services/planning/programSearch';
 
 import { DocumentButtons } from './DocumentButtons';
-import { ExportNotices } from './ExportNotices';
+import { CutLimitNotice, ExportNotices } from './ExportNotices';
 import { FormatPicker } from './FormatPicker';
 
 interface ExportSheetProps {
@@ -39,7 +39,13 @@ export function ExportSheet({ plan, range, onClose }: ExportSheetProps): ReactEl
     <Sheet
       title={t('exporting.title')}
       subtitle={describeScope(selection.scope, localizer)}
-      footer={<DocumentButtons document={document} />}
+      footer={
+        document ? (
+          <DocumentButtons document={document} />
+        ) : (
+          <CutLimitNotice format={format} selection={selection} />
+        )
+      }
       onClose={onClose}
     >
       <ExportNotices format={format} selection={selection} document={document} />

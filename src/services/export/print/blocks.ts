@@ -17,7 +17,7 @@ export interface Figure {
 
 export function renderHeading(title: string, detail = ''): Block[] {
   const style = { textSize: 'heading', spacing: 10, maxLineCount: 3 } as const;
-  return [createGap(12), renderRow(HEADING_COLUMNS, [title, html`${detail}`], style)];
+  return [createGap(12), renderRow(HEADING_COLUMNS, [title, detail], style)];
 }
 
 /** A strip of headline numbers. A figure with an empty value is left out. */

@@ -25,3 +25,8 @@ export function html(literals: TemplateStringsArray, ...values: HtmlValue[]): Ma
   const parts = literals.map((literal, index) => literal + renderValue(values[index]));
   return trustMarkup(parts.join(''));
 }
+
+/** For an element with `white-space: pre`. */
+export function joinLines(lines: HtmlValue[]): Markup {
+  return trustMarkup(lines.map(renderValue).join('\n'));
+}

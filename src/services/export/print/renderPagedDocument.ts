@@ -56,7 +56,7 @@ function renderHeader({ projectName, title, subtitle }: PagedContent, date: stri
 }
 
 function renderFooter(legend: string, pageLabel: string): Block {
-  const cells = [html`${LOGO}Kerfbar`, legend, html`${pageLabel}`];
+  const cells = [[html`${LOGO}Kerfbar`], legend, [html`${pageLabel}`]];
   return renderRow(FOOTER_COLUMNS, cells, { textSize: 'caption', spacing: 12 });
 }
 

@@ -1,6 +1,6 @@
 import { sumBy } from '@/utils/collections';
 
-import { html, type Markup } from './html';
+import { html, joinLines, type Markup } from './html';
 import { CELL_PADDING, CONTENT_WIDTH, TEXT_SIZES, type TextSizeName } from './metrics';
 import { type Block, createBlock, type Section } from './paginate';
 import { wrapText } from './wrapText';
@@ -23,8 +23,8 @@ export interface RowStyle {
   maxLineCount?: number;
 }
 
-/** Text wraps within its column. `Markup` has to fit on one line. */
-export type Cell = string | Markup;
+/** Text wraps within its column. Markup comes as lines, each of which has to fit. */
+export type Cell = string | Markup[];
 
 export const BODY_ROW: RowStyle = { textSize: 'body', spacing: 8, className: 'ruled' };
 export const TOTAL_ROW: RowStyle = { textSize: 'body', spacing: 12, className: 'total' };
@@ -41,16 +41,12 @@ export function renderRow(columns: Column[], cells: Cell[], style = BODY_ROW): B
   const freeWidth = CONTENT_WIDTH - sumBy(columns, ({ width }) => width ?? 0);
   let lineCount = 1;
 
-  function wrapCell(text: string, width: number): string {
-    const lines = wrapText(text, { width: width - 2 * CELL_PADDING, fontSize, maxLineCount });
-    lineCount = Math.max(lineCount, lines.length);
-    return lines.join('\n');
-  }
-
   const content = columns.map(({ width = freeWidth, className }, index) => {
-    const cell = cells[index];
-    const value = typeof cell === 'string' ? wrapCell(cell, width) : cell;
-    return html`<span class="${className}" style="width:${width}px">${value}</span>`;
+    const cell = cells[index] ?? '';
+    const box = { width: width - 2 * CELL_PADDING, fontSize, maxLineCount };
+    const lines = typeof cell === 'string' ? wrapText(cell, box) : cell;
+    lineCount = Math.max(lineCount, lines.length);
+    return html`<span class="${className}" style="width:${width}px">${joinLines(lines)}</span>`;
   });
   return createBlock(
     `row ${textSize} ${rowClassName}`,

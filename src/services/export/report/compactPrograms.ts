@@ -2,17 +2,15 @@ import { joinDetails, type Localizer } from '@/services/i18n/localizer';
 import type { Program } from '@/services/model/plan';
 import { getProgramLayout } from '@/services/planning/programLayout';
 
-import { CELL_PADDING, TEXT_SIZES } from '../print/metrics';
+import { TEXT_SIZES } from '../print/metrics';
 import type { Block } from '../print/paginate';
 import { type Column, renderRow, renderTableHeader, type RowStyle } from '../print/table';
 import { formatRange } from '../wording';
 import { listCutCells, listCutColumns } from './cutCells';
 import { describeDisposal, describeStock } from './programWording';
 import { renderProgress } from './renderProgress';
-import { renderTickBoxes } from './tickBoxes';
 import type { ProgramRenderer } from './types';
 
-const TICK_BOXES_WIDTH = 136;
 const TITLE_COLUMNS: Column[] = [{ className: 'strong' }, { width: 250, className: 'number' }];
 const TITLE_ROW: RowStyle = { textSize: 'small', spacing: 3, className: 'program-band' };
 const CUT_ROW: RowStyle = { textSize: 'small', spacing: 1 };
@@ -34,7 +32,6 @@ export function createCompactRenderer(localizer: Localizer): ProgramRenderer {
   const columns: Column[] = [
     { title: t('report.cut'), width: 58, className: 'secondary' },
     ...listCutColumns(localizer, TEXT_SIZES.small.fontSize),
-    { title: t('report.doneByBar'), width: TICK_BOXES_WIDTH + 2 * CELL_PADDING },
   ];
 
   return {
@@ -43,8 +40,7 @@ export function createCompactRenderer(localizer: Localizer): ProgramRenderer {
       const title = t('common.programNumber', { number });
       const rows = getProgramLayout(program).cutRuns.map((cutRun) => {
         const order = formatRange(cutRun.firstOrder, cutRun.lastOrder);
-        const tickBoxes = renderTickBoxes(program, cutRun, TICK_BOXES_WIDTH);
-        return renderRow(columns, [order, ...listCutCells(cutRun, localizer), tickBoxes], CUT_ROW);
+        return renderRow(columns, [order, ...listCutCells(program, cutRun, localizer)], CUT_ROW);
       });
       return {
         blocks: [

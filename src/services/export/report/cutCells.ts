@@ -1,9 +1,12 @@
 import type { Localizer } from '@/services/i18n/localizer';
+import type { Program } from '@/services/model/plan';
 import { type EndSlope, listEndSlopes } from '@/services/planning/endCuts';
 import type { CutRunLayout } from '@/services/planning/programLayout';
 
-import type { Column } from '../print/table';
+import { CELL_PADDING } from '../print/metrics';
+import type { Cell, Column } from '../print/table';
 import { describeSlope } from '../wording';
+import { renderTickBoxes, TICK_BOXES_WIDTH } from './tickBoxes';
 
 /** The columns that both layouts have, for the cells of `listCutCells`. */
 export function listCutColumns({ t, unitSystem }: Localizer, fontSize: number): Column[] {
@@ -14,6 +17,7 @@ export function listCutColumns({ t, unitSystem }: Localizer, fontSize: number): 
     { title: t('common.mark') },
     { title: t('report.startAngle'), width: 8.75 * fontSize },
     { title: t('report.endAngle'), width: 8.75 * fontSize },
+    { title: t('report.doneByBar'), width: TICK_BOXES_WIDTH + 2 * CELL_PADDING },
   ];
 }
 
@@ -26,7 +30,7 @@ function describeEnd(slopes: EndSlope[], localizer: Localizer): string {
   return lines.join('\n') || localizer.formatAngle(0);
 }
 
-export function listCutCells(cutRun: CutRunLayout, localizer: Localizer): string[] {
+export function listCutCells(program: Program, cutRun: CutRunLayout, localizer: Localizer): Cell[] {
   const { t, formatMark, formatLength } = localizer;
   const { mark, lengthMm, count, angles, rejection } = cutRun;
   return [
@@ -35,5 +39,6 @@ export function listCutCells(cutRun: CutRunLayout, localizer: Localizer): string
     rejection ? `${formatMark(mark)}\n${t(`report.rejections.${rejection}`)}` : formatMark(mark),
     describeEnd(listEndSlopes(angles, 'start'), localizer),
     describeEnd(listEndSlopes(angles, 'end'), localizer),
+    renderTickBoxes(program, cutRun),
   ];
 }

@@ -14,12 +14,10 @@ import { formatRange } from '../wording';
 import { listCutCells, listCutColumns } from './cutCells';
 import { describeDisposal, describeStock } from './programWording';
 import { renderProgress } from './renderProgress';
-import { renderTickBoxes } from './tickBoxes';
 import type { ProgramRenderer } from './types';
 
 const BAR_SIZE = { width: CONTENT_WIDTH, height: 28 };
 const ORDER_TEXT_WIDTH = 44;
-const TICK_BOXES_WIDTH = 119;
 const TITLE_COLUMNS: Column[] = [{ width: 300 }, { className: 'number' }];
 const TITLE_ROW: RowStyle = { textSize: 'title', spacing: 8, className: 'strong' };
 const CUT_ROW: RowStyle = { textSize: 'body', spacing: 6, className: 'ruled' };
@@ -40,8 +38,7 @@ function renderTitle(title: string, program: Program, localizer: Localizer): Blo
 function renderCutRows(program: Program, columns: Column[], localizer: Localizer): Block[] {
   const { cutRuns, offcutMm } = getProgramLayout(program);
   const rows = cutRuns.map((cutRun) => {
-    const tickBoxes = renderTickBoxes(program, cutRun, TICK_BOXES_WIDTH);
-    const cells = [renderOrderBadge(cutRun), ...listCutCells(cutRun, localizer), tickBoxes];
+    const cells = [renderOrderBadge(cutRun), ...listCutCells(program, cutRun, localizer)];
     return renderRow(columns, cells, CUT_ROW);
   });
   const offcut = joinDetails(
@@ -59,7 +56,6 @@ export function createDrawnRenderer(localizer: Localizer, plan: Plan): ProgramRe
   const columns: Column[] = [
     { title: t('report.cut'), width: ORDER_TEXT_WIDTH + 4 * CELL_PADDING },
     ...listCutColumns(localizer, TEXT_SIZES.body.fontSize),
-    { title: t('report.doneByBar'), width: TICK_BOXES_WIDTH + 2 * CELL_PADDING },
   ];
   const tableHeader = renderTableHeader(columns);
 

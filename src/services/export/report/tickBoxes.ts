@@ -2,29 +2,34 @@ import { measureText } from '@/services/drawing/shapes/text';
 import type { Program } from '@/services/model/plan';
 import { countBars, getRepeatCount } from '@/services/planning/bars';
 import type { CutRunLayout } from '@/services/planning/programLayout';
+import { splitIntoChunks } from '@/utils/collections';
 
 import { html, type Markup } from '../print/html';
 
 /** Android's WebView enlarges text that is smaller than 8 px. */
 export const TICK_BOX = { minWidth: 14, gap: 3, padding: 2, fontSize: 8 };
+export const TICK_BOXES_WIDTH = 7 * (TICK_BOX.minWidth + TICK_BOX.gap);
+
+const MAX_LINE_COUNT = 3;
 
 function countBarsPast({ barGroups }: Program, order: number): number {
   return countBars(barGroups.filter(({ completedCutCount }) => completedCutCount >= order));
 }
 
-function getBarsPerBox(barCount: number, width: number): number {
+function countBoxesPerLine(barCount: number): number {
   const { minWidth, gap, padding, fontSize } = TICK_BOX;
   const boxWidth = Math.max(minWidth, measureText(String(barCount), fontSize) + 2 * padding);
-  return Math.ceil(barCount / Math.floor(width / (boxWidth + gap)));
+  return Math.floor(TICK_BOXES_WIDTH / (boxWidth + gap));
 }
 
 /**
  * One box for each bar on which `cutRun` is cut, with the bar's number in it. Where they would not
- * fit `width`, a box stands for several bars and has the number of the last.
+ * fit, a box stands for several bars and has the number of the last.
  */
-export function renderTickBoxes(program: Program, cutRun: CutRunLayout, width: number): Markup {
+export function renderTickBoxes(program: Program, cutRun: CutRunLayout): Markup[] {
   const barCount = getRepeatCount(program);
-  const barsPerBox = getBarsPerBox(barCount, width);
+  const boxesPerLine = countBoxesPerLine(barCount);
+  const barsPerBox = Math.ceil(barCount / (boxesPerLine * MAX_LINE_COUNT));
   const startedCount = countBarsPast(program, cutRun.firstOrder);
   const completedCount = countBarsPast(program, cutRun.lastOrder);
 
@@ -35,5 +40,5 @@ export function renderTickBoxes(program: Program, cutRun: CutRunLayout, width: n
     const state = lastNumber <= completedCount ? 'completed' : unfinishedState;
     boxes.push(html`<i class="tick ${state}">${lastNumber}</i>`);
   }
-  return html`${boxes}`;
+  return splitIntoChunks(boxes, boxesPerLine).map((line) => html`${line}`);
 }
