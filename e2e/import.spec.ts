@@ -31,8 +31,11 @@ test('two DSTV files arrive with their weight, and a corrupt one shows its error
   await expect(page.getByText(/The file stops at line 8/)).toBeVisible();
 
   await pressButton(page, 'Add 22 pieces');
-  await expect(page.getByText(/23\.5\skg\/m/)).toBeVisible();
+  await pressButton(page, 'IPE200 · S275');
+  await expect(page.getByText('Weight taken from the imported files')).toBeVisible();
+  await expect(page.getByRole('textbox', { name: 'Weight per metre' })).toHaveValue('23.5');
 
+  await pressButton(page, 'Done');
   await pressButton(page, 'Continue');
   await expect(page.getByRole('button', { name: /B1.*machining/i })).toBeVisible();
 });

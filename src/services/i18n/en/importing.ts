@@ -104,8 +104,8 @@ export const importing = {
 
   add_one: 'Add {{count}} piece',
   add_other: 'Add {{count}} pieces',
-  replace_one: 'Replace {{count}} row',
-  replace_other: 'Replace {{count}} rows',
+  replace_one: 'Replace\u00A0{{count}}\u00A0row',
+  replace_other: 'Replace\u00A0{{count}}\u00A0rows',
   nothingToAdd: 'Nothing to add',
   filesLeftOut_one: '{{count}} file is left out',
   filesLeftOut_other: '{{count}} files are left out',

@@ -106,8 +106,8 @@ export const importing: Catalogue['importing'] = {
 
   add_one: 'Añadir {{count}} pieza',
   add_other: 'Añadir {{count}} piezas',
-  replace_one: 'Sustituir {{count}} fila',
-  replace_other: 'Sustituir {{count}} filas',
+  replace_one: 'Sustituir\u00A0{{count}}\u00A0fila',
+  replace_other: 'Sustituir\u00A0{{count}}\u00A0filas',
   nothingToAdd: 'Nada que añadir',
   filesLeftOut_one: '{{count}} archivo queda fuera',
   filesLeftOut_other: '{{count}} archivos quedan fuera',

@@ -107,8 +107,8 @@ export const importing: Catalogue['importing'] = {
 
   add_one: 'Ajouter {{count}} pièce',
   add_other: 'Ajouter {{count}} pièces',
-  replace_one: 'Remplacer {{count}} ligne',
-  replace_other: 'Remplacer {{count}} lignes',
+  replace_one: 'Remplacer\u00A0{{count}}\u00A0ligne',
+  replace_other: 'Remplacer\u00A0{{count}}\u00A0lignes',
   nothingToAdd: 'Rien à ajouter',
   filesLeftOut_one: '{{count}} fichier est exclu',
   filesLeftOut_other: '{{count}} fichiers sont exclus',

@@ -106,8 +106,8 @@ export const importing: Catalogue['importing'] = {
 
   add_one: 'Adicionar {{count}} peça',
   add_other: 'Adicionar {{count}} peças',
-  replace_one: 'Substituir {{count}} linha',
-  replace_other: 'Substituir {{count}} linhas',
+  replace_one: 'Substituir\u00A0{{count}}\u00A0linha',
+  replace_other: 'Substituir\u00A0{{count}}\u00A0linhas',
   nothingToAdd: 'Nada para adicionar',
   filesLeftOut_one: '{{count}} ficheiro fica de fora',
   filesLeftOut_other: '{{count}} ficheiros ficam de fora',
