@@ -68,6 +68,7 @@ export function PoolList({ material, pool, stalePlans }: PoolListProps): ReactEl
             <Column style={styles.form}>
               <PieceEntryForm
                 initialDraft={initialDraft}
+                addButtonVariant="tonal"
                 onAdd={pool.addTypedPiece}
                 onDraftChange={(pieceDraft) => editProject((latest) => ({ ...latest, pieceDraft }))}
               />
