@@ -83,6 +83,7 @@ const useStyles = createStyles((colors) => ({
     left: 2 * TOUCH_TARGET + SPACING.xs,
     right: SPACING.md,
     bottom: SPACING.xs,
+    height: TOUCH_TARGET,
   },
   warning: {
     paddingHorizontal: SPACING.lg,

@@ -15,7 +15,7 @@ import { type Glyph, Icon } from '@/components/ui/Icon';
 import { List } from '@/components/ui/List';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
-import { createStyles, SPACING, TOUCH_TARGET } from '@/components/ui/theme';
+import { createStyles, TOUCH_TARGET } from '@/components/ui/theme';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import type { FeatureGroup, FeatureSpec, PieceGeometry } from '@/services/drawing/geometry/types';
 import { describeGroup, describeLocation } from '@/services/drawing/piece/describeFeatures';

@@ -40,9 +40,12 @@ function isOnBounds({ x, y }: Point, { minX, minY, maxX, maxY }: Bounds): boolea
   return x === minX || x === maxX || y === minY || y === maxY;
 }
 
-/** The end of the piece from which no material hides the edge. */
-function findExposedEnd({ start, end }: Edge, polygon: Polyline): PieceEnd | null {
+/** The end of the piece that the edge is near, and from which no material hides it. */
+function findExposedEnd({ start, end }: Edge, { polygon, bounds }: Contour): PieceEnd | null {
   const middle = getMidpoint(start, end);
+  const reachMm = bounds.maxY - bounds.minY + Math.abs(end.x - start.x);
+  if (!isNear(middle.x, bounds.minX, reachMm) && !isNear(middle.x, bounds.maxX, reachMm))
+    return null;
   const spans = findSpans([polygon], middle.y);
   if (spans.length === 0) return null;
   if (isNear(spans[0].min, middle.x)) return 'START';
@@ -51,7 +54,7 @@ function findExposedEnd({ start, end }: Edge, polygon: Polyline): PieceEnd | nul
 
 /** A sloping edge is a saw cut when it crosses most of the face or has the piece's own angle. */
 function findAngledCut(edge: Edge, contour: Contour): Feature | null {
-  const { viewName, polygon, bounds, endAnglesDeg } = contour;
+  const { viewName, bounds, endAnglesDeg } = contour;
   const angleDeg = getCutAngle(edge);
   const slopeDeg = Math.abs(angleDeg);
   if (edge.radiusMm !== 0 || viewName === 'UNROLLED') return null;
@@ -61,7 +64,7 @@ function findAngledCut(edge: Edge, contour: Contour): Feature | null {
   const hasEndAngle = (end: PieceEnd): boolean =>
     endAnglesDeg[end] !== 0 && isNear(endAnglesDeg[end], angleDeg, ANGLE_TOLERANCE_DEG);
   if (!isLong && !hasEndAngle('START') && !hasEndAngle('END')) return null;
-  const end = findExposedEnd(edge, polygon);
+  const end = findExposedEnd(edge, contour);
   if (!end || !(isLong || hasEndAngle(end))) return null;
 
   const points = [edge.start, edge.end];

@@ -12,7 +12,7 @@ const FILE_ROUNDING_MM = 0.02;
 /** Lengths with the same count read the same on a drawing. */
 export function countDimensionSteps(lengthMm: number, { unitSystem }: Localizer): number {
   const stepMm = unitSystem === 'MILLIMETRES' ? METRIC_STEP_MM : IMPERIAL_STEP_MM;
-  return Math.round(scaleLength(lengthMm) / scaleLength(stepMm));
+  return Math.sign(lengthMm) * Math.round(scaleLength(Math.abs(lengthMm)) / scaleLength(stepMm));
 }
 
 /** Formats to 0.1 mm, or to 1/16 in with a sign when that is not exact. */

@@ -88,26 +88,27 @@ function traceLeader(label: TextShape, target: Point, clearance: number): Polyli
 
 function drawCalloutRow(
   placedView: PlacedView,
-  { column, scale }: PieceLayout,
+  { column, pieceColumn, scale }: PieceLayout,
   callouts: Callout[],
 ): Shape[] {
   const { caption, band, space, toPage } = placedView;
   const y = band.min - space.above + FONT_SIZE / 2;
-  const captionWidth = getCalloutWidth({ text: caption });
+
   const slots = callouts.map((callout) => {
     const size = getCalloutWidth(callout);
     const { x } = toPage(callout.target);
     const side = x + LEADER_OFFSET + size <= column.max ? 1 : -1;
     return { preferredCenter: x + side * (LEADER_OFFSET + size / 2), size };
   });
-  const centers = spreadLabels(slots, { min: column.min + captionWidth, max: column.max });
+  // A leader from any farther left would cross the y ordinates.
+  const centers = spreadLabels(slots, { min: pieceColumn.min, max: column.max });
   const labels = callouts.map(({ text }, index) =>
     createText(text, { x: centers[index], y }, TEXT_STYLES.callout),
   );
   const leaders = callouts.map(({ target, clearanceMm }, index) =>
     traceLeader(labels[index], toPage(target), clearanceMm * scale),
   );
-  const captionCenter = { x: column.min + (captionWidth - CALLOUT_GAP) / 2, y };
+  const captionCenter = { x: column.min + (space.captionWidth - CALLOUT_GAP) / 2, y };
   return [
     ...[createText(caption, captionCenter, TEXT_STYLES.caption), ...labels].flatMap((label) =>
       addBackdrop(label),

@@ -22,7 +22,7 @@ const MIN_BREAK_GAIN = 1.4;
 const MAX_SCALE = 6;
 const ENLARGEMENT_STEP = 1.06;
 const BISECTION_STEP_COUNT = 24;
-/** Rows of labels that are any fuller fan out too far from their features. */
+/** Rows of ordinates that are any fuller fan out too far from their features. */
 const MAX_ROW_FILL = 0.9;
 
 /** What a drawing must hold, apart from its scale. */
@@ -50,18 +50,20 @@ export function measureContent(
   const rows = viewLabels.map((labels) => ({ labels, space: measureLabelSpace(labels) }));
   const getMax = (getValue: (space: LabelSpace) => number): number =>
     Math.max(...rows.map(({ space }) => getValue(space)));
+  const leftMargin = getMax(({ left, gutters, captionWidth }) =>
+    Math.max(left + gutters.START, captionWidth),
+  );
   return {
     ...base,
     rows,
-    leftMargin: Math.max(
-      LABEL_PITCH / 2,
-      getMax(({ left, gutters }) => left + gutters.START),
-    ),
+    leftMargin,
     rightMargin: Math.max(
       LABEL_PITCH / 2,
       getMax(({ gutters }) => gutters.END),
     ),
-    minRowWidth: getMax(({ minRowWidth }) => minRowWidth),
+    minRowWidth: getMax(({ ordinatesWidth, calloutsWidth }) =>
+      Math.max(ordinatesWidth / MAX_ROW_FILL, leftMargin + calloutsWidth),
+    ),
   };
 }
 
@@ -139,7 +141,7 @@ function isPieceFitting(fit: Fit, minGapWidth = getMinGapWidth(fit.content, fit.
 }
 
 function isFitting(fit: Fit): boolean {
-  return fit.content.minRowWidth <= MAX_ROW_FILL * getColumnWidth(fit) && isPieceFitting(fit);
+  return fit.content.minRowWidth <= getColumnWidth(fit) && isPieceFitting(fit);
 }
 
 function selectScale(content: Content, frame: Size): number {
@@ -158,10 +160,13 @@ function selectScale(content: Content, frame: Size): number {
 /** Leaves out the labels that `fit.frame` has no room for. Short columns keep all of theirs. */
 function limitContent(fit: Fit): Content {
   const { content, frame, scale } = fit;
-  const rowWidth = MAX_ROW_FILL * getColumnWidth(fit);
+  const xOrdinates = MAX_ROW_FILL * getColumnWidth(fit);
+  const callouts = getColumnWidth(fit) - content.leftMargin;
   const limitColumns = (columnHeight: number): Content =>
     measureContent(
-      content.rows.map(({ labels }) => limitLabels(labels, rowWidth, columnHeight)),
+      content.rows.map(({ labels }) =>
+        limitLabels(labels, { xOrdinates, yOrdinates: columnHeight, callouts }),
+      ),
       content,
     );
   let columnHeight = frame.height;

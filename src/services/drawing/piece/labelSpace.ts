@@ -23,7 +23,9 @@ export interface LabelSpace {
   left: number;
   /** For the angles, on each side of the piece. */
   gutters: Record<PieceEnd, number>;
-  minRowWidth: number;
+  captionWidth: number;
+  calloutsWidth: number;
+  ordinatesWidth: number;
   minColumnHeight: number;
 }
 
@@ -56,10 +58,9 @@ export function measureLabelSpace(labels: ViewLabels): LabelSpace {
     below: Math.max(LABEL_PITCH / 2, getOrdinateDepth(xOrdinates)),
     left: getOrdinateDepth(yOrdinates),
     gutters: { START: getGutter(startLabels), END: getGutter(endLabels) },
-    minRowWidth: Math.max(
-      xOrdinates.length * LABEL_PITCH,
-      sumBy([{ text: caption }, ...callouts], getCalloutWidth),
-    ),
+    captionWidth: getCalloutWidth({ text: caption }),
+    calloutsWidth: sumBy(callouts, getCalloutWidth),
+    ordinatesWidth: xOrdinates.length * LABEL_PITCH,
     minColumnHeight:
       Math.max(yOrdinates.length, startLabels.length, endLabels.length) * LABEL_PITCH,
   };
@@ -94,17 +95,16 @@ function limitCallouts(callouts: Callout[], room: number): Callout[] {
   return callouts.filter((callout) => kept.has(callout));
 }
 
-/** Leaves out the labels that exceed a row of `rowWidth` or a column of `columnHeight`. */
+/** Leaves out the labels of each kind that exceed the length of their strip. */
 export function limitLabels(
   labels: ViewLabels,
-  rowWidth: number,
-  columnHeight: number,
+  room: Record<'xOrdinates' | 'yOrdinates' | 'callouts', number>,
 ): ViewLabels {
   return {
     ...labels,
-    xOrdinates: limitOrdinates(labels.xOrdinates, rowWidth),
-    yOrdinates: limitOrdinates(labels.yOrdinates, columnHeight),
-    callouts: limitCallouts(labels.callouts, rowWidth - getCalloutWidth({ text: labels.caption })),
+    xOrdinates: limitOrdinates(labels.xOrdinates, room.xOrdinates),
+    yOrdinates: limitOrdinates(labels.yOrdinates, room.yOrdinates),
+    callouts: limitCallouts(labels.callouts, room.callouts),
   };
 }
 

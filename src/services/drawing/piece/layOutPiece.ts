@@ -135,7 +135,7 @@ export function layOutPiece(geometry: PieceGeometry, options: LayoutOptions): Pi
   // The view from the start goes on the right in European projection, and on the left in American.
   const columnLeft = PAGE_PADDING + (projection === 'EU' ? 0 : endViewWidth + END_VIEW_GAP);
   const endViewLeft = PAGE_PADDING + (projection === 'EU' ? columnWidth + END_VIEW_GAP : 0);
-  const pieceLeft = columnLeft + content.leftMargin + (columnWidth - viewWidth) / 2;
+  const pieceLeft = columnLeft + content.leftMargin;
   const views = placeViews(fit, projection, (xMm) => pieceLeft + axis.getOffset(xMm));
   const lastView = views[views.length - 1];
 

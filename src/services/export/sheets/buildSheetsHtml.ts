@@ -108,7 +108,7 @@ function renderPage(
   options: SheetsOptions,
 ): Markup {
   const { piece, geometry, columns, isContinued } = page;
-  const { t, units } = options.localizer;
+  const { t, unitSystem } = options.localizer;
   const drawing = geometry && renderDrawing(geometry, columns, options);
   const table = html`<div class="table">
     ${columns.map((column) => renderColumn(column, options.localizer))}
@@ -119,7 +119,7 @@ function renderPage(
     <div class="notes">
       ${warnings?.map((warning) => html`<p><b>${warning}</b></p>`)}
       <p>
-        ${t('drawing.sheet.datum', { unit: units.lengthSymbol })}
+        ${unitSystem === 'MILLIMETRES' && t('drawing.sheet.metricUnit')} ${t('drawing.sheet.datum')}
         ${geometry?.groups.length === 0 && html`<b>${t('drawing.noMachining')}.</b>`}
         ${isContinued && html`<b>${t('drawing.sheet.continued')}</b>`}
         ${facts.isPlanStale && html`<b>${t('drawing.sheet.outOfDate')}</b>`}

@@ -108,7 +108,8 @@ export const drawing = {
     totalWeight: 'Total weight',
     page: 'Page',
     face: 'Face',
-    datum: 'Dimensions in {{unit}}. X and Y run from the lines marked 0.',
+    metricUnit: 'Dimensions in mm.',
+    datum: 'X and Y run from the lines marked 0.',
     continued: 'Positions continue on the next page.',
   },
 };

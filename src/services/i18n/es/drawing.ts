@@ -110,7 +110,8 @@ export const drawing: Catalogue['drawing'] = {
     totalWeight: 'Peso total',
     page: 'Página',
     face: 'Cara',
-    datum: 'Cotas en {{unit}}. X e Y se miden desde las líneas marcadas con 0.',
+    metricUnit: 'Cotas en mm.',
+    datum: 'X e Y se miden desde las líneas marcadas con 0.',
     continued: 'Las posiciones continúan en la página siguiente.',
   },
 };

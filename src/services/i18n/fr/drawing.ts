@@ -110,7 +110,8 @@ export const drawing: Catalogue['drawing'] = {
     totalWeight: 'Poids total',
     page: 'Page',
     face: 'Face',
-    datum: 'Cotes en {{unit}}. X et Y partent des lignes marquées 0.',
+    metricUnit: 'Cotes en mm.',
+    datum: 'X et Y partent des lignes marquées 0.',
     continued: 'Suite des positions à la page suivante.',
   },
 };

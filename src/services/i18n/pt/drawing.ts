@@ -110,7 +110,8 @@ export const drawing: Catalogue['drawing'] = {
     totalWeight: 'Peso total',
     page: 'Página',
     face: 'Face',
-    datum: 'Cotas em {{unit}}. X e Y medem-se a partir das linhas marcadas com 0.',
+    metricUnit: 'Cotas em mm.',
+    datum: 'X e Y medem-se a partir das linhas marcadas com 0.',
     continued: 'As posições continuam na página seguinte.',
   },
 };
