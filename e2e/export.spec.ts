@@ -1,5 +1,3 @@
-import Papa from 'papaparse';
-
 import { readPrintFonts } from '../dev/commands/printFonts';
 import { exportPlan, exportPurchaseList } from '../dev/testing/exportContent';
 import {

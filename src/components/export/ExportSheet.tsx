@@ -48,7 +48,7 @@ export function ExportSheet({ plan, range, onClose }: ExportSheetProps): ReactEl
       }
       onClose={onClose}
     >
-      <ExportNotices format={format} selection={selection} document={document} />
+      <ExportNotices format={format} selection={selection} />
       <SegmentedControl
         label={t('exporting.scope')}
         options={scopes.map(({ type }) => type)}

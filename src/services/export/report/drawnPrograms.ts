@@ -38,7 +38,7 @@ function renderTitle(title: string, program: Program, localizer: Localizer): Blo
 function renderCutRows(program: Program, columns: Column[], localizer: Localizer): Block[] {
   const { cutRuns, offcutMm } = getProgramLayout(program);
   const rows = cutRuns.map((cutRun) => {
-    const cells = [renderOrderBadge(cutRun), ...listCutCells(program, cutRun, localizer)];
+    const cells = [[renderOrderBadge(cutRun)], ...listCutCells(program, cutRun, localizer)];
     return renderRow(columns, cells, CUT_ROW);
   });
   const offcut = joinDetails(
