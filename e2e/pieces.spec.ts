@@ -1,3 +1,4 @@
+import { addRow, getField, getPieceRow, pressButtons, startProject } from './support/actions';
 import { expect, test } from './support/test';
 
 const ROW_COUNT = 20;
@@ -5,25 +6,7 @@ const ROW_COUNT = 20;
 // What a keyboard leaves of a phone's screen.
 test.use({ viewport: { width: 390, height: 500 } });
 
-function getField(page, name) {
-  return page.getByRole('textbox', { name, exact: true });
-}
-
-function getRow(page, mark) {
-  return page.getByRole('button', { name: new RegExp(`^${mark},`) });
-}
-
-async function addRow(page, lengthText) {
-  await getField(page, 'Length').fill(lengthText);
-  await page.getByRole('button', { name: 'Add piece' }).click();
-}
-
-test.beforeEach(async ({ page }) => {
-  await page.goto('/');
-  await page.getByRole('button', { name: 'New calculation' }).click();
-  await page.getByRole('button', { name: 'Continue' }).click();
-  await expect(page.getByText('No pieces yet')).toBeVisible();
-});
+test.beforeEach(({ page }) => startProject(page));
 
 test('20 rows are typed with the keyboard alone, each scrolling into view', async ({ page }) => {
   await getField(page, 'Mark').click();
@@ -34,7 +17,7 @@ test('20 rows are typed with the keyboard alone, each scrolling into view', asyn
     await page.keyboard.type('2');
     await page.keyboard.press('Enter');
 
-    await expect(getRow(page, `B${number}`)).toBeInViewport({ ratio: 0.9 });
+    await expect(getPieceRow(page, `B${number}`)).toBeInViewport({ ratio: 0.9 });
     await expect(getField(page, 'Mark')).toBeFocused();
   }
 
@@ -43,35 +26,35 @@ test('20 rows are typed with the keyboard alone, each scrolling into view', asyn
 });
 
 test('the rows and the unfinished row survive a reload', async ({ page }) => {
-  await addRow(page, '1200');
+  await addRow(page, 1200);
   await getField(page, 'Length').fill('227');
   await getField(page, 'Qty').click();
   await page.reload();
 
-  await expect(getRow(page, 'B1')).toContainText('1200');
+  await expect(getPieceRow(page, 'B1')).toContainText('1200');
   await expect(getField(page, 'Mark')).toHaveValue('B2');
   await expect(getField(page, 'Length')).toHaveValue('227');
 });
 
 test('a swipe deletes a row, and Undo restores it', async ({ page }) => {
-  await addRow(page, '1200');
-  const { x, y, width, height } = await getRow(page, 'B1').boundingBox();
+  await addRow(page, 1200);
+  const { x, y, width, height } = await getPieceRow(page, 'B1').boundingBox();
   await page.mouse.move(x + width - 10, y + height / 2);
   await page.mouse.down();
   await page.mouse.move(x + 10, y + height / 2, { steps: 10 });
   await page.mouse.up();
   await expect(page.getByRole('heading', { name: 'No pieces yet' })).toBeVisible();
-  await page.getByRole('button', { name: 'Undo', exact: true }).click();
+  await pressButtons(page, 'Undo');
 
-  await expect(getRow(page, 'B1')).toBeInViewport({ ratio: 0.9 });
+  await expect(getPieceRow(page, 'B1')).toBeInViewport({ ratio: 0.9 });
 });
 
 test('a tap opens the sheet that edits a row', async ({ page }) => {
-  await addRow(page, '1200');
-  await getRow(page, 'B1').click();
+  await addRow(page, 1200);
+  await getPieceRow(page, 'B1').click();
   const sheet = page.getByRole('dialog', { name: 'Edit piece' });
   await getField(sheet, 'Length').fill('1350');
-  await sheet.getByRole('button', { name: 'Save' }).click();
+  await pressButtons(sheet, 'Save');
 
-  await expect(getRow(page, 'B1')).toContainText('1350');
+  await expect(getPieceRow(page, 'B1')).toContainText('1350');
 });

@@ -1,7 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useEffect, useRef } from 'react';
 
-import { IconButton } from '@/components/ui/Button';
+import { type ButtonProps, IconButton } from '@/components/ui/Button';
 import { Field, FieldError, type FieldHandle } from '@/components/ui/Field';
 import { Column, Row } from '@/components/ui/Flex';
 import { getKeyboardType, getUnitSuffix } from '@/components/ui/NumberField';
@@ -14,8 +14,14 @@ import { DEFAULT_QUANTITY_TEXT } from '@/services/planning/pieceDraft';
 import { DraftOptions } from './DraftOptions';
 import { pieceFieldStyles } from './pieceFieldStyles';
 
+interface PieceEntryFormProps extends PieceEntryOptions {
+  /** For a screen whose main action is another button. */
+  addButtonVariant?: ButtonProps['variant'];
+}
+
 /** Takes one row after another without closing the keyboard. */
-export function PieceEntryForm(props: PieceEntryOptions): ReactElement {
+export function PieceEntryForm(props: PieceEntryFormProps): ReactElement {
+  const { addButtonVariant = 'primary' } = props;
   const localizer = useLocalizer();
   const { t } = localizer;
   const { draft, errors, focusRequest, changeDraft, submitDraft } = usePieceEntry(props);
@@ -74,7 +80,7 @@ export function PieceEntryForm(props: PieceEntryOptions): ReactElement {
         <IconButton
           icon={Plus}
           label={t('pieces.entry.add')}
-          variant="primary"
+          variant={addButtonVariant}
           onPress={submitDraft}
         />
       </Row>

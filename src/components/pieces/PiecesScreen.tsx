@@ -41,7 +41,7 @@ export function PiecesScreen(): ReactElement {
     >
       <PieceList
         groups={search.visibleGroups}
-        query={search.query}
+        query={search.appliedQuery}
         addedPieceId={addedPieceId}
         selection={selection}
         actions={actions}

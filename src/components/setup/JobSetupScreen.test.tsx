@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { getMaterialKey } from '@/services/model/material';
 import { rememberStock } from '@/services/planning/jobSetup';

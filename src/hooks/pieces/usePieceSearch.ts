@@ -7,6 +7,8 @@ import { type PieceGroup, searchPieceGroups } from '@/services/planning/pieceLis
 export interface PieceSearch {
   /** `null` while the search is closed. */
   query: string | null;
+  /** The query that the visible rows match. It follows `query` once typing pauses. */
+  appliedQuery: string | null;
   visibleGroups: PieceGroup[];
   visiblePieces: Piece[];
   setQuery: (query: string) => void;
@@ -16,11 +18,11 @@ export interface PieceSearch {
 export function usePieceSearch(groups: PieceGroup[]): PieceSearch {
   const localizer = useLocalizer();
   const [query, setQuery] = useState<string | null>(null);
-  const deferredQuery = useDeferredValue(query ?? '');
+  const appliedQuery = useDeferredValue(query);
   const matches = useMemo(() => {
-    const visibleGroups = searchPieceGroups(groups, deferredQuery, localizer);
+    const visibleGroups = searchPieceGroups(groups, appliedQuery ?? '', localizer);
     return { visibleGroups, visiblePieces: visibleGroups.flatMap(({ pieces }) => pieces) };
-  }, [groups, deferredQuery, localizer]);
+  }, [groups, appliedQuery, localizer]);
   const endSearch = useCallback(() => setQuery(null), []);
-  return { ...matches, query, setQuery, endSearch };
+  return { ...matches, query, appliedQuery, setQuery, endSearch };
 }
