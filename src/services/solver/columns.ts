@@ -19,6 +19,17 @@ export function getOffcutSize(instance: Instance, column: Column): number {
   return instance.stockItems[column.stockIndex].capacity - getUsedSize(instance.sizes, column);
 }
 
+export function getTotalOffcutSize(instance: Instance, columns: Column[]): number {
+  return columns.reduce(
+    (size, column) => size + column.repeatCount * getOffcutSize(instance, column),
+    0,
+  );
+}
+
+export function getLongestOffcutSize(instance: Instance, columns: Column[]): number {
+  return columns.reduce((size, column) => Math.max(size, getOffcutSize(instance, column)), 0);
+}
+
 export function getTotalCost(instance: Instance, columns: Column[]): number {
   return columns.reduce(
     (cost, column) => cost + column.repeatCount * instance.stockItems[column.stockIndex].cost,
@@ -35,15 +46,20 @@ export function countChanges(columns: Column[]): number {
   return columns.reduce((count, column) => count + column.itemIndices.length, 0);
 }
 
-/** The demand of each item that `columns` leave unmet. */
-export function getUnplannedDemands(instance: Instance, columns: Column[]): number[] {
-  const demands = instance.demands.slice();
+/** The pieces of each item that `columns` cut. */
+export function getPlannedDemands(instance: Instance, columns: Column[]): number[] {
+  const demands = instance.demands.map(() => 0);
   columns.forEach(({ itemIndices, counts, repeatCount }) => {
     for (let position = 0; position < counts.length; position++) {
-      demands[itemIndices[position]] -= counts[position] * repeatCount;
+      demands[itemIndices[position]] += counts[position] * repeatCount;
     }
   });
   return demands;
+}
+
+export function getUnplannedDemands(instance: Instance, columns: Column[]): number[] {
+  const plannedDemands = getPlannedDemands(instance, columns);
+  return instance.demands.map((demand, index) => demand - plannedDemands[index]);
 }
 
 export function getUnplannedSize(instance: Instance, columns: Column[]): number {

@@ -68,7 +68,7 @@ function runGoalPhase(run: Run, { columns, lowerBound }: BoundedColumns): Bounde
   let best = assignMarks(normalized, columns);
   if (best.length > 0 && !shouldStop()) {
     reportProgress(best);
-    best = improveGoal(normalized.byMark, best, options, { shouldStop, reportProgress });
+    best = improveGoal(normalized, best, options, { shouldStop, reportProgress });
     // The search moves marks between bars without regard to the columns that only marks separate.
     const reassigned = assignMarks(normalized, removeMarks(normalized, best));
     if (reassigned.length < best.length) best = reassigned;

@@ -8,7 +8,7 @@ import type { Instance } from '../instance';
 import type { Random } from '../random';
 import type { StockSlot } from './subproblem';
 
-const MAX_EXTRA_SPLIT_COUNT = 2;
+const MAX_EXTRA_SPLIT_COUNT = 1;
 const EXCHANGE_PROBABILITY = 0.3;
 
 function copySlot(slot: StockSlot, repeatCount: number): StockSlot {

@@ -1,119 +1,113 @@
 'worklet';
 
-// Sequential value correction over (pattern, repeat count). Each plan is built by taking, again and
-// again, the column with the most value for the cost of its bars plus one set-up. Items that end on
-// poor bars, or on none, gain value, so the next plan places them earlier.
+// Sequential value correction. It builds plan after plan from item values. Items that end on poor
+// bars, or on none, gain value, so the next plan places them earlier.
 
-import { createColumn, getTotalCost, getUnplannedDemands, getOffcutSize } from '../columns';
+import { getPlannedDemands, getTotalCost, getTotalOffcutSize, getUsedSize } from '../columns';
 import type { Column } from '../cost/types';
 import { spendWork } from '../cost/workMeter';
-import type { GoalSearch } from './neighborhoodSearch';
-import { computePenalty } from './objective';
-import { maximizeFillValue, type ValuedItem, type ValueFill } from './valueFill';
+import type { Instance } from '../instance';
+import type { Random } from '../random';
+import { computePenalty, type GoalSearch } from './objective';
+import { buildWithSetups, type Construction } from './setupAwareHeuristic';
 
-/** One plan under construction. */
-interface Construction {
-  /** The items that remain, in descending order of density. */
-  items: ValuedItem[];
+/** What all plans of one series share. Each series draws its own settings. */
+interface Series {
+  demands: number[];
   stockCounts: number[];
-  remainingCost: number;
-  /** The price of one more column, as a length of stock. */
-  setupSize: number;
+  maxCost: number;
+  maxOffcut: number;
+  /** At most 1. It shrinks every preference that competes with filling the bars. */
+  scale: number;
   nodeLimit: number;
+  /** Value per unit of size. It is corrected after each plan. */
+  densities: number[];
 }
 
-interface Choice {
-  fill: ValueFill;
-  stockIndex: number;
-  repeatCount: number;
-  score: number;
-}
-
-const BASE_NODE_LIMIT = 25;
+const BASE_NODE_LIMIT = 30;
 const LONG_ITEM_BONUS = 0.08;
 const DENSITY_NOISE = 0.02;
-const UNPLACED_BONUS = 0.2;
-const MAX_CORRECTION = 1.3;
+const UNPLACED_BONUS = 0.5;
+const MAX_CORRECTION = 0.3;
 const CORRECTION_RATE = 0.3;
-const MAX_SETUP_BARS = 3;
+const MAX_SETUP_BAR_COUNT = 2;
 const MIN_SETUP_RATIO = 0.03;
-const TIGHTNESS_FACTOR = 10;
-const REPEAT_STEP = 0.5;
+/** A job with this share of a bar as offcut per column needs no scale below 1. */
+const LOOSE_OFFCUT_RATIO = 0.1;
+const MIN_SCALE = 0.001;
+const CUT_PROBABILITY = 0.5;
+const ITEM_WORK = 12;
 
-/** Returns a number between `min` and 1 whose logarithm is about uniform. */
-function sampleScale(min: number, random: () => number): number {
-  const octaveCount = 31 - Math.clz32(1 / min);
-  if (octaveCount <= 0) return 1;
-  return (1 - random() / 2) / (1 << Math.floor(random() * octaveCount));
+/** Returns a number between about `min` and 1, with each halving equally likely. */
+function sampleLogUniform(min: number, random: Random): number {
+  const halvingCount = 31 - Math.clz32(1 / min);
+  return halvingCount > 0 ? (1 - random() / 2) / (1 << Math.floor(random() * halvingCount)) : 1;
 }
 
-function chooseForStock(
-  { instance, random, meter }: GoalSearch,
-  construction: Construction,
-  stockIndex: number,
-  minScore: number,
-): Choice | null {
-  const { items, setupSize, nodeLimit } = construction;
-  const { capacity, cost } = instance.stockItems[stockIndex];
-  const affordableCount = cost > 0 ? Math.floor(construction.remainingCost / cost) : Infinity;
-  const barCount = Math.min(construction.stockCounts[stockIndex], affordableCount);
-  const maxDemand = items.reduce((max, item) => Math.max(max, item.demand), 0);
-  let best: Choice | null = null;
-  let score = minScore;
-  let minCount = Math.min(barCount, maxDemand);
-  while (minCount > 0) {
-    const minValue = score * (capacity + setupSize / minCount);
-    if (minValue >= capacity * items[0].density) break;
-    const request = { capacity, repeatCount: minCount, minValue, nodeLimit };
-    const fill = maximizeFillValue(items, request, meter);
-    if (fill !== null) {
-      const repeatCount = fill.items.reduce(
-        (count, item, position) => Math.min(count, Math.floor(item.demand / fill.counts[position])),
-        barCount,
-      );
-      score = fill.value / (capacity + setupSize / repeatCount);
-      best = { fill, stockIndex, repeatCount, score };
-    }
-    minCount = Math.min(minCount - 1, Math.round(minCount * (1 - REPEAT_STEP * random())));
-  }
-  return best;
+/** The bars of `reference`, and with `canExchange` any number of the unlimited stock items. */
+function countStock(instance: Instance, reference: Column[], canExchange: boolean): number[] {
+  const stockCounts = instance.stockItems.map(({ availableCount }): number =>
+    canExchange && availableCount === null ? Infinity : 0,
+  );
+  for (const { stockIndex, repeatCount } of reference) stockCounts[stockIndex] += repeatCount;
+  return stockCounts;
 }
 
-function chooseColumn(search: GoalSearch, construction: Construction): Choice | null {
-  let best: Choice | null = null;
-  for (let stockIndex = 0; stockIndex < construction.stockCounts.length; stockIndex++) {
-    if (construction.stockCounts[stockIndex] === 0) continue;
-    best = chooseForStock(search, construction, stockIndex, best?.score ?? 0) ?? best;
-  }
-  return best;
+function createSeries({ instance, random }: GoalSearch, reference: Column[]): Series {
+  const maxCapacity = instance.stockItems[0].capacity;
+  const totalOffcut = getTotalOffcutSize(instance, reference);
+  const offcutRatio = totalOffcut / maxCapacity / reference.length;
+  const minScale = Math.min(1, MIN_SCALE + offcutRatio / LOOSE_OFFCUT_RATIO);
+  const scale = sampleLogUniform(minScale, random);
+  return {
+    demands: getPlannedDemands(instance, reference),
+    stockCounts: countStock(instance, reference, random() < 0.5),
+    maxCost: getTotalCost(instance, reference),
+    maxOffcut: random() < CUT_PROBABILITY ? totalOffcut : Infinity,
+    scale,
+    nodeLimit: BASE_NODE_LIMIT / Math.sqrt(minScale),
+    densities: instance.sizes.map(
+      (size) => 1 + scale * LONG_ITEM_BONUS * (Math.sqrt(size / maxCapacity) - 0.5),
+    ),
+  };
 }
 
-/** Builds columns until the items or the stock run out, and sums each item's corrections. */
-function buildPlan(
-  search: GoalSearch,
-  construction: Construction,
-  corrections: number[],
-): Column[] {
-  const columns: Column[] = [];
-  while (construction.items.length > 0 && !search.meter.isStopped) {
-    const choice = chooseColumn(search, construction);
-    if (choice === null) break;
-    const { fill, stockIndex, repeatCount } = choice;
-    const { capacity, cost } = search.instance.stockItems[stockIndex];
-    const correction = Math.min(MAX_CORRECTION, capacity / fill.value);
-    const countByIndex = new Map<number, number>();
-    fill.items.forEach((item, position) => {
-      countByIndex.set(item.index, fill.counts[position]);
-      item.demand -= fill.counts[position] * repeatCount;
-      corrections[item.index] += fill.counts[position] * repeatCount * correction;
+function startConstruction({ instance, random }: GoalSearch, series: Series): Construction {
+  const { demands, densities, scale } = series;
+  const maxSetupSize = scale * MAX_SETUP_BAR_COUNT * instance.stockItems[0].capacity;
+  const items = instance.sizes
+    .map((size, index) => {
+      const density = densities[index] * (1 + scale * DENSITY_NOISE * (random() - 0.5));
+      return { index, size, demand: demands[index], density };
+    })
+    .filter((item) => item.demand > 0)
+    .sort((left, right) => right.density - left.density);
+  return {
+    items,
+    stockCounts: series.stockCounts.slice(),
+    remainingCost: series.maxCost,
+    remainingOffcut: series.maxOffcut,
+    setupSize: maxSetupSize * sampleLogUniform(MIN_SETUP_RATIO, random),
+    nodeLimit: series.nodeLimit,
+  };
+}
+
+/** Moves each density towards the one at which the item's bars would be worth their length. */
+function correctDensities(instance: Instance, series: Series, columns: Column[]): void {
+  const { demands, densities } = series;
+  const values = instance.sizes.map((size, index) => size * densities[index]);
+  const unplacedRatio = 1 + series.scale * UNPLACED_BONUS;
+  const maxRatio = 1 + series.scale * MAX_CORRECTION;
+  const meanRatios = demands.map(() => unplacedRatio);
+  columns.forEach((column) => {
+    const { capacity } = instance.stockItems[column.stockIndex];
+    const ratio = Math.min(maxRatio, capacity / getUsedSize(values, column));
+    column.itemIndices.forEach((index, position) => {
+      const share = (column.counts[position] * column.repeatCount) / demands[index];
+      meanRatios[index] += share * (ratio - unplacedRatio);
     });
-    columns.push(createColumn(stockIndex, countByIndex, repeatCount));
-    construction.items = construction.items.filter((item) => item.demand > 0);
-    construction.stockCounts[stockIndex] -= repeatCount;
-    construction.remainingCost -= repeatCount * cost;
-    spendWork(search.meter, 30 + construction.items.length);
-  }
-  return columns;
+  });
+  meanRatios.forEach((ratio, index) => (densities[index] *= 1 + CORRECTION_RATE * (ratio - 1)));
 }
 
 /**
@@ -125,57 +119,17 @@ export function searchByValueCorrection(
   reference: Column[],
   workLimit: number,
 ): Column[] | null {
-  const { instance, objective, random, meter } = search;
-  const { sizes, stockItems } = instance;
-  const maxCapacity = stockItems[0].capacity;
-  const unplanned = getUnplannedDemands(instance, reference);
-  const demands = instance.demands.map((demand, index) => demand - unplanned[index]);
-  const totalOffcut = reference.reduce(
-    (sum, column) => sum + column.repeatCount * getOffcutSize(instance, column),
-    0,
-  );
-  const scale = sampleScale(
-    1e-4 + (TIGHTNESS_FACTOR * totalOffcut) / maxCapacity / reference.length,
-    random,
-  );
-  const stockCounts = stockItems.map(() => 0);
-  reference.forEach((column) => (stockCounts[column.stockIndex] += column.repeatCount));
-  if (random() < 0.5) {
-    stockItems.forEach((stockItem, index) => {
-      if (stockItem.availableCount === null) stockCounts[index] = Infinity;
-    });
-  }
-  const densities = sizes.map(
-    (size) => 1 + scale * LONG_ITEM_BONUS * (Math.sqrt(size / maxCapacity) - 0.6),
-  );
+  const { instance, meter } = search;
+  const series = createSeries(search, reference);
   const endWork = meter.spentWork + workLimit;
   let bestColumns: Column[] | null = null;
   let bestPenalty = Infinity;
   while (meter.spentWork < endWork && !meter.isStopped) {
-    const items = sizes
-      .map((size, index) => {
-        const density = densities[index] * (1 + scale * DENSITY_NOISE * (random() - 0.5));
-        return { index, size, demand: demands[index], density };
-      })
-      .filter((item) => item.demand > 0)
-      .sort((left, right) => right.density - left.density);
-    spendWork(meter, 12 * sizes.length);
-    const construction = {
-      items,
-      stockCounts: stockCounts.slice(),
-      remainingCost: getTotalCost(instance, reference),
-      setupSize: scale * MAX_SETUP_BARS * maxCapacity * sampleScale(MIN_SETUP_RATIO, random),
-      nodeLimit: BASE_NODE_LIMIT / Math.sqrt(scale),
-    };
-    const corrections = sizes.map(() => 0);
-    const columns = buildPlan(search, construction, corrections);
-    items.forEach(({ index, demand }) => {
-      const correction =
-        (corrections[index] + demand * (1 + scale * UNPLACED_BONUS)) / demands[index];
-      densities[index] *= 1 + CORRECTION_RATE * (correction - 1);
-    });
-    if (construction.items.length > 0) continue;
-    const penalty = computePenalty(instance, objective, columns);
+    const construction = startConstruction(search, series);
+    spendWork(meter, ITEM_WORK * instance.sizes.length);
+    const columns = buildWithSetups(search, construction);
+    correctDensities(instance, series, columns);
+    const penalty = construction.items.length === 0 ? computePenalty(search, columns) : Infinity;
     if (penalty < bestPenalty) {
       bestColumns = columns;
       bestPenalty = penalty;

@@ -18,19 +18,26 @@ export interface FillRequest {
   repeatCount: number;
   /** Only a value above this is accepted. */
   minValue: number;
+  maxOffcut: number;
   nodeLimit: number;
+  spread: number;
 }
 
 export interface ValueFill {
   items: ValuedItem[];
   counts: number[];
   value: number;
+  offcut: number;
 }
+
+/** Keeps the recursion well within the stack of Hermes. */
+const MAX_DEPTH = 200;
+const EXTRA = 1e9;
 
 /** `items` must be in descending order of density. */
 export function maximizeFillValue(
   items: ValuedItem[],
-  { capacity, repeatCount, minValue, nodeLimit }: FillRequest,
+  { capacity, repeatCount, minValue, maxOffcut, nodeLimit, spread }: FillRequest,
   meter: WorkMeter,
 ): ValueFill | null {
   const candidates: ValuedItem[] = [];
@@ -42,16 +49,20 @@ export function maximizeFillValue(
   let bestFill: ValueFill | null = null;
   let bestValue = minValue;
   let nodeCount = 0;
-  let work = items.length;
+  let scanCount = items.length;
 
   function visitNode(firstPosition: number, depth: number, space: number, value: number): void {
+    // The first descent always reaches a full bar.
+    const maxNodeCount = depth < MAX_DEPTH ? nodeLimit + depth : 0;
     for (let position = firstPosition; position < candidates.length; position++) {
       const item = candidates[position];
-      work++;
+      scanCount++;
       if (item.size > space) continue;
-      if (value + space * item.density <= bestValue || nodeCount > nodeLimit + depth) break;
-      let count = Math.floor(Math.min(item.demand / repeatCount, space / item.size));
-      for (; count > 0 && nodeCount <= nodeLimit + depth; count--) {
+      if (value + space * item.density <= bestValue || nodeCount > maxNodeCount) break;
+      let count = Math.floor(
+        Math.min(item.demand / repeatCount, item.demand / spread + EXTRA, space / item.size),
+      );
+      for (; count > 0 && nodeCount <= maxNodeCount; count--) {
         const size = count * item.size;
         nodeCount++;
         pathItems[depth] = item;
@@ -59,12 +70,13 @@ export function maximizeFillValue(
         visitNode(position + 1, depth + 1, space - size, value + size * item.density);
       }
     }
-    if (value <= bestValue) return;
+    if (value <= bestValue || space > maxOffcut) return;
+    const counts = pathCounts.slice(0, depth);
     bestValue = value;
-    bestFill = { items: pathItems.slice(0, depth), counts: pathCounts.slice(0, depth), value };
+    bestFill = { items: pathItems.slice(0, depth), counts, value, offcut: space };
   }
 
   visitNode(0, 0, capacity, 0);
-  spendWork(meter, 10 + work / 2 + 2 * nodeCount);
+  spendWork(meter, 10 + scanCount / 2 + 2 * nodeCount);
   return bestFill;
 }
