@@ -49,7 +49,7 @@ const MAX_FAILED_ROUND_COUNT = 3;
 /** A reservation rebuilds the whole plan, so it must be able to gain this many column penalties. */
 const MIN_RESERVATION_GAIN = 4;
 /** The search has converged after this work per fourth power of columns without improvement. */
-const CONVERGENCE_WORK_FACTOR = 1000;
+const CONVERGENCE_WORK_FACTOR = 2000;
 const MAX_CONVERGENCE_WORK = 60_000_000;
 
 /** Adopts `columns` when they are better than the best plan. Returns their penalty. */

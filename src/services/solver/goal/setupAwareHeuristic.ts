@@ -15,7 +15,7 @@ export interface Construction {
   items: ValuedItem[];
   stockCounts: number[];
   remainingCost: number;
-  /** Repeated columns may not leave more offcut than this. */
+  /** `Infinity` when the offcut is not limited. */
   remainingOffcut: number;
   /** The price of one more column, as a length of stock. */
   setupSize: number;
@@ -32,15 +32,13 @@ interface Choice {
 
 /** Each tried repeat count is lower than the last by a random share of up to this. */
 const MAX_REPEAT_STEP = 0.6;
-const SHARE = 1e9;
-const ONE = 0;
 const COLUMN_WORK = 30;
 
 function countRepeats(fill: ValueFill, barCount: number, remainingOffcut: number): number {
   const offcutLimit = fill.offcut > 0 ? Math.floor(remainingOffcut / fill.offcut) : Infinity;
   return fill.items.reduce(
     (count, item, position) => Math.min(count, Math.floor(item.demand / fill.counts[position])),
-    Math.min(barCount, Math.max(1, offcutLimit)),
+    Math.min(barCount, offcutLimit),
   );
 }
 
@@ -63,20 +61,9 @@ function chooseForStock(
   while (count > 0 && !meter.isStopped) {
     const minValue = (best?.score ?? 0) * (capacity + setupSize / count);
     if (minValue >= capacity * items[0].density) break;
-    const maxOffcut =
-      count > 1
-        ? remainingOffcut / Math.max(count, barCount / SHARE)
-        : ONE && barCount > 1
-          ? remainingOffcut
-          : capacity;
-    const request = {
-      capacity,
-      repeatCount: count,
-      minValue,
-      maxOffcut,
-      nodeLimit,
-      spread: remainingOffcut === Infinity ? 1 : barCount,
-    };
+    // A repeated bar may leave up to twice the average offcut.
+    const maxOffcut = remainingOffcut / (count > 1 ? Math.max(count, barCount / 2) : 1);
+    const request = { capacity, repeatCount: count, minValue, maxOffcut, nodeLimit };
     const fill = maximizeFillValue(items, request, meter);
     if (fill !== null) {
       const repeatCount = countRepeats(fill, barCount, remainingOffcut);

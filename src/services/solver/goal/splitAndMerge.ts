@@ -8,7 +8,7 @@ import type { Instance } from '../instance';
 import type { Random } from '../random';
 import type { StockSlot } from './subproblem';
 
-const MAX_EXTRA_SPLIT_COUNT = 1;
+const EXTRA_SPLIT_PROBABILITY = 0.5;
 const EXCHANGE_PROBABILITY = 0.3;
 
 function copySlot(slot: StockSlot, repeatCount: number): StockSlot {
@@ -17,7 +17,7 @@ function copySlot(slot: StockSlot, repeatCount: number): StockSlot {
 }
 
 /** Splits off either another slot's repeat count or a random one, small more often than large. */
-function splitSlot(slots: StockSlot[], random: Random): boolean {
+function splitSlot(slots: StockSlot[], random: Random): void {
   const offset = Math.floor(random() * slots.length);
   for (let step = 0; step < slots.length; step++) {
     const index = (offset + step) % slots.length;
@@ -31,13 +31,12 @@ function splitSlot(slots: StockSlot[], random: Random): boolean {
     }
     slots[index] = copySlot(slot, slot.repeatCount - splitCount);
     slots.push(copySlot(slot, splitCount));
-    return true;
+    return;
   }
-  return false;
 }
 
 /** Merges two random slots that have the same stock item and anchor. */
-function mergeSlots(slots: StockSlot[], random: Random): boolean {
+function mergeSlots(slots: StockSlot[], random: Random): void {
   const slotCount = slots.length;
   const offset = Math.floor(random() * slotCount);
   const distance = Math.floor(random() * (slotCount - 1));
@@ -51,10 +50,9 @@ function mergeSlots(slots: StockSlot[], random: Random): boolean {
       slots[index] = copySlot(slot, slot.repeatCount + other.repeatCount);
       slots[otherIndex] = slots[slotCount - 1];
       slots.pop();
-      return true;
+      return;
     }
   }
-  return false;
 }
 
 /** Moves a slot to other unlimited stock of the same total cost: two 6 m bars become one of 12 m. */
@@ -81,13 +79,13 @@ export function sampleSlots(
   random: Random,
 ): StockSlot[] | null {
   const sample = slots.slice();
-  const extraSplitCount = Math.floor(random() * (MAX_EXTRA_SPLIT_COUNT + 1));
+  const extraSplitCount = random() < EXTRA_SPLIT_PROBABILITY ? 1 : 0;
   const maxSlotCount = Math.max(slotCount, slots.length + extraSplitCount);
-  while (sample.length < maxSlotCount && splitSlot(sample, random));
+  for (let count = slots.length; count < maxSlotCount; count++) splitSlot(sample, random);
   if (instance.stockItems.length > 1 && random() < EXCHANGE_PROBABILITY) {
     exchangeStock(instance, sample, random);
   }
-  while (sample.length > slotCount && mergeSlots(sample, random));
+  for (let count = sample.length; count > slotCount; count--) mergeSlots(sample, random);
   if (sample.length !== slotCount) return null;
   return sample.sort(
     (left, right) => right.repeatCount - left.repeatCount || left.capacity - right.capacity,

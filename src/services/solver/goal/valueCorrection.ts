@@ -35,7 +35,7 @@ const MIN_SETUP_RATIO = 0.03;
 /** A job with this share of a bar as offcut per column needs no scale below 1. */
 const LOOSE_OFFCUT_RATIO = 0.1;
 const MIN_SCALE = 0.001;
-const CUT_PROBABILITY = 0.5;
+const OFFCUT_LIMIT_PROBABILITY = 0.5;
 const ITEM_WORK = 12;
 
 /** Returns a number between about `min` and 1, with each halving equally likely. */
@@ -63,7 +63,7 @@ function createSeries({ instance, random }: GoalSearch, reference: Column[]): Se
     demands: getPlannedDemands(instance, reference),
     stockCounts: countStock(instance, reference, random() < 0.5),
     maxCost: getTotalCost(instance, reference),
-    maxOffcut: random() < CUT_PROBABILITY ? totalOffcut : Infinity,
+    maxOffcut: random() < OFFCUT_LIMIT_PROBABILITY ? totalOffcut : Infinity,
     scale,
     nodeLimit: BASE_NODE_LIMIT / Math.sqrt(minScale),
     densities: instance.sizes.map(

@@ -20,7 +20,6 @@ export interface FillRequest {
   minValue: number;
   maxOffcut: number;
   nodeLimit: number;
-  spread: number;
 }
 
 export interface ValueFill {
@@ -32,12 +31,11 @@ export interface ValueFill {
 
 /** Keeps the recursion well within the stack of Hermes. */
 const MAX_DEPTH = 200;
-const EXTRA = 1e9;
 
 /** `items` must be in descending order of density. */
 export function maximizeFillValue(
   items: ValuedItem[],
-  { capacity, repeatCount, minValue, maxOffcut, nodeLimit, spread }: FillRequest,
+  { capacity, repeatCount, minValue, maxOffcut, nodeLimit }: FillRequest,
   meter: WorkMeter,
 ): ValueFill | null {
   const candidates: ValuedItem[] = [];
@@ -59,9 +57,7 @@ export function maximizeFillValue(
       scanCount++;
       if (item.size > space) continue;
       if (value + space * item.density <= bestValue || nodeCount > maxNodeCount) break;
-      let count = Math.floor(
-        Math.min(item.demand / repeatCount, item.demand / spread + EXTRA, space / item.size),
-      );
+      let count = Math.floor(Math.min(item.demand / repeatCount, space / item.size));
       for (; count > 0 && nodeCount <= maxNodeCount; count--) {
         const size = count * item.size;
         nodeCount++;
