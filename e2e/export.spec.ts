@@ -74,7 +74,7 @@ test.describe('no page overflows', () => {
         ],
         { kerfMm: 1 },
       ),
-    '21 bars in a program': () => buildPlannedProject([[4000, 21]]),
+    '24 bars in a program': () => buildPlannedProject([[4000, 24]]),
     'progress, remnants and long names': buildWorstCaseProject,
     'names of 6,000 characters': () =>
       buildPlannedProject(

@@ -8,7 +8,7 @@ import { html, type Markup } from '../print/html';
 
 /** Android's WebView enlarges text that is smaller than 8 px. */
 export const TICK_BOX = { minWidth: 14, gap: 3, padding: 2, fontSize: 8 };
-export const TICK_BOXES_WIDTH = 7 * (TICK_BOX.minWidth + TICK_BOX.gap);
+export const TICK_BOXES_WIDTH = 8 * (TICK_BOX.minWidth + TICK_BOX.gap);
 
 const MAX_LINE_COUNT = 3;
 
