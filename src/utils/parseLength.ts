@@ -4,7 +4,7 @@ import { type DecimalMark, parseNumber, type ParseResult } from './parseNumber';
 import { convertToMm, type LengthUnit } from './units';
 
 const INVALID: ParseResult = { value: null, error: 'INVALID' };
-const INCHES_PER_FOOT = 12;
+export const INCHES_PER_FOOT = 12;
 
 const METRIC_PATTERN = /^(.*\d) ?(mm|cm|m)$/;
 const FEET_PATTERN = /^(\d+(?:[.,]\d+)?) ?' ?(?:- ?(?=\d))?([^"]*)"?$/;

@@ -6,7 +6,7 @@ import { ImportError } from './issues';
 import { isKiss, parseKiss } from './kiss/parseKiss';
 import { isHtml, parseHtmlTable } from './table/parseHtmlTable';
 import { parseTextTable } from './table/parseTextTable';
-import { importTable, importWorksheets } from './table/readTable';
+import { importTable, importWorksheets, isReadWithHeader } from './table/readTable';
 import type { FileResult, ImportContext, PieceList } from './types';
 import { readAdvanceSteel } from './xml/readAdvanceSteel';
 import { readKerfbarXml } from './xml/readKerfbarXml';
@@ -15,7 +15,7 @@ import { readSpreadsheetXml } from './xml/readSpreadsheetXml';
 import { parseXml, type XmlElement } from './xml/xmlElement';
 
 /** A format is recognised from this many leading characters. */
-export const SIGNATURE_LENGTH = 2048;
+const SIGNATURE_LENGTH = 2048;
 
 const XML_READERS = new Map<string, (root: XmlElement) => PieceList>([
   ['kerfbar', readKerfbarXml],
@@ -63,7 +63,7 @@ export async function importText(
   const table = isHtml(leadingText) ? parseHtmlTable(text) : parseTextTable(text);
   const result = await importTable({ name, table }, context);
   // The columns of numbers in G-code or in a damaged DSTV file are not lengths.
-  const hasNamedColumns = !result.error && result.tableSource?.layout.headerIndex !== null;
-  if (/\.nc1?$/i.test(name) && !hasNamedColumns) throw new ImportError({ code: 'NOT_DSTV' });
+  if (/\.nc1?$/i.test(name) && !isReadWithHeader(result))
+    throw new ImportError({ code: 'NOT_DSTV' });
   return [result];
 }

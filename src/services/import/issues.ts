@@ -9,7 +9,8 @@ export const ROW_ISSUE_CODES = [
   'UNKNOWN_UNIT',
   'TOO_FEW_FIELDS',
   'TOO_MANY_FIELDS',
-  'UNLABELLED_TOTAL',
+  'TOTAL_ROW',
+  'REJECTED_CUT',
 ] as const;
 
 /** Warnings that keep a file out of the import until the user accepts it. */
@@ -28,6 +29,8 @@ export type RowIssueCode = (typeof ROW_ISSUE_CODES)[number];
 type WarningCode =
   | 'MISSING_QUANTITY'
   | 'MISSING_PROFILE'
+  | 'PROFILE_FROM_GROUP'
+  | 'ANGLES_NOT_READ'
   | 'MISSING_END'
   | 'UNKNOWN_PROFILE_CODE'
   | 'UNREADABLE_MACHINING'

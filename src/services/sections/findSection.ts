@@ -6,11 +6,8 @@ import type { SectionMatch } from './types';
 
 export type { SectionMatch };
 
-const MAX_DESIGNATION_LENGTH = 60;
-
 /** Finds the section and weight of a normalised designation, or `null` when it is not understood. */
 export function findSection(profile: string): SectionMatch | null {
-  if (profile.length > MAX_DESIGNATION_LENGTH) return null;
   const tableMatch = findTableSection(profile);
   if (tableMatch) return tableMatch;
   const designation = parseDesignation(profile);

@@ -7,6 +7,7 @@ export interface Designation {
   hasInchNotation: boolean;
 }
 
+const MAX_DESIGNATION_LENGTH = 60;
 const DESIGNATION_PATTERN = /^([A-ZØ._-]*[A-ZØ])?[_-]?([\d.,/ "X-]*[\d"])([A-Z]*)$/;
 const FRACTION_PATTERN = /^(?:(\d+)[ -])?(\d+)\/(2|4|8|16|32|64)$/;
 const DECIMAL_PATTERN = /^\d*[.,]?\d+$/;
@@ -38,6 +39,7 @@ function simplifySpelling(profile: string): string {
 }
 
 export function parseDesignation(profile: string): Designation | null {
+  if (profile.length > MAX_DESIGNATION_LENGTH) return null;
   const match = DESIGNATION_PATTERN.exec(simplifySpelling(profile));
   if (!match) return null;
   const [, prefix = '', numbers, suffix] = match;

@@ -130,7 +130,8 @@ export const importing: Catalogue['importing'] = {
     UNKNOWN_UNIT: 'la unidad de longitud «{{value}}» es desconocida',
     TOO_FEW_FIELDS: 'faltan valores',
     TOO_MANY_FIELDS: 'una coma de más, quizá decimal, desplaza las columnas',
-    UNLABELLED_TOTAL: 'es el total de las filas anteriores',
+    REJECTED_CUT: 'es un corte rechazado',
+    TOTAL_ROW: 'es el total de las filas anteriores',
   },
   issues: {
     LENGTH_CONTRADICTION: 'Se cortaría a {{header}}, pero su contorno mide {{outline}}',
@@ -147,6 +148,11 @@ export const importing: Catalogue['importing'] = {
     MISSING_QUANTITY_other: '{{count}} filas no tienen cantidad y cuentan como 1 cada una',
     MISSING_PROFILE_one: '{{count}} fila no tiene perfil',
     MISSING_PROFILE_other: '{{count}} filas no tienen perfil',
+    PROFILE_FROM_GROUP_one: '{{count}} fila toma el perfil indicado más arriba',
+    PROFILE_FROM_GROUP_other: '{{count}} filas toman el perfil indicado más arriba',
+    ANGLES_NOT_READ_one: 'Se han omitido los ángulos de {{count}} fila; introdúzcalos en la pieza',
+    ANGLES_NOT_READ_other:
+      'Se han omitido los ángulos de {{count}} filas; introdúzcalos en las piezas',
     MISSING_END: 'El archivo no tiene marca de fin y puede estar incompleto',
     UNKNOWN_PROFILE_CODE: 'Línea {{line}}: el tipo de sección «{{value}}» es desconocido',
     UNREADABLE_MACHINING: 'Línea {{line}}: este mecanizado es ilegible',

@@ -132,7 +132,8 @@ export const importing: Catalogue['importing'] = {
     UNKNOWN_UNIT: 'l’unité de longueur «\u00A0{{value}}\u00A0» est inconnue',
     TOO_FEW_FIELDS: 'des valeurs manquent',
     TOO_MANY_FIELDS: 'une virgule de trop, peut-être décimale, décale les colonnes',
-    UNLABELLED_TOTAL: 'c’est le total des lignes précédentes',
+    REJECTED_CUT: 'c’est une coupe rebutée',
+    TOTAL_ROW: 'c’est le total des lignes précédentes',
   },
   issues: {
     LENGTH_CONTRADICTION: 'Serait coupée à {{header}}, mais son contour mesure {{outline}}',
@@ -149,6 +150,12 @@ export const importing: Catalogue['importing'] = {
     MISSING_QUANTITY_other: '{{count}} lignes n’ont pas de quantité et comptent chacune pour 1',
     MISSING_PROFILE_one: '{{count}} ligne n’a pas de profilé',
     MISSING_PROFILE_other: '{{count}} lignes n’ont pas de profilé',
+    PROFILE_FROM_GROUP_one: '{{count}} ligne reprend le profilé indiqué au-dessus',
+    PROFILE_FROM_GROUP_other: '{{count}} lignes reprennent le profilé indiqué au-dessus',
+    ANGLES_NOT_READ_one:
+      'Les angles de {{count}} ligne sont ignorés\u00A0; saisissez-les sur la pièce',
+    ANGLES_NOT_READ_other:
+      'Les angles de {{count}} lignes sont ignorés\u00A0; saisissez-les sur les pièces',
     MISSING_END: 'Le fichier n’a pas de marque de fin et peut être tronqué',
     UNKNOWN_PROFILE_CODE:
       'Ligne {{line}}\u00A0: le type de section «\u00A0{{value}}\u00A0» est inconnu',

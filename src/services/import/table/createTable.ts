@@ -9,6 +9,9 @@ export const MAX_COLUMN_COUNT = 256;
 /** Leaves room for the titles, totals and assembly rows around `MAX_ROW_COUNT` pieces. */
 export const MAX_TABLE_ROW_COUNT = 3 * MAX_ROW_COUNT;
 
+/** A column's content is judged from this many rows. */
+export const SAMPLE_ROW_COUNT = 100;
+
 /** The precision of a spreadsheet; further digits are binary rounding noise. */
 const SIGNIFICANT_DIGIT_COUNT = 15;
 
@@ -30,11 +33,29 @@ export function createTable(allRows: readonly TableRow[]): Table {
     line,
     cells: cells.slice(0, MAX_COLUMN_COUNT).map((cell) => cell.trim()),
   }));
-  return { rows, isCommaSeparated: false, warnings: [] };
+  return { rows, isCommaSeparated: false, columnGuess: null, warnings: [] };
 }
 
 export function getCell({ cells }: TableRow, columnIndex: number | undefined): string {
   return columnIndex === undefined ? '' : (cells[columnIndex] ?? '');
+}
+
+export function hasNumberCell({ cells }: TableRow): boolean {
+  return cells.some((cell) => /^['="]*[+-]?[.,]?[\d¼-¾⅛-⅞]/.test(cell));
+}
+
+/** Whether most of a column's filled cells satisfy `predicate`. */
+export function matchesMostCells(
+  rows: readonly TableRow[],
+  columnIndex: number,
+  predicate: (cell: string) => boolean,
+): boolean {
+  const cells = rows
+    .slice(0, SAMPLE_ROW_COUNT)
+    .filter(hasNumberCell)
+    .map((row) => getCell(row, columnIndex))
+    .filter(Boolean);
+  return cells.filter(predicate).length > cells.length / 2;
 }
 
 export function countColumns(rows: readonly TableRow[]): number {

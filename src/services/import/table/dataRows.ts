@@ -1,7 +1,3 @@
-import type { LengthUnit } from '@/utils/units';
-
-import { parseUnitName } from '../unitNames';
-import { getCell } from './createTable';
 import type { ColumnLayout, Table, TableRow } from './types';
 
 const TOTAL_PATTERN =
@@ -13,21 +9,16 @@ export function isTotalRow({ cells }: TableRow): boolean {
   return TOTAL_PATTERN.test(firstText);
 }
 
-/** Returns the unit in a row of units below the header. */
-export function findUnitRowUnit(
-  table: Table,
-  { headerIndex, columns }: ColumnLayout,
-): LengthUnit | null {
-  const row = headerIndex === null ? undefined : table.rows[headerIndex + 1];
-  return row ? parseUnitName(getCell(row, columns.length)) : null;
+/** Returns the rows below the titles and the header, without the totals. */
+export function getDataRows(
+  { rows }: Table,
+  { headerIndex }: Pick<ColumnLayout, 'headerIndex'>,
+): TableRow[] {
+  const firstIndex =
+    headerIndex === null ? rows.findIndex(({ cells }) => /\d/.test(cells.join())) : headerIndex + 1;
+  return rows.slice(Math.max(0, firstIndex)).filter((row) => !isTotalRow(row));
 }
 
-/** Returns the rows below the titles and the header, without the row of units and the totals. */
-export function getDataRows(table: Table, layout: ColumnLayout): TableRow[] {
-  const headerRowCount = findUnitRowUnit(table, layout) ? 2 : 1;
-  const firstIndex =
-    layout.headerIndex === null
-      ? table.rows.findIndex(({ cells }) => /\d/.test(cells.join()))
-      : layout.headerIndex + headerRowCount;
-  return table.rows.slice(Math.max(0, firstIndex)).filter((row) => !isTotalRow(row));
+export function getTitleRows({ rows }: Table, { headerIndex }: ColumnLayout): TableRow[] {
+  return rows.slice(0, headerIndex ?? 0);
 }

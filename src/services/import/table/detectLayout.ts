@@ -1,12 +1,16 @@
+import { isDesignation } from '@/services/sections/isDesignation';
 import type { LengthUnit } from '@/utils/units';
 
 import type { ImportIssue } from '../issues';
-import { countColumns } from './createTable';
-import { findUnitRowUnit, getDataRows } from './dataRows';
+import { normalizeLabel, parseUnitName } from '../unitNames';
+import { countColumns, hasNumberCell, matchesMostCells } from './createTable';
+import { getDataRows, getTitleRows } from './dataRows';
+import { assignRole } from './editLayout';
 import { guessColumns } from './guessColumns';
 import { findHeaderRow, type Header, HEADER_SCORES, readHeader } from './header';
 import { getNumberFields, inferDecimalMark, inferUnit } from './numberStyle';
-import type { Table, TableLayout, TableRow } from './types';
+import { getPlanDecimalMark, hasPlanColumns } from './planColumns';
+import type { ColumnLayout, Columns, Table, TableLayout, TableRow } from './types';
 
 export interface LayoutDetection {
   layout: TableLayout;
@@ -14,6 +18,9 @@ export interface LayoutDetection {
   error: ImportIssue | null;
   warnings: ImportIssue[];
 }
+
+/** Finds the unit in a title such as `All lengths in cm` or `Units: inches`. */
+const TITLE_UNIT_PATTERN = /\b(?:in|e[mn]|units?|unidade?s?|unites?) (?=([a-z]+))/g;
 
 type DetectedColumns = Header & Pick<TableLayout, 'headerIndex'>;
 
@@ -26,7 +33,7 @@ function findUnknownHeaderIndex({ rows }: Table): number | null {
   const index = rows.findIndex(
     (row) => countFilledCells(row) > Math.max(1, countColumns(rows.slice(-2)) / 2),
   );
-  return index >= 0 && !rows[index].cells.some((cell) => /^\d/.test(cell)) ? index : null;
+  return index >= 0 && !hasNumberCell(rows[index]) ? index : null;
 }
 
 /** Whether the row is a title that mentions lengths, above a table of several columns. */
@@ -38,16 +45,20 @@ function isTitle(rows: readonly TableRow[], index: number): boolean {
 }
 
 function detectColumns(table: Table): DetectedColumns {
+  if (table.columnGuess) {
+    const { columns, isCertain } = table.columnGuess;
+    return { columns, headerIndex: null, unit: null, isAmbiguous: !isCertain };
+  }
   const { index, score } = findHeaderRow(table.rows);
   if (index !== null && !(score === HEADER_SCORES.lengthAlone && isTitle(table.rows, index))) {
-    const rows = getDataRows(table, { headerIndex: index, columns: {} });
+    const rows = getDataRows(table, { headerIndex: index });
     const header = readHeader(table.rows[index].cells, rows);
     const hasUnknownColumns =
       score === HEADER_SCORES.lengthAlone && countFilledCells(table.rows[index]) > 1;
     return { ...header, headerIndex: index, isAmbiguous: header.isAmbiguous || hasUnknownColumns };
   }
   const headerIndex = findUnknownHeaderIndex(table);
-  const { columns, isCertain } = guessColumns(getDataRows(table, { headerIndex, columns: {} }));
+  const { columns, isCertain } = guessColumns(getDataRows(table, { headerIndex }));
   return {
     columns,
     // Without a column of numbers, the first row is prose rather than a header.
@@ -66,16 +77,36 @@ function findColumnError({
   return { code: headerIndex === null ? 'UNKNOWN_FORMAT' : 'NO_LENGTH_COLUMN' };
 }
 
+/** Without a profile column, one that holds designations takes the role, whatever its name. */
+function addProfileColumn(table: Table, layout: ColumnLayout): Columns {
+  const { columns } = layout;
+  if (columns.profile !== undefined) return columns;
+  const rows = getDataRows(table, layout);
+  const columnIndex = [...Array(countColumns(rows)).keys()].find((index) =>
+    matchesMostCells(rows, index, isDesignation),
+  );
+  return columnIndex === undefined ? columns : assignRole(columns, columnIndex, 'profile');
+}
+
+function findTitleUnit(table: Table, layout: ColumnLayout): LengthUnit | undefined {
+  return getTitleRows(table, layout)
+    .flatMap(({ cells }) => [...normalizeLabel(cells.join(' ')).matchAll(TITLE_UNIT_PATTERN)])
+    .flatMap(([, unitName]) => parseUnitName(unitName) ?? [])[0];
+}
+
 export function detectLayout(table: Table, preferredUnit: LengthUnit): LayoutDetection {
   const detected = detectColumns(table);
-  const { columns, headerIndex } = detected;
+  const { headerIndex } = detected;
+  const columns = addProfileColumn(table, detected);
   const numbers = getNumberFields(table, detected);
 
-  const namedUnit = detected.unit ?? findUnitRowUnit(table, detected);
-  const decimalMark = inferDecimalMark(numbers, namedUnit ?? preferredUnit);
-  const unit = namedUnit
-    ? { value: namedUnit }
-    : inferUnit(numbers.lengths, preferredUnit, decimalMark.value);
+  const likelyUnit = detected.unit ?? findTitleUnit(table, detected) ?? preferredUnit;
+  const decimalMark = hasPlanColumns(columns)
+    ? { value: getPlanDecimalMark(table, columns) }
+    : inferDecimalMark(numbers, likelyUnit);
+  const unit = detected.unit
+    ? { value: detected.unit }
+    : inferUnit(numbers.lengths, likelyUnit, decimalMark.value);
   return {
     layout: { headerIndex, columns, unit: unit.value, decimalMark: decimalMark.value },
     error: findColumnError(detected) ?? decimalMark.question ?? unit.question ?? null,

@@ -2,10 +2,11 @@ import type { LengthUnit } from '@/utils/units';
 
 import { collectPieces } from '../pieceCollector';
 import type { PieceList } from '../types';
+import { hasNumberCell } from './createTable';
 import { getDataRows } from './dataRows';
 import { getNumberFields, inferDecimalMark } from './numberStyle';
 import { readRow } from './readRow';
-import type { Table, TableLayout, TableRow } from './types';
+import type { Columns, Table, TableLayout, TableRow } from './types';
 
 const PREVIEW_ROW_COUNT = 3;
 
@@ -30,14 +31,22 @@ function completeDecimalMark(table: Table, layout: TableLayout): TableLayout {
 }
 
 /** Gives a column a role, which no other column keeps. `null` leaves the column unused. */
+export function assignRole(
+  columns: Columns,
+  columnIndex: number,
+  role: EditableRole | null,
+): Columns {
+  const otherEntries = Object.entries(columns).filter(([, index]) => index !== columnIndex);
+  return { ...Object.fromEntries(otherEntries), ...(role && { [role]: columnIndex }) };
+}
+
 export function setColumnRole(
   table: Table,
   layout: TableLayout,
   columnIndex: number,
   role: EditableRole | null,
 ): TableLayout {
-  const entries = Object.entries(layout.columns).filter(([, index]) => index !== columnIndex);
-  const columns = { ...Object.fromEntries(entries), ...(role && { [role]: columnIndex }) };
+  const columns = assignRole(layout.columns, columnIndex, role);
   return completeDecimalMark(table, { ...layout, columns });
 }
 
@@ -46,9 +55,7 @@ export function setUnit(table: Table, layout: TableLayout, unit: LengthUnit): Ta
 }
 
 export function previewLayout(table: Table, layout: TableLayout): LayoutPreview {
-  const rows = getDataRows(table, layout)
-    .filter(({ cells }) => cells.some((cell) => /^\d/.test(cell)))
-    .slice(0, PREVIEW_ROW_COUNT);
+  const rows = getDataRows(table, layout).filter(hasNumberCell).slice(0, PREVIEW_ROW_COUNT);
   const { question, warning } = inferDecimalMark(getNumberFields(table, layout), layout.unit);
   return {
     ...collectPieces(rows, (row) => readRow(row, layout)),

@@ -1,10 +1,10 @@
 import { parseLength } from '@/utils/parseLength';
 
 import { parseDecimal } from '../fields';
-import { countColumns, getCell } from './createTable';
-import type { Columns, TableRow } from './types';
+import { countColumns, getCell, SAMPLE_ROW_COUNT } from './createTable';
+import { removeCountSign } from './readRow';
+import type { ColumnGuess, TableRow } from './types';
 
-const SAMPLE_ROW_COUNT = 100;
 const DEFAULT_ORDER = ['mark', 'length', 'quantity', 'profile', 'grade'] as const;
 
 interface ColumnSample {
@@ -18,7 +18,7 @@ function estimateValue(cell: string): number | null {
   return (
     parseLength(cell, 'mm', cell.includes(',') ? '.' : ',').value ??
     parseLength(cell, 'in').value ??
-    parseDecimal(cell)
+    parseDecimal(removeCountSign(cell))
   );
 }
 
@@ -46,11 +46,8 @@ function fitsDefaultOrder([mark, length, quantity, profile]: (
   return mark?.kind !== 'NUMBER' && quantity?.kind !== 'TEXT';
 }
 
-/** Assigns the columns of a table without a header. A guess is not certain, and needs confirming. */
-export function guessColumns(allRows: readonly TableRow[]): {
-  columns: Columns;
-  isCertain: boolean;
-} {
+/** Assigns the columns of a table without a header. */
+export function guessColumns(allRows: readonly TableRow[]): ColumnGuess {
   const rows = allRows.slice(0, SAMPLE_ROW_COUNT);
   const samples = Array.from({ length: countColumns(rows) }, (_, index) =>
     sampleColumn(rows, index),

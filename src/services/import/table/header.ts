@@ -1,15 +1,22 @@
+import { INCHES_PER_FOOT } from '@/utils/parseLength';
 import { parseNumber } from '@/utils/parseNumber';
 import type { LengthUnit } from '@/utils/units';
 
 import { normalizeLabel, parseUnitName } from '../unitNames';
+import { matchesMostCells } from './createTable';
 import {
   DESCRIPTION_PATTERN,
+  DIAMETER_PATTERN,
   EXCLUDED_WORD_PATTERN,
+  FAMILY_PATTERN,
   HEADER_PATTERNS,
+  PIECE_COUNT_PATTERN,
   POSSIBLE_QUANTITY_PATTERN,
   QUALIFIED_QUANTITY_PATTERN,
   ROW_NUMBER_PATTERN,
+  SIZE_PATTERN,
 } from './headerNames';
+import { findPlanRole } from './planColumns';
 import type { ColumnRole, Columns, TableRow } from './types';
 
 /** The header is searched for in this many rows from the top. */
@@ -17,12 +24,14 @@ export const MAX_HEADER_ROW_COUNT = 60;
 const MAX_LABEL_LENGTH = 48;
 const MAX_LABEL_WORD_COUNT = 5;
 
+/** Before another word, `in` is no unit. */
+const PREPOSITION_PATTERN = /[\s_(](in|e[mn])[\s_]+(?=[a-z(])/i;
 const WEIGHT_PER_METRE_PATTERN = /kg ?\/ ?ml?(?![\w²³])/i;
 
 export interface Header {
   columns: Columns;
   unit: LengthUnit | null;
-  /** Whether two columns have an equal claim to be the length or the quantity. */
+  /** Whether the user has to confirm the columns, as when two can be the length. */
   isAmbiguous: boolean;
 }
 
@@ -37,16 +46,22 @@ interface Label {
 
 function readLabel(cell: string, columnIndex: number): Label {
   const spacedCell = cell.slice(0, MAX_LABEL_LENGTH).replace(/([a-z])([A-Z])/g, '$1 $2');
-  const words = normalizeLabel(spacedCell.replace(/[([]"[)\]]/, ' in')).split(' ');
-  const units = words.map((word, index) => (index > 0 ? parseUnitName(word) : null));
-  const text = words.filter((word, index) => !units[index] && !/^e[mn]$/.test(word)).join(' ');
-  // The last unit counts, because `in` is also the preposition of `Length in mm`.
-  const label = { columnIndex, text, unit: units.filter(Boolean).at(-1) ?? null };
+  const phrase = spacedCell.replace(PREPOSITION_PATTERN, ' ').replace(/[([]"[)\]]/, ' in');
+  const words = normalizeLabel(phrase).split(' ');
+  const wordUnits = words.map((word, index) => (index > 0 ? parseUnitName(word) : null));
+  const text = words.filter((_, index) => !wordUnits[index]).join(' ');
+  // Under `Length (ft-in)` a bare number can be in either unit.
+  const units = [...new Set(wordUnits.filter(Boolean))];
+  const label = { columnIndex, text, unit: units.length === 1 ? units[0] : null };
 
-  if (WEIGHT_PER_METRE_PATTERN.test(cell)) return { ...label, role: 'weightPerMetre', rank: 0 };
-  const isExcluded = words.length > MAX_LABEL_WORD_COUNT || EXCLUDED_WORD_PATTERN.test(text);
+  const exactRole = WEIGHT_PER_METRE_PATTERN.test(cell) ? 'weightPerMetre' : findPlanRole(cell);
+  if (exactRole) return { ...label, role: exactRole, rank: 0 };
+  const isExcluded =
+    text.split(' ').length > MAX_LABEL_WORD_COUNT || EXCLUDED_WORD_PATTERN.test(text);
   const rank = isExcluded ? -1 : HEADER_PATTERNS.findIndex(([, pattern]) => pattern.test(text));
-  return { ...label, role: HEADER_PATTERNS[rank]?.[0] ?? null, rank };
+  const role = HEADER_PATTERNS[rank]?.[0] ?? null;
+  // `Quantity (m)` is a total length.
+  return { ...label, role: role === 'quantity' && label.unit ? null : role, rank };
 }
 
 export function getColumnRole(cell: string): ColumnRole | null {
@@ -56,8 +71,8 @@ export function getColumnRole(cell: string): ColumnRole | null {
 /** Finds the quantity among columns whose label alone does not tell. */
 function findUnnamedQuantity(labels: Label[], rows: readonly TableRow[]): Label | undefined {
   const patterns = [ROW_NUMBER_PATTERN, POSSIBLE_QUANTITY_PATTERN, QUALIFIED_QUANTITY_PATTERN];
-  return labels.find(({ text, columnIndex }) => {
-    if (!patterns.some((pattern) => pattern.test(text))) return false;
+  return labels.find(({ text, unit, columnIndex }) => {
+    if (unit || !patterns.some((pattern) => pattern.test(text))) return false;
     const cells = rows.map((row) => row.cells[columnIndex]).filter(Boolean);
     const numbers = cells.filter((cell) => /^\d+$/.test(cell)).map(Number);
     const countsRows =
@@ -92,15 +107,54 @@ function hasRival(best: Label | undefined, labels: Label[]): boolean {
   );
 }
 
+/** Whether the column could be the quantity, although another has a better name for it. */
+function isSecondQuantity({ text, unit, columnIndex }: Label, rows: readonly TableRow[]): boolean {
+  if (QUALIFIED_QUANTITY_PATTERN.test(text)) return !unit;
+  return (
+    (PIECE_COUNT_PATTERN.test(text) || POSSIBLE_QUANTITY_PATTERN.test(text)) &&
+    matchesMostCells(rows, columnIndex, (cell) => /^\d+$/.test(cell))
+  );
+}
+
+/** Finds a length in two columns, whole feet and then the remaining inches. */
+function findInchesColumn(
+  length: Label | undefined,
+  labels: Label[],
+  rows: readonly TableRow[],
+): Columns {
+  const next = length?.unit === 'ft' ? labels[length.columnIndex + 1] : undefined;
+  if (!next || (next.unit ?? parseUnitName(next.text)) !== 'in') return {};
+  const isWholeLength = matchesMostCells(
+    rows,
+    next.columnIndex,
+    (cell) => parseFloat(cell) >= INCHES_PER_FOOT,
+  );
+  return isWholeLength ? {} : { inches: next.columnIndex };
+}
+
+function findSizeColumns(labels: Label[], rows: readonly TableRow[]): Columns {
+  const findColumn = (labelPattern: RegExp, cellPattern: RegExp): number | undefined =>
+    labels.find(
+      ({ text, columnIndex }) =>
+        labelPattern.test(text) &&
+        matchesMostCells(rows, columnIndex, (cell) => cellPattern.test(cell)),
+    )?.columnIndex;
+  const profile = findColumn(FAMILY_PATTERN, /^\D+$/);
+  const size = findColumn(SIZE_PATTERN, /^\d[^a-wyz]*$/i);
+  return profile === undefined || size === undefined ? {} : { profile, size };
+}
+
 /** Reads `cells` as column names. `rows` are the rows below them. */
 export function readHeader(cells: readonly string[], rows: readonly TableRow[]): Header {
   const labels = cells.map(readLabel);
   const bestLabels = selectBestLabels(labels);
   const quantity = bestLabels.get('quantity') ?? findUnnamedQuantity(labels, rows);
+  const length = bestLabels.get('length');
   let isAmbiguous =
-    hasRival(bestLabels.get('length'), labels) ||
+    DIAMETER_PATTERN.test(bestLabels.get('profile')?.text ?? '') ||
+    hasRival(length, labels) ||
     hasRival(bestLabels.get('quantity'), labels) ||
-    labels.some((label) => label !== quantity && QUALIFIED_QUANTITY_PATTERN.test(label.text));
+    labels.some((label) => label !== quantity && isSecondQuantity(label, rows));
 
   if (quantity) bestLabels.set('quantity', quantity);
   if (quantity && quantity === bestLabels.get('mark')) {
@@ -110,14 +164,23 @@ export function readHeader(cells: readonly string[], rows: readonly TableRow[]):
 
   const columns: Columns = {};
   for (const [role, { columnIndex }] of bestLabels) columns[role] = columnIndex;
-  return { columns, unit: bestLabels.get('length')?.unit ?? null, isAmbiguous };
+  const otherLabels = labels.filter((label) => label !== length);
+  return {
+    columns: {
+      ...columns,
+      ...findInchesColumn(length, labels, rows),
+      ...findSizeColumns(otherLabels, rows),
+    },
+    unit: length?.unit ?? null,
+    isAmbiguous,
+  };
 }
 
 /** How much of a header a row is. A higher value is better. */
 export const HEADER_SCORES = { none: 0, lengthAlone: 1, withoutLength: 2, complete: 3 };
 
 export function scoreHeader(cells: readonly string[]): number {
-  const labels = cells.filter((cell) => /^\D/.test(cell.trim()));
+  const labels = cells.filter((cell) => /^\D/.test(cell.trim()) && !findPlanRole(cell));
   const roles = new Set(labels.map(getColumnRole).filter(Boolean));
   const hasNumber = cells.some((cell) => parseNumber(cell, '.').error === null);
   if (hasNumber && roles.size < 3) return HEADER_SCORES.none;

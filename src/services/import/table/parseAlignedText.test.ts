@@ -59,3 +59,8 @@ test('skips an assembly, and warns that its parts are not multiplied', async () 
     warnings: [{ code: 'ASSEMBLY_NOT_MULTIPLIED', line: 5, value: 'C1', count: 3 }],
   });
 });
+
+test('keeps a row that differs from a title only in its numbers', async () => {
+  const text = '12.03.2026\n\nQty   Length   Weight\n  4   2500.5     56.0';
+  expect((await importContent(text)).pieces).toMatchObject([{ lengthMm: 2500.5 }]);
+});

@@ -2,6 +2,7 @@ import type { Field } from '../fields';
 import type { ImportIssue } from '../issues';
 import { createTable, getCell } from './createTable';
 import { isTotalRow } from './dataRows';
+import { parseHeading } from './groupMaterial';
 import { findHeaderRow, getColumnRole, MAX_HEADER_ROW_COUNT, readHeader } from './header';
 import type { Table, TableRow } from './types';
 
@@ -10,9 +11,9 @@ const MAX_REPORT_WIDTH = 500;
 
 /** Words that single spaces join. */
 const PHRASE_PATTERN = /\S+(?: \S+)*/g;
-/** A word, with the fraction or the unit that belongs to it: `34'-5 1/4"`, `Length (mm)`. */
+/** A word, with the size, fraction or unit that belongs to it: `IPE 200`, `5 1/4"`, `Length (mm)`. */
 const WORD_PATTERN =
-  /\S+(?:(?<=')(?: -)? \d[^\s/]*(?=\s|$))?(?: \d+\/\d\S*)?(?: [([]\S+| [cm]?m\b)?/g;
+  /(?:(?:IP[EN]|HE[ABM]|UP[EN]|[RSC]HS) )?\S+(?:(?<=')(?: -)? \d[^\s/]*(?=\s|$))?(?: \d+\/\d\S*)?(?: [([]\S+| [cm]?m\b)?/g;
 
 interface Span {
   text: string;
@@ -70,7 +71,7 @@ function splitUnderLabels({ text, line }: Field, labels: Span[]): TableRow {
 
 /** Equal for the title lines of every page, whatever their page number and time. */
 function getTitleKey({ text }: Field): string {
-  return text.replace(/[\d\s]+/g, '');
+  return text.replace(/\d+/g, '0').replace(/\s+/g, '');
 }
 
 /** Drops assemblies, which are not cut: rows below a rule that have a quantity and no length. */
@@ -107,9 +108,17 @@ export function parseAlignedText(lines: readonly Field[]): Table {
   const titleKeys = new Set(
     lines
       .slice(0, index + 1)
-      .map(getTitleKey)
-      .filter(Boolean),
+      .filter(({ text }) => /[^\d\s]/.test(text) && !parseHeading(text.trim()))
+      .map(getTitleKey),
   );
+  // The line directly above the header can hold the first words of its labels.
+  const titleRows = lines
+    .slice(0, index)
+    .map((field) =>
+      field.line === lines[index].line - 1
+        ? splitUnderLabels(field, labels)
+        : { line: field.line, cells: [field.text.trim()] },
+    );
   const rows = lines
     .slice(index + 1)
     // The line below the header may hold units; any other line without a digit is a caption.
@@ -119,5 +128,6 @@ export function parseAlignedText(lines: readonly Field[]): Table {
     )
     .filter(({ text, line }) => !isTotalRow({ line, cells: [text.trim()] }))
     .map((field) => splitUnderLabels(field, labels));
-  return removeAssemblyRows(toRow(lines[index].line, labels), rows);
+  const table = removeAssemblyRows(toRow(lines[index].line, labels), rows);
+  return { ...table, rows: [...titleRows, ...table.rows] };
 }

@@ -5,6 +5,7 @@ import { ImportError } from '../issues';
 import { createTable, hasContent, MAX_TABLE_ROW_COUNT } from './createTable';
 import { findHeaderRow, HEADER_SCORES, MAX_HEADER_ROW_COUNT } from './header';
 import { findAlignedHeader, parseAlignedText } from './parseAlignedText';
+import { isMessage, parseMessage } from './parseMessage';
 import type { Table, TableRow } from './types';
 
 /** The comma comes last, because it is also a decimal mark. */
@@ -43,8 +44,7 @@ function hasUndelimitedHeader(lines: readonly Field[]): boolean {
  * Parse's own guess counts cells, which title rows and decimal commas mislead.
  * Returns `null` for space-aligned text.
  */
-function chooseDelimiter(lines: readonly Field[]): string | null {
-  const leadingLines = lines.slice(0, MAX_HEADER_ROW_COUNT);
+function chooseDelimiter(leadingLines: readonly Field[]): string | null {
   const sample = leadingLines.map(({ text }) => text).join('\n');
   const candidates = DELIMITERS.filter((delimiter) => sample.includes(delimiter)).map(
     (delimiter) => {
@@ -69,7 +69,7 @@ function hasTooManyRows(text: string): boolean {
   return rowCount > MAX_TABLE_ROW_COUNT;
 }
 
-/** Reads delimited or space-aligned text. */
+/** Reads delimited text, space-aligned text or a message. */
 export function parseTextTable(text: string): Table {
   if (hasTooManyRows(text)) throw new ImportError({ code: 'TOO_MANY_ROWS' });
   const allLines = splitLines(text);
@@ -81,7 +81,9 @@ export function parseTextTable(text: string): Table {
     throw new ImportError({ code: 'UNKNOWN_FORMAT' });
   }
 
-  const delimiter = namedDelimiter ?? chooseDelimiter(lines);
+  const leadingLines = lines.slice(0, MAX_HEADER_ROW_COUNT);
+  if (isMessage(leadingLines) && !hasUndelimitedHeader(leadingLines)) return parseMessage(lines);
+  const delimiter = namedDelimiter ?? chooseDelimiter(leadingLines);
   if (delimiter === null) return parseAlignedText(lines);
 
   const { rows, quoteErrorLine } = splitRows(

@@ -150,7 +150,7 @@ describe('a row', () => {
     ['B3;900;2,5;L60', { code: 'INVALID_QUANTITY', value: '2,5' }],
     ['B3;900;0;L60', { code: 'INVALID_QUANTITY', value: '0' }],
     ['B3;900;10000;L60', { code: 'INVALID_QUANTITY', value: '10000' }],
-    [';4250,5;6;', { code: 'UNLABELLED_TOTAL' }],
+    [';4250,5;6;', { code: 'TOTAL_ROW' }],
   ])('"%s" is left out, with its line and the cause', async (row, expected) => {
     expect(await importContent(LIST + row)).toMatchObject({
       pieces: EXPECTED_PIECES,

@@ -1,14 +1,18 @@
-import type { NewPiece } from '@/services/model/piece';
 import { groupBy } from '@/utils/collections';
 
 import { createFailedResult, createFileResult } from '../fileResult';
-import { createCountWarnings, ImportError, type ImportIssue } from '../issues';
-import { createPieceCollector, type PieceFields } from '../pieceCollector';
+import { ImportError } from '../issues';
+import { createPieceCollector, mergeEqualPieces, type PieceFields } from '../pieceCollector';
 import type { FileResult, ImportContext, PieceList } from '../types';
-import { getDataRows } from './dataRows';
+import { hasNumberCell } from './createTable';
+import { getDataRows, getTitleRows } from './dataRows';
 import { detectLayout } from './detectLayout';
+import { createGroupTracker, parseHeading, readHeading } from './groupMaterial';
 import { HEADER_SCORES, MAX_HEADER_ROW_COUNT, readHeader, scoreHeader } from './header';
+import { joinHeaderRows } from './joinHeaderRows';
+import { hasPlanColumns } from './planColumns';
 import { readRow } from './readRow';
+import { getAngleWarnings, getProfileWarnings } from './tableWarnings';
 import { createTotalDetector } from './totalDetector';
 import type { Table, TableLayout, TableRow, Worksheet } from './types';
 
@@ -26,8 +30,8 @@ function getExpectedCellCount({ rows }: Table, { headerIndex }: TableLayout): nu
 }
 
 /** Whether the row is the header of a further list below the first. */
-function isFurtherHeader({ cells }: TableRow): boolean {
-  return !cells.some((cell) => /^\d/.test(cell)) && scoreHeader(cells) === HEADER_SCORES.complete;
+function isFurtherHeader(row: TableRow): boolean {
+  return !hasNumberCell(row) && scoreHeader(row.cells) === HEADER_SCORES.complete;
 }
 
 async function readRows(
@@ -41,6 +45,8 @@ async function readRows(
     layout.headerIndex === null ? null : table.rows[layout.headerIndex].cells.join();
   const collector = createPieceCollector();
   const isTotal = createTotalDetector();
+  const groups = createGroupTracker(rows, layout.columns);
+  groups.setHeading(getTitleRows(table, layout).map(readHeading).filter(Boolean).at(-1) ?? null);
   let rowLayout = layout;
 
   function readPieceRow(row: TableRow): PieceFields {
@@ -48,8 +54,8 @@ async function readRows(
     if (cells.slice(cellCount).some(Boolean))
       throw new ImportError({ code: 'TOO_MANY_FIELDS', line });
     const fields = readRow(row, rowLayout);
-    if (isTotal(fields)) throw new ImportError({ code: 'UNLABELLED_TOTAL', line });
-    return fields;
+    if (isTotal(fields)) throw new ImportError({ code: 'TOTAL_ROW', line });
+    return hasPlanColumns(layout.columns) ? fields : groups.completeFields(fields);
   }
 
   for (const [index, row] of rows.entries()) {
@@ -63,16 +69,22 @@ async function readRows(
       );
       rowLayout = { ...layout, columns, unit: unit ?? layout.unit };
     } else {
-      collector.addRow(row.line, () => readPieceRow(row));
+      const heading = readHeading(row);
+      if (!hasNumberCell(row)) groups.setHeading(heading);
+      if (!heading) collector.addRow(row.line, () => readPieceRow(row));
     }
   }
-  return collector.getPieceList();
-}
-
-/** A profile written once for a group of rows, as in merged cells, leaves the others without. */
-function getProfileWarnings(pieces: readonly NewPiece[]): ImportIssue[] {
-  const missingCount = pieces.filter(({ profile }) => profile === '').length;
-  return missingCount < pieces.length ? createCountWarnings('MISSING_PROFILE', missingCount) : [];
+  const { pieces, warnings } = collector.getPieceList();
+  return {
+    pieces: hasPlanColumns(layout.columns) ? mergeEqualPieces(pieces) : pieces,
+    warnings: [
+      ...warnings,
+      ...table.warnings,
+      ...getAngleWarnings(table, layout),
+      ...groups.getWarnings(),
+      ...getProfileWarnings(pieces),
+    ],
+  };
 }
 
 /** Reads a table with a layout that was detected, or that the user chose. */
@@ -81,12 +93,8 @@ export async function readTable(
   layout: TableLayout,
   context: ImportContext,
 ): Promise<FileResult> {
-  const { pieces, warnings } = await readRows(table, layout, context);
-  const allWarnings = [...warnings, ...table.warnings, ...getProfileWarnings(pieces)];
-  return {
-    ...createFileResult(name, { pieces, warnings: allWarnings }),
-    tableSource: { table, layout },
-  };
+  const pieceList = await readRows(table, layout, context);
+  return { ...createFileResult(name, pieceList), tableSource: { table, layout } };
 }
 
 /** Detects a table's layout, and reads the table unless the user has to confirm that layout. */
@@ -94,15 +102,37 @@ export async function importTable(
   worksheet: Worksheet,
   context: ImportContext,
 ): Promise<FileResult> {
-  const { name, table } = worksheet;
+  const { name } = worksheet;
+  const table = { ...worksheet.table, rows: joinHeaderRows(worksheet.table.rows) };
   if (table.rows.length === 0) return createFailedResult(name, { code: 'EMPTY_FILE' });
   await context.yieldControl();
 
   const { layout, error, warnings } = detectLayout(table, context.preferredUnit);
   if (error?.code === 'UNKNOWN_FORMAT') return createFailedResult(name, error);
   if (error) return { ...createFailedResult(name, error), tableSource: { table, layout } };
-  const result = await readTable(worksheet, layout, context);
+  const result = await readTable({ name, table }, layout, context);
   return { ...result, warnings: [...result.warnings, ...warnings] };
+}
+
+/** A sheet that is named after a section gets that name as its first heading. */
+function addNameHeading({ name, table }: Worksheet): Table {
+  return parseHeading(name)
+    ? { ...table, rows: [{ line: 0, cells: [name] }, ...table.rows] }
+    : table;
+}
+
+export function isReadWithHeader({ error, tableSource }: FileResult): boolean {
+  return !error && tableSource?.layout.headerIndex !== null;
+}
+
+/** Beside a sheet with a header, one without is as likely to hold prices as lengths. */
+function confirmHeaderlessSheets(results: FileResult[]): FileResult[] {
+  if (!results.some(isReadWithHeader)) return results;
+  return results.map((result) =>
+    result.error || isReadWithHeader(result)
+      ? result
+      : { ...result, pieces: [], warnings: [], error: { code: 'AMBIGUOUS_COLUMNS' } },
+  );
 }
 
 /** Gives a result for each worksheet. Sheets without a table are left out when another has one. */
@@ -113,11 +143,11 @@ export async function importWorksheets(
 ): Promise<FileResult[]> {
   const filledSheets = worksheets.filter(({ table }) => table.rows.length > 0);
   const results: FileResult[] = [];
-  for (const { name, table } of filledSheets) {
-    const resultName = filledSheets.length > 1 ? `${fileName} › ${name}` : fileName;
-    results.push(await importTable({ name: resultName, table }, context));
+  for (const sheet of filledSheets) {
+    const resultName = filledSheets.length > 1 ? `${fileName} › ${sheet.name}` : fileName;
+    results.push(await importTable({ name: resultName, table: addNameHeading(sheet) }, context));
   }
   const tableResults = results.filter(({ tableSource }) => tableSource !== null);
-  if (tableResults.length > 0) return tableResults;
+  if (tableResults.length > 0) return confirmHeaderlessSheets(tableResults);
   return [createFailedResult(fileName, results[0]?.error ?? { code: 'EMPTY_FILE' })];
 }

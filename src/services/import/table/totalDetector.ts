@@ -3,6 +3,8 @@ import type { PieceFields } from '../pieceCollector';
 /** A report rounds each length, to 1 mm or 1/16 in, but sums the exact ones. */
 const ROUNDING_PER_PIECE_MM = 0.8;
 
+const TOTAL_WORD_PATTERN = /\b(sub)?tota(le?s?|is|ux)\b/i;
+
 interface Sums {
   rowLengthMm: number;
   pieceLengthMm: number;
@@ -30,8 +32,8 @@ function equalsSums({ lengthMm, quantity }: PieceFields, sums: Sums): boolean {
 }
 
 /**
- * Returns a function that takes a table's rows in order, and tells whether each is a total without
- * a label: it has no mark or profile, and sums the labelled rows above it or since the last total.
+ * Returns a function that takes a table's rows in order, and tells whether each is a total: its mark
+ * or profile says so, as `IPE200 Total` does, or it has neither and sums the labelled rows above it.
  */
 export function createTotalDetector(): (row: PieceFields) => boolean {
   let groupSums = NO_SUMS;
@@ -41,7 +43,8 @@ export function createTotalDetector(): (row: PieceFields) => boolean {
   return (row) => {
     const isLabelled = Boolean(row.mark || row.profile);
     const isTotal =
-      hasLabels && !isLabelled && (equalsSums(row, groupSums) || equalsSums(row, tableSums));
+      TOTAL_WORD_PATTERN.test(`${row.mark} ${row.profile}`) ||
+      (hasLabels && !isLabelled && (equalsSums(row, groupSums) || equalsSums(row, tableSums)));
     hasLabels ||= isLabelled;
     groupSums = isTotal ? NO_SUMS : addRow(groupSums, row);
     tableSums = isTotal ? tableSums : addRow(tableSums, row);

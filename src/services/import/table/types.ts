@@ -13,6 +13,8 @@ export interface Table {
   rows: TableRow[];
   /** An unquoted decimal comma then shifts the rest of its row. */
   isCommaSeparated: boolean;
+  /** Set by a parser that arranges the cells itself. */
+  columnGuess: ColumnGuess | null;
   warnings: ImportIssue[];
 }
 
@@ -21,19 +23,33 @@ export interface Worksheet {
   table: Table;
 }
 
+/** Columns of the app's own cutting list, by their keys in the catalogues. */
+export const PLAN_ROLES = ['webStart', 'webEnd', 'flangeStart', 'flangeEnd', 'status'] as const;
+export type PlanRole = (typeof PLAN_ROLES)[number];
+
+/** `inches` completes a length in feet, and `size` a profile that is only a family's name. */
 export type ColumnRole =
+  | PlanRole
   | 'mark'
   | 'length'
   | 'quantity'
   | 'profile'
   | 'grade'
   | 'unit'
+  | 'inches'
+  | 'size'
   | 'width'
   | 'thickness'
   | 'weightPerMetre';
 
 /** The index of the column that has each role. */
 export type Columns = Partial<Record<ColumnRole, number>>;
+
+export interface ColumnGuess {
+  columns: Columns;
+  /** A guess that is not certain needs the user's confirmation. */
+  isCertain: boolean;
+}
 
 export interface ColumnLayout {
   /** Index into the table's rows, or `null` without a header. Rows above it are titles. */

@@ -33,3 +33,13 @@ test('refuses a damaged workbook', async () => {
   const { error } = await importContent(buildZip({ 'xl/workbook.xml': '<workbook' }));
   expect(error).toEqual({ code: 'DAMAGED_WORKBOOK' });
 });
+
+test('takes the profile from the name of the sheet', async () => {
+  const { pieces } = await importContent(buildXlsx({ 'IPE 200': [HEADER, ['B1', 900, 1]] }));
+  expect(pieces[0].profile).toBe('IPE200');
+});
+
+test('asks about a sheet without a header beside one that has a header', async () => {
+  const workbook = buildXlsx({ Costs: [['Paint', 1250]], Beams: [HEADER, ['B1', 900, 1]] });
+  expect((await importContent(workbook)).error).toEqual({ code: 'AMBIGUOUS_COLUMNS' });
+});
