@@ -21,6 +21,9 @@ const PROGRESS_INTERVAL_MS = 100;
 const STOP_POLL_INTERVAL_MS = 20;
 /** The goal phase counts as converged after this share of `goalTimeoutMs` without improvement. */
 const STAGNATION_RATIO = 0.3;
+/** The share of `timeoutMs` that the cost phase leaves to the goal phase. */
+const GOAL_RESERVE_RATIO = 0.01;
+const PLUS_GOAL_RESERVE_RATIO = 1 / 3;
 
 function createProgressThrottle(host: SolverHost): ProgressThrottle {
   let pendingProgress: SolverProgress | null = null;
@@ -46,12 +49,20 @@ function createProgressThrottle(host: SolverHost): ProgressThrottle {
   return { submit, flushIfDue, flush };
 }
 
+/** A cost search that ends without a proof must still leave time for the goal. */
+function getCostTimeoutMs({ options, timeoutMs, goalTimeoutMs }: SolverRequest): number {
+  const isPlus = options.algorithm === 'OPTIMIZED_PLUS';
+  const ratio = isPlus ? PLUS_GOAL_RESERVE_RATIO : GOAL_RESERVE_RATIO;
+  return timeoutMs - Math.min(goalTimeoutMs, ratio * timeoutMs);
+}
+
 /** Solves `request`. A timeout or a stop request ends the run with the best solution so far. */
 export function runSolver(request: SolverRequest, host: SolverHost): Solution {
+  const { problem, options, timeoutMs, goalTimeoutMs } = request;
   const throttle = createProgressThrottle(host);
-  const deadlineMs = Date.now() + request.timeoutMs;
-  let goalStartMs = Infinity;
-  let goalDeadlineMs = Infinity;
+  const startMs = Date.now();
+  let endMs = startMs + timeoutMs;
+  const deadlinesMs = { cost: startMs + getCostTimeoutMs(request), goal: endMs };
   let nextStopPollMs = 0;
   let isStopRequested = false;
 
@@ -62,21 +73,19 @@ export function runSolver(request: SolverRequest, host: SolverHost): Solution {
       throttle.flushIfDue(nowMs);
       isStopRequested = host.isStopRequested();
     }
-    return isStopRequested || nowMs >= deadlineMs || (phase === 'goal' && nowMs >= goalDeadlineMs);
+    return isStopRequested || nowMs >= deadlinesMs[phase];
   };
 
+  // The goal phase reports its start and each improvement.
   const reportProgress = (progress: SolverProgress): void => {
     const nowMs = Date.now();
     throttle.submit(progress, nowMs);
     if (progress.phase !== 'goal') return;
-    goalStartMs = Math.min(goalStartMs, nowMs);
-    goalDeadlineMs = Math.min(
-      goalStartMs + request.goalTimeoutMs,
-      nowMs + STAGNATION_RATIO * request.goalTimeoutMs,
-    );
+    endMs = Math.min(endMs, nowMs + goalTimeoutMs);
+    deadlinesMs.goal = Math.min(endMs, nowMs + STAGNATION_RATIO * goalTimeoutMs);
   };
 
-  const solution = solveProblem(request.problem, request.options, { shouldStop, reportProgress });
+  const solution = solveProblem(problem, options, { shouldStop, reportProgress });
   throttle.flush(Date.now());
   return solution;
 }

@@ -2,7 +2,7 @@
 
 // The solver's entry point: normalises the problem, runs one algorithm and translates its columns.
 
-import { countBars, getTotalCost, meetsBound, mergeEqualColumns } from './columns';
+import { countBars, getTotalCost, meetsBound } from './columns';
 import { minimizeCost } from './cost/minimizeCost';
 import type { Column } from './cost/types';
 import { createWorkMeter } from './cost/workMeter';
@@ -66,14 +66,12 @@ function runGoalPhase(run: Run, { columns, lowerBound }: BoundedColumns): Bounde
   const reportProgress = (best: Column[]): void => reportColumns(run, 'goal', best, lowerBound);
   const shouldStop = (): boolean => control.shouldStop('goal');
   let best = assignMarks(normalized, columns);
+  reportProgress(best);
   if (best.length > 0 && !shouldStop()) {
-    reportProgress(best);
     best = improveGoal(normalized, best, options, { shouldStop, reportProgress });
-    // The search moves marks between bars without regard to the columns that only marks separate.
-    const reassigned = assignMarks(normalized, removeMarks(normalized, best));
-    if (reassigned.length < best.length) best = reassigned;
   }
-  best = mergeEqualColumns(fillOffcuts(normalized.byMark, best));
+  // When the stock ran out, a gathered offcut may now hold an unplanned item.
+  best = fillOffcuts(normalized.byMark, best);
   reportProgress(best);
   return { columns: best, lowerBound };
 }

@@ -12,7 +12,7 @@ import {
 import type { Column } from '../cost/types';
 import { createWorkMeter } from '../cost/workMeter';
 import type { NormalizedProblem } from '../instance';
-import { assignMarks, removeMarks } from '../marks/assignMarks';
+import { assignMarks, hasSharedSizes, removeMarks } from '../marks/assignMarks';
 import { createRandom } from '../random';
 import type { SolverOptions } from '../types';
 import { searchNeighborhoods } from './neighborhoodSearch';
@@ -51,6 +51,8 @@ const MIN_RESERVATION_GAIN = 4;
 /** The search has converged after this work per fourth power of columns without improvement. */
 const CONVERGENCE_WORK_FACTOR = 2000;
 const MAX_CONVERGENCE_WORK = 60_000_000;
+/** Reassignment also follows a stop, which it would delay on longer lists. */
+const MAX_REASSIGNED_MARK_COUNT = 500;
 
 /** Adopts `columns` when they are better than the best plan. Returns their penalty. */
 function offerPlan(run: GoalRun, columns: Column[]): number {
@@ -132,6 +134,13 @@ function maximizeLongestOffcut(run: GoalRun): Column[] {
   return columns;
 }
 
+/** Moves can leave columns that differ only in marks, which a fresh assignment may unite. */
+function reassignMarks(run: GoalRun): void {
+  const { normalized, best } = run;
+  if (!hasSharedSizes(normalized) || normalized.marks.length > MAX_REASSIGNED_MARK_COUNT) return;
+  offerPlan(run, assignMarks(normalized, removeMarks(normalized, best.columns)));
+}
+
 function searchUntilConverged(run: GoalRun): void {
   if (!isFinished(run)) searchLocally(run, maximizeLongestOffcut(run));
   while (!isFinished(run)) {
@@ -139,6 +148,7 @@ function searchUntilConverged(run: GoalRun): void {
     const workLimit = VALUE_CORRECTION_WORK_FACTOR * getDescentWork(columns);
     searchLocally(run, searchByValueCorrection(run, columns, workLimit) ?? columns);
   }
+  reassignMarks(run);
 }
 
 /**
@@ -171,6 +181,7 @@ export function improveGoal(
     improvementWork: 0,
   };
   if (!isFinished(run)) offerPlan(run, runShortDescent(run, columns));
+  reassignMarks(run);
   if (options.algorithm === 'OPTIMIZED_PLUS') searchUntilConverged(run);
   return run.best.columns;
 }

@@ -10,12 +10,23 @@ import type { Instance } from '../instance';
 import { solveSubsetSum } from '../knapsack/solveSubsetSum';
 import { fillLargestFirst } from './firstFitDecreasing';
 import { minimizeBinSlack } from './minimumBinSlack';
-import { findLargestFitting, listLargestFitting, type Residual } from './residual';
+import { findLargestFitting, findRemaining, type Residual } from './residual';
 import { buildSequentially } from './sequentialHeuristic';
 
-/** With more items to choose from, a short search nearly always finds a fill without any space. */
+/** With more items to choose from, an exact search is slow and a short one comes very close. */
 const MAX_EXACT_ITEM_COUNT = 32;
 const EXACT_FILL_WORK_PER_ITEM = 1000;
+
+/** Returns up to `maxCount` indices of remaining items that fit `space`, largest item first. */
+function listLargestFitting(residual: Residual, space: number, maxCount: number): number[] {
+  const indices: number[] = [];
+  let index = findLargestFitting(residual, 0, space);
+  while (index < residual.sizes.length && indices.length < maxCount) {
+    indices.push(index);
+    index = findRemaining(residual, index + 1);
+  }
+  return indices;
+}
 
 function findFullestFill(residual: Residual, space: number, meter: WorkMeter): Map<number, number> {
   const indices = listLargestFitting(residual, space, MAX_EXACT_ITEM_COUNT + 1);

@@ -3,7 +3,13 @@
 // Offcut filling: first-fit decreasing of the unplanned items into the offcuts of a plan. It keeps
 // a plan that ran out of stock from leaving out an item for which it still has room.
 
-import { copyWithRepeatCount, createColumn, getOffcutSize, getUnplannedDemands } from '../columns';
+import {
+  copyWithRepeatCount,
+  createColumn,
+  getOffcutSize,
+  getUnplannedDemands,
+  mergeEqualColumns,
+} from '../columns';
 import type { Column } from '../cost/types';
 import type { Instance } from '../instance';
 import { packFirstFitDecreasing } from './firstFitDecreasing';
@@ -32,9 +38,10 @@ export function fillOffcuts(instance: Instance, columns: Column[]): Column[] {
   for (const addition of packFirstFitDecreasing({ sizes: instance.sizes, demands, stockItems })) {
     additionsByColumn[addition.stockIndex].push(addition);
   }
-  return columns.flatMap((column, columnIndex) => {
+  const filledColumns = columns.flatMap((column, columnIndex) => {
     const parts = additionsByColumn[columnIndex].map((addition) => addItems(column, addition));
     const restCount = parts.reduce((count, part) => count - part.repeatCount, column.repeatCount);
     return restCount > 0 ? parts.concat(copyWithRepeatCount(column, restCount)) : parts;
   });
+  return mergeEqualColumns(filledColumns);
 }

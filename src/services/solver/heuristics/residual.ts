@@ -20,7 +20,8 @@ export function createResidual(instance: Instance): Residual {
   return { sizes, demands: demands.slice(), stockItems, stockCounts, successors };
 }
 
-function findRemaining(successors: number[], firstIndex: number): number {
+/** The first index from `firstIndex` on whose item remains, or the item count. */
+export function findRemaining({ successors }: Residual, firstIndex: number): number {
   let index = firstIndex;
   while (successors[index] !== index) {
     successors[index] = successors[successors[index]];
@@ -34,7 +35,7 @@ function findRemaining(successors: number[], firstIndex: number): number {
  * count when there is none.
  */
 export function findLargestFitting(residual: Residual, firstIndex: number, space: number): number {
-  const { sizes, successors } = residual;
+  const { sizes } = residual;
   let index = firstIndex;
   let endIndex = sizes.length;
   while (index < endIndex) {
@@ -42,18 +43,7 @@ export function findLargestFitting(residual: Residual, firstIndex: number, space
     if (sizes[middleIndex] > space) index = middleIndex + 1;
     else endIndex = middleIndex;
   }
-  return findRemaining(successors, index);
-}
-
-/** Returns up to `maxCount` indices of remaining items that fit `space`, largest item first. */
-export function listLargestFitting(residual: Residual, space: number, maxCount: number): number[] {
-  const indices: number[] = [];
-  let index = findLargestFitting(residual, 0, space);
-  while (index < residual.sizes.length && indices.length < maxCount) {
-    indices.push(index);
-    index = findRemaining(residual.successors, index + 1);
-  }
-  return indices;
+  return findRemaining(residual, index);
 }
 
 /** The number of times that the remaining demand and stock allow the bar of `column`. */
