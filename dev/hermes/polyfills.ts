@@ -3,6 +3,9 @@
 import '@kayahr/text-encoding/encodings/utf-8';
 import { TextDecoder, TextEncoder } from '@kayahr/text-encoding/no-encodings';
 
+import { decodeBase64 } from './base64';
+import { DateTimeFormat, getCanonicalLocales, NumberFormat } from './intl';
+
 declare const print: (line: string) => void;
 
 function getElementAt<T>(this: ArrayLike<T>, index: number): T | undefined {
@@ -32,4 +35,7 @@ Object.assign(globalThis, {
   queueMicrotask: (callback: () => void) => void Promise.resolve().then(callback),
   TextDecoder,
   TextEncoder,
+  Intl: { DateTimeFormat, getCanonicalLocales, NumberFormat },
+  atob: decodeBase64,
+  Blob: class {},
 });

@@ -1,11 +1,10 @@
-import './exportGlobals';
-
 import { PLAN_DOCUMENTS } from '@/services/export/planDocuments';
 import { createPurchaseDocument } from '@/services/export/purchaseList/purchaseDocuments';
 import { selectScope } from '@/services/export/selection';
 import { createLocalizer } from '@/services/i18n/localizer';
+import { NO_INVENTORY } from '@/services/planning/inventory';
 
-export const NO_INVENTORY = { remnants: [], unavailableIds: new Set<string>() };
+export { NO_INVENTORY };
 
 const DEFAULT_OPTIONS = {
   language: 'en',

@@ -1,5 +1,3 @@
-import './importGlobals';
-
 import { strToU8 } from 'fflate';
 
 import { importFiles } from '@/services/import/importFiles';

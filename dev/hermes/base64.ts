@@ -1,12 +1,11 @@
-// Globals that the import libraries use. The phone and Node have them; the VM of
-// hermes-engine-cli does not.
+// Stands in for atob, which the import libraries use. This file runs inside the VM.
 
 import { strFromU8 } from 'fflate';
 
 const BASE64_DIGITS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789+/';
 const BITS_PER_DIGIT = 6;
 
-function decodeBase64(text: string): string {
+export function decodeBase64(text: string): string {
   const values: number[] = [];
   [...BASE64_DIGITS].forEach((digit, value) => (values[digit.charCodeAt(0)] = value));
 
@@ -20,5 +19,3 @@ function decodeBase64(text: string): string {
   }
   return strFromU8(bytes, true);
 }
-
-if (typeof atob === 'undefined') Object.assign(globalThis, { atob: decodeBase64, Blob: class {} });

@@ -1,9 +1,8 @@
-// The phone has Intl and the VM of hermes-engine-cli does not. This stands in for the part that
-// documents use, in en-GB only.
+// The part of Intl that the localizer uses, in en-GB only. This file runs inside the VM.
 
 const MONTH_NAMES = 'Jan Feb Mar Apr May Jun Jul Aug Sept Oct Nov Dec'.split(' ');
 
-class NumberFormat {
+export class NumberFormat {
   format: (value: number) => string;
 
   constructor(_locale: string, { maximumFractionDigits }: Intl.NumberFormatOptions) {
@@ -12,18 +11,12 @@ class NumberFormat {
   }
 }
 
-class DateTimeFormat {
+export class DateTimeFormat {
   format(date: Date): string {
     return `${date.getDate()} ${MONTH_NAMES[date.getMonth()]} ${date.getFullYear()}`;
   }
 }
 
-function getCanonicalLocales(locales: string | string[]): string[] {
+export function getCanonicalLocales(locales: string | string[]): string[] {
   return [locales].flat();
 }
-
-if (typeof Intl === 'undefined') {
-  Object.assign(globalThis, { Intl: { NumberFormat, DateTimeFormat, getCanonicalLocales } });
-}
-
-export {};
