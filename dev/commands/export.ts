@@ -14,6 +14,7 @@ import type { NewPiece } from '@/services/model/piece';
 import type { Plan } from '@/services/model/plan';
 import type { Project } from '@/services/model/project';
 import { calculatePlan } from '@/services/planning/calculatePlan';
+import { NO_INVENTORY } from '@/services/planning/inventory';
 import { listMaterials } from '@/services/planning/materials';
 import { addPieces } from '@/services/planning/pieceEdits';
 import { createProject, setPlans } from '@/services/planning/projectEdits';
@@ -62,15 +63,19 @@ async function buildPlannedProject(filePaths: string[]): Promise<Project> {
 
 function buildContent(project: Project, format: (typeof FORMATS)[number]): string {
   const { pieces } = project;
+  const { projection } = SETTINGS;
   const fonts = readPrintFonts();
   if (format === 'sheets') {
-    return buildSheetsHtml({ project, pieces, projection: SETTINGS.projection, localizer, fonts });
+    return buildSheetsHtml({
+      project,
+      pieces,
+      projection,
+      localizer,
+      fonts,
+      inventory: NO_INVENTORY,
+    });
   }
-  const selection = selectScope(
-    project,
-    { type: 'project' },
-    { remnants: [], unavailableIds: new Set() },
-  );
+  const selection = selectScope(project, { type: 'project' }, NO_INVENTORY);
   const document = PLAN_DOCUMENTS[format](selection, createExportContext(localizer));
   return document.type === 'pdf' ? document.buildHtml(fonts) : document.buildContent();
 }

@@ -1,3 +1,5 @@
+import { NO_INVENTORY } from '@/services/planning/inventory';
+
 import { buildHole, buildTextMarking, ENGLISH } from '../../../../dev/testing/drawings';
 import { buildPlannedProject, buildProject } from '../../../../dev/testing/projects';
 import { buildSheetsHtml, countSheetPages } from './buildSheetsHtml';
@@ -11,6 +13,7 @@ function buildHtml(project, options = {}) {
     projection: 'EU',
     localizer: ENGLISH,
     fonts: FONTS,
+    inventory: NO_INVENTORY,
     ...options,
   });
 }

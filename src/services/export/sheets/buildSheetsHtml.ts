@@ -130,7 +130,7 @@ function renderPage(
 }
 
 function findMaterialFacts(material: Material, options: SheetsOptions): MaterialFacts {
-  const { project, inventory = { remnants: [], unavailableIds: new Set() } } = options;
+  const { project, inventory } = options;
   const plan = findPlan(project, material);
   const isPlanStale = plan !== null && listStaleReasons(project, plan, inventory).length > 0;
   return { material: resolveMaterial(project, material), plan, isPlanStale };

@@ -13,8 +13,7 @@ export interface SheetsOptions {
   projection: Projection;
   localizer: Localizer;
   fonts: PrintFonts;
-  /** Without it, a plan is never out of date for a remnant that has left the rack. */
-  inventory?: ProjectInventory;
+  inventory: ProjectInventory;
 }
 
 /** What the sheets of one material share. */
