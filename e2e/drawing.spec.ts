@@ -1,9 +1,6 @@
+import { getButton, pressButtons } from './support/actions';
 import { capturePrintedHtml } from './support/files';
 import { expect, test } from './support/test';
-
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 function getDrawing(page) {
   return page.getByRole('img', { name: /^Drawing of B2/ });
@@ -39,7 +36,7 @@ async function moveFingers(page, fingers) {
 
 test.beforeEach(async ({ page }) => {
   await page.goto('/');
-  await getButton(page, 'Open example').click();
+  await pressButtons(page, 'Open example');
   await getButton(page, /B2/).first().click();
   await expect(getDrawing(page)).toBeVisible();
 });
@@ -63,7 +60,7 @@ test('a double tap zooms in, and another zooms out', async ({ page }) => {
 
 test('a drag moves the zoomed drawing, and its sharp layer follows', async ({ page }) => {
   const { width } = await getLabelBox(page);
-  await getButton(page, 'Zoom in').click();
+  await pressButtons(page, 'Zoom in');
   await expect.poll(async () => (await getLabelBox(page)).width).toBeGreaterThan(1.9 * width);
   const { x } = await getLabelBox(page);
   await moveFingers(page, [[-60, 60]]);
@@ -74,14 +71,14 @@ test('a drag moves the zoomed drawing, and its sharp layer follows', async ({ pa
 });
 
 test('full screen fills a landscape display', async ({ page }) => {
-  await getButton(page, 'Full screen').click();
+  await pressButtons(page, 'Full screen');
   await page.setViewportSize({ width: 844, height: 390 });
   await expect.poll(async () => (await getDrawing(page).boundingBox())?.width).toBe(844);
   await expect(getButton(page, 'Exit full screen')).toBeInViewport({ ratio: 1 });
 });
 
 test('Print all sheets prints the pages that it announced', async ({ page }) => {
-  await getButton(page, 'Print all sheets').click();
-  const html = await capturePrintedHtml(page, () => getButton(page, 'Print 6 pages').click());
+  await pressButtons(page, 'Print all sheets');
+  const html = await capturePrintedHtml(page, () => pressButtons(page, 'Print 6 pages'));
   expect(html.match(/class="page"/g)).toHaveLength(6);
 });
