@@ -1,5 +1,6 @@
 import { XMLParser } from 'fast-xml-parser';
 
+import { buildTextMarking } from '../../../dev/testing/drawings';
 import { exportPlan } from '../../../dev/testing/exportContent';
 import { importContent } from '../../../dev/testing/importContent';
 import { buildExampleProject, buildPlannedProject } from '../../../dev/testing/projects';
@@ -24,6 +25,23 @@ test.each(['<a b="c">&\'', '&amp;', 'true', '007', 'Travessão'])(
     expect((await importContent(xml)).pieces[0].mark).toBe(mark);
   },
 );
+
+test('markup in the text of a marking imports back', async () => {
+  const machining = [buildTextMarking('FRONT', 50, 50, '"/><a>&amp;')];
+  const xml = exportPlan(await buildPlannedProject([[1000, 1, { machining }]]), 'xml');
+  expect((await importContent(xml)).pieces[0].machining).toEqual(machining);
+});
+
+test('markup in the mark of a cut is escaped once', async () => {
+  const mark = '"/><a>&amp;';
+  const { plans } = exportRoot(await buildPlannedProject([[1000, 1, { mark }]]));
+  expect(plans.plan.program.cut.mark).toBe(mark);
+});
+
+test('a tab and a line break are references, which other parsers keep', async () => {
+  const project = await buildPlannedProject([[1000, 1, { mark: 'A\tB\nC' }]]);
+  expect(exportPlan(project, 'xml')).toContain('<piece mark="A&#9;B&#10;C"');
+});
 
 test('a character that XML forbids becomes a space', async () => {
   const project = await buildPlannedProject([[1000, 1, { mark: 'A\u0001B' }]]);

@@ -1,5 +1,3 @@
-import { XMLBuilder } from 'fast-xml-parser';
-
 import type { BarGroup, Program } from '@/services/model/plan';
 import type { Project } from '@/services/model/project';
 import { getRepeatCount } from '@/services/planning/bars';
@@ -17,19 +15,10 @@ import {
   listSelectedUnplannedPieces,
   type SelectedPlan,
 } from './selection';
+import { serializeXml } from './serializeXml';
 import { buildAttributes } from './xmlAttributes';
 
 const FORMAT_VERSION = 1;
-
-/** XML 1.0 has no way to write these, not even as character references. */
-const ILLEGAL_CHARACTER_PATTERN = /[\u0000-\u0008\u000B\u000C\u000E-\u001F\uFFFE\uFFFF]/g;
-
-const BUILDER_OPTIONS = {
-  format: true,
-  ignoreAttributes: false,
-  suppressBooleanAttributes: false,
-  suppressEmptyNode: true,
-};
 
 function buildCutElement(cutRun: CutRunLayout): BuilderElement {
   const { firstOrder, count, mark, lengthMm, startMm, pitchMm, angles, rejection } = cutRun;
@@ -95,7 +84,7 @@ function buildUnplannedElement({ piece, quantity, reason }: UnplannedPiece): Bui
 /** The same in every language and unit system; docs/export-formats.md describes it. */
 export function buildPlanXml(selection: ExportSelection, timestamp: string): string {
   const { project, scope, plans } = selection;
-  const xml = new XMLBuilder(BUILDER_OPTIONS).build({
+  return serializeXml({
     '?xml': buildAttributes({ version: '1.0', encoding: 'UTF-8' }),
     kerfbar: {
       ...buildAttributes({ version: FORMAT_VERSION }),
@@ -108,5 +97,4 @@ export function buildPlanXml(selection: ExportSelection, timestamp: string): str
       },
     },
   });
-  return xml.replace(ILLEGAL_CHARACTER_PATTERN, ' ');
 }
