@@ -6,6 +6,7 @@ import type { StockUsage } from '@/services/planning/totals';
 import type { Valuation, ValuationSum } from '@/services/planning/valuation';
 
 import type { Figure } from './print/blocks';
+import { preventLineBreaks } from './print/wrapText';
 
 /** `3` or `3–5`. */
 export function formatRange(first: number, last: number): string {
@@ -14,7 +15,7 @@ export function formatRange(first: number, last: number): string {
 
 /** `14 × 12000 mm`, which never breaks across lines. */
 export function formatBars(barCount: number, lengthMm: number, localizer: Localizer): string {
-  return `${barCount} × ${localizer.formatLengthWithUnit(lengthMm)}`.replace(/ /g, '\u00A0');
+  return preventLineBreaks(`${barCount} × ${localizer.formatLengthWithUnit(lengthMm)}`);
 }
 
 /** `45° web`. */

@@ -22,11 +22,9 @@ function renderValue(value: HtmlValue): string {
 
 /** A template tag that escapes every interpolated value that is not `Markup`. */
 export function html(literals: TemplateStringsArray, ...values: HtmlValue[]): Markup {
-  const parts = literals.map((literal, index) => literal + renderValue(values[index]));
-  return trustMarkup(parts.join(''));
-}
-
-/** For an element with `white-space: pre`. */
-export function joinLines(lines: HtmlValue[]): Markup {
-  return trustMarkup(lines.map(renderValue).join('\n'));
+  let source = literals[0];
+  for (let index = 0; index < values.length; index++) {
+    source += renderValue(values[index]) + literals[index + 1];
+  }
+  return trustMarkup(source);
 }

@@ -1,9 +1,10 @@
 import { sumBy } from '@/utils/collections';
+import { escapeMarkup } from '@/utils/markup';
 
-import { html, joinLines, type Markup } from './html';
+import { type Markup, trustMarkup } from './html';
 import { CELL_PADDING, CONTENT_WIDTH, TEXT_SIZES, type TextSizeName } from './metrics';
 import { type Block, createBlock, type Section } from './paginate';
-import { wrapText } from './wrapText';
+import { type TextBox, wrapText } from './wrapText';
 
 /** Holds a mark of over 100 characters in the narrowest column, and keeps any row on a page. */
 const MAX_CELL_LINE_COUNT = 16;
@@ -26,32 +27,33 @@ export interface RowStyle {
 /** Text wraps within its column. Markup comes as lines, each of which has to fit. */
 export type Cell = string | Markup[];
 
-export const BODY_ROW: RowStyle = { textSize: 'body', spacing: 8, className: 'ruled' };
+const BODY_ROW: RowStyle = { textSize: 'body', spacing: 8, className: 'ruled' };
 export const TOTAL_ROW: RowStyle = { textSize: 'body', spacing: 12, className: 'total' };
 const HEADER_ROW: RowStyle = { textSize: 'caption', spacing: 6, className: 'table-header' };
 
+/** Returns the escaped lines of `cell`. */
+function listCellLines(cell: Cell, box: TextBox): string[] {
+  if (typeof cell !== 'string') return cell.map(({ source }) => source);
+  return cell === '' ? [] : wrapText(cell, box).map(escapeMarkup);
+}
+
 export function renderRow(columns: Column[], cells: Cell[], style = BODY_ROW): Block {
-  const {
-    textSize,
-    spacing,
-    className: rowClassName = '',
-    maxLineCount = MAX_CELL_LINE_COUNT,
-  } = style;
+  const { textSize, spacing, maxLineCount = MAX_CELL_LINE_COUNT } = style;
   const { fontSize, lineHeight } = TEXT_SIZES[textSize];
   const freeWidth = CONTENT_WIDTH - sumBy(columns, ({ width }) => width ?? 0);
   let lineCount = 1;
 
-  const content = columns.map(({ width = freeWidth, className }, index) => {
-    const cell = cells[index] ?? '';
+  // Cells are most of a document, and the `html` tag would scan each class name for markup.
+  const spans = columns.map(({ width = freeWidth, className = '' }, index) => {
     const box = { width: width - 2 * CELL_PADDING, fontSize, maxLineCount };
-    const lines = typeof cell === 'string' ? wrapText(cell, box) : cell;
+    const lines = listCellLines(cells[index] ?? '', box);
     lineCount = Math.max(lineCount, lines.length);
-    return html`<span class="${className}" style="width:${width}px">${joinLines(lines)}</span>`;
+    return `<span class="${className}" style="width:${width}px">${lines.join('\n')}</span>`;
   });
   return createBlock(
-    `row ${textSize} ${rowClassName}`,
+    `row ${textSize} ${style.className ?? ''}`,
     lineCount * lineHeight + spacing,
-    html`<p>${content}</p>`,
+    trustMarkup(`<p>${spans.join('')}</p>`),
   );
 }
 

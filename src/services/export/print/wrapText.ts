@@ -2,6 +2,7 @@
 import { measureText } from '@/services/drawing/shapes/text';
 
 const ELLIPSIS = '…';
+const LINE_BREAK_PATTERN = /[\r\n]+/;
 
 export interface TextBox {
   width: number;
@@ -44,12 +45,18 @@ function wrapParagraph(paragraph: string, { width, fontSize, maxLineCount }: Tex
 /** Returns lines that fit `box`. Text past its last line becomes `…`. */
 export function wrapText(text: string, box: TextBox): string[] {
   const { width, fontSize, maxLineCount } = box;
-  const lines = text.split(/[\r\n]+/).flatMap((paragraph) => wrapParagraph(paragraph, box));
+  const lines = LINE_BREAK_PATTERN.test(text)
+    ? text.split(LINE_BREAK_PATTERN).flatMap((paragraph) => wrapParagraph(paragraph, box))
+    : wrapParagraph(text, box);
   if (lines.length <= maxLineCount) return lines;
 
   const lastLineWidth = width - measureText(ELLIPSIS, fontSize);
   const lastLine = takeFittingText(lines[maxLineCount - 1], lastLineWidth, fontSize);
   return [...lines.slice(0, maxLineCount - 1), lastLine + ELLIPSIS];
+}
+
+export function preventLineBreaks(text: string): string {
+  return text.replace(/ /g, '\u00A0');
 }
 
 /** Returns the largest font size, up to `maxFontSize`, at which `text` fits on one line. */

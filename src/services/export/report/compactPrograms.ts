@@ -7,7 +7,7 @@ import type { Block } from '../print/paginate';
 import { type Column, renderRow, renderTableHeader, type RowStyle } from '../print/table';
 import { formatRange } from '../wording';
 import { listCutCells, listCutColumns } from './cutCells';
-import { describeDisposal, describeStock } from './programWording';
+import { createProgramWording } from './programWording';
 import { renderProgress } from './renderProgress';
 import type { ProgramRenderer } from './types';
 
@@ -15,24 +15,27 @@ const TITLE_COLUMNS: Column[] = [{ className: 'strong' }, { width: 250, classNam
 const TITLE_ROW: RowStyle = { textSize: 'small', spacing: 3, className: 'program-band' };
 const CUT_ROW: RowStyle = { textSize: 'small', spacing: 1 };
 
-function renderTitle(title: string, program: Program, localizer: Localizer): Block {
-  const { t, formatLengthWithUnit } = localizer;
-  const { offcutMm } = getProgramLayout(program);
-  const stock = describeStock(program, localizer);
-  const offcut = joinDetails(
-    `${t('common.offcut')} ${formatLengthWithUnit(offcutMm)}`,
-    offcutMm > 0 && describeDisposal(program, localizer),
-  );
-  return renderRow(TITLE_COLUMNS, [joinDetails(title, stock), offcut], TITLE_ROW);
-}
-
 /** All programs share one table, in which a band starts each program. */
 export function createCompactRenderer(localizer: Localizer): ProgramRenderer {
-  const { t } = localizer;
+  const { t, formatLengthWithUnit } = localizer;
+  const { offcutLabel, describeStock, describeDisposal } = createProgramWording(localizer);
   const columns: Column[] = [
     { title: t('report.cut'), width: 58, className: 'secondary' },
     ...listCutColumns(localizer, TEXT_SIZES.small.fontSize),
   ];
+
+  function renderTitle(title: string, program: Program): Block {
+    const { offcutMm } = getProgramLayout(program);
+    const offcut = joinDetails(
+      `${offcutLabel} ${formatLengthWithUnit(offcutMm)}`,
+      offcutMm > 0 && describeDisposal(program),
+    );
+    return renderRow(
+      TITLE_COLUMNS,
+      [joinDetails(title, describeStock(program)), offcut],
+      TITLE_ROW,
+    );
+  }
 
   return {
     header: [renderTableHeader(columns)],
@@ -43,14 +46,8 @@ export function createCompactRenderer(localizer: Localizer): ProgramRenderer {
         return renderRow(columns, [order, ...listCutCells(program, cutRun, localizer)], CUT_ROW);
       });
       return {
-        blocks: [
-          renderTitle(title, program, localizer),
-          ...renderProgress(program, localizer),
-          ...rows,
-        ],
-        renderContinuation: () => [
-          renderTitle(t('report.continued', { title }), program, localizer),
-        ],
+        blocks: [renderTitle(title, program), ...renderProgress(program, localizer), ...rows],
+        renderContinuation: () => [renderTitle(t('report.continued', { title }), program)],
       };
     },
   };

@@ -12,7 +12,7 @@ import { type Column, renderRow, renderTableHeader, type RowStyle } from '../pri
 import { fitFontSize } from '../print/wrapText';
 import { formatRange } from '../wording';
 import { listCutCells, listCutColumns } from './cutCells';
-import { describeDisposal, describeStock } from './programWording';
+import { createProgramWording } from './programWording';
 import { renderProgress } from './renderProgress';
 import type { ProgramRenderer } from './types';
 
@@ -30,28 +30,14 @@ function renderOrderBadge({ firstOrder, lastOrder, colorIndex }: CutRunLayout): 
   return html`<b class="order" style="${style}">${text}</b>`;
 }
 
-function renderTitle(title: string, program: Program, localizer: Localizer): Block[] {
-  const stock = describeStock(program, localizer);
+function renderTitle(title: string, stock: string): Block[] {
   return [createGap(10), renderRow(TITLE_COLUMNS, [title, stock], TITLE_ROW)];
-}
-
-function renderCutRows(program: Program, columns: Column[], localizer: Localizer): Block[] {
-  const { cutRuns, offcutMm } = getProgramLayout(program);
-  const rows = cutRuns.map((cutRun) => {
-    const cells = [[renderOrderBadge(cutRun)], ...listCutCells(program, cutRun, localizer)];
-    return renderRow(columns, cells, CUT_ROW);
-  });
-  const offcut = joinDetails(
-    localizer.t('common.offcut'),
-    offcutMm > 0 && describeDisposal(program, localizer),
-  );
-  const offcutCells = ['', localizer.formatLength(offcutMm), '', offcut];
-  return [...rows, renderRow(columns, offcutCells, OFFCUT_ROW)];
 }
 
 /** Each program has a title, its bar drawn to the plan's scale, and a table of its cuts. */
 export function createDrawnRenderer(localizer: Localizer, plan: Plan): ProgramRenderer {
   const { t } = localizer;
+  const { offcutLabel, describeStock, describeDisposal } = createProgramWording(localizer);
   const scaleLengthMm = getLongestBarLength(plan.programs);
   const columns: Column[] = [
     { title: t('report.cut'), width: ORDER_TEXT_WIDTH + 4 * CELL_PADDING },
@@ -59,21 +45,33 @@ export function createDrawnRenderer(localizer: Localizer, plan: Plan): ProgramRe
   ];
   const tableHeader = renderTableHeader(columns);
 
+  function renderCutRows(program: Program): Block[] {
+    const { cutRuns, offcutMm } = getProgramLayout(program);
+    const rows = cutRuns.map((cutRun) => {
+      const cells = [[renderOrderBadge(cutRun)], ...listCutCells(program, cutRun, localizer)];
+      return renderRow(columns, cells, CUT_ROW);
+    });
+    const offcut = joinDetails(offcutLabel, offcutMm > 0 && describeDisposal(program));
+    const offcutCells = ['', localizer.formatLength(offcutMm), '', offcut];
+    return [...rows, renderRow(columns, offcutCells, OFFCUT_ROW)];
+  }
+
   return {
     header: [],
     renderProgram(program, number) {
       const title = t('common.programNumber', { number });
+      const stock = describeStock(program);
       const svg = trustMarkup(renderBarSvg(program, { ...BAR_SIZE, scaleLengthMm }));
       return {
         blocks: [
-          ...renderTitle(title, program, localizer),
+          ...renderTitle(title, stock),
           createBlock('bar', BAR_SIZE.height + 4, svg),
           ...renderProgress(program, localizer),
           tableHeader,
-          ...renderCutRows(program, columns, localizer),
+          ...renderCutRows(program),
         ],
         renderContinuation: () => [
-          ...renderTitle(t('report.continued', { title }), program, localizer),
+          ...renderTitle(t('report.continued', { title }), stock),
           tableHeader,
         ],
       };

@@ -12,6 +12,7 @@ import { sumBy } from '@/utils/collections';
 
 import { renderFact, renderFigures } from '../print/blocks';
 import type { Block } from '../print/paginate';
+import { preventLineBreaks } from '../print/wrapText';
 import { getSelectedProof, type SelectedPlan } from '../selection';
 import { formatStockUsages, formatValuation } from '../wording';
 
@@ -22,7 +23,7 @@ type NamedLength = [name: string, lengthMm: number];
 /** `Saw kerf 3 mm · Trim 10 mm`, which breaks across lines only between two lengths. */
 function describeLengths(lengths: NamedLength[], { formatLengthWithUnit }: Localizer): string {
   const phrases = lengths.map(([name, lengthMm]) => `${name} ${formatLengthWithUnit(lengthMm)}`);
-  return joinDetails(...phrases.map((phrase) => phrase.replace(/ /g, '\u00A0')));
+  return joinDetails(...phrases.map(preventLineBreaks));
 }
 
 function describeSaw(saw: SawSettings, localizer: Localizer): string {
