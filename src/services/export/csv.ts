@@ -13,8 +13,8 @@ const BYTE_ORDER_MARK = '\uFEFF';
 /** What Excel would run as a formula. A negative number, such as an angle, is none. */
 const FORMULA_PATTERN = /^(?!-\d+([.,]\d+)?$)[=+\-@\t\r]/;
 
-/** What Excel would turn into a date or another number: `1-2`, `3/4`, `007` and `1E5`. */
-const CONVERTIBLE_PATTERN = /^(\d{1,2}[-/]\d{1,4}|0\d+|\d+E\d+)$/i;
+/** What Excel would turn into a date or another number: `1-2`, `1.10`, `007`, `1E5`, 12 digits. */
+const CONVERTIBLE_PATTERN = /^(\d+([-/.,:]\d+)+|0\d+|\d+E[+-]?\d+|\d{12,})$/i;
 
 export type CsvColumn<Row> = [title: string, getCell: (row: Row) => string | number];
 
