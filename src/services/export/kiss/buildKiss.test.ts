@@ -48,8 +48,11 @@ test.each(['W18X40', 'PL3/8"X8"', '60X200', 'TUBE40X3', 'HS20X4', 'MB200', 'MI5'
   },
 );
 
-test('a missing mark and a long grade read back', async () => {
-  const fields = { mark: '', grade: 'S355J2W+N' };
+test('a round bar has the type D, which other programs know', () => {
+  expect(exportPlan(buildProject([[1000, 1, { profile: 'Ø20' }]]), 'kiss')).toContain(',1,D,20,');
+});
+
+test.each([{ mark: '' }, { grade: 'S355J2W+N' }])('%j reads back', async (fields) => {
   expect(await importExport(buildProject([[1000, 1, fields]]))).toMatchObject([fields]);
 });
 

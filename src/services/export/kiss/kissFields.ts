@@ -41,9 +41,10 @@ export function toKissText(text: string, maxLength: number): string {
     .trimEnd();
 }
 
-/** A comma between digits is a decimal mark, as in `CHS48,3X3,2`. */
+/** A comma between digits is a decimal mark, as in `CHS48,3X3,2`, and `Ø` is a diameter. */
 function toKissDesignation(designation: string): string {
-  return toKissText(designation.replace(/(\d),(?=\d)/g, '$1.'), MAX_DESIGNATION_LENGTH);
+  const respelled = designation.replace(/(\d),(?=\d)/g, '$1.').replace(/Ø(?=\d)/g, 'D');
+  return toKissText(respelled, MAX_DESIGNATION_LENGTH);
 }
 
 function splitProfile(profile: string): TypedSize {
