@@ -13,9 +13,10 @@ export function useSheetsDocument(pieces: Piece[], subject: string): PdfDocument
   const inventory = useProjectInventory();
   const localizer = useLocalizer();
   const { projection } = useSettings();
+  const projectName = localizer.formatProjectName(project.name);
   return {
     type: 'pdf',
-    fileName: buildFileName([project.name, localizer.t('drawing.sheet.title'), subject], 'pdf'),
+    fileName: buildFileName([projectName, localizer.t('drawing.sheet.title'), subject], 'pdf'),
     orientation: 'landscape',
     buildHtml: (fonts) =>
       buildSheetsHtml({ project, pieces, projection, localizer, fonts, inventory }),

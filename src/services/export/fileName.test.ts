@@ -20,6 +20,11 @@ test('a long project name leaves room for the rest', () => {
   );
 });
 
+test('a long project name and a long profile leave room for the range and the document', () => {
+  const fileName = buildFileName(['A'.repeat(60), 'B'.repeat(60), '2-4', 'Cutting plan'], 'pdf');
+  expect(fileName).toMatch(/^A+ - B+ - 2-4 - Cutting plan\.pdf$/);
+});
+
 test('a name fits 255 bytes', () => {
   const fileName = buildFileName(Array(4).fill('鋼'.repeat(300)), 'kerfbar');
   expect(Buffer.byteLength(fileName)).toBeLessThanOrEqual(255);

@@ -14,12 +14,22 @@ function shortenText(text: string, maxLength: number): string {
     .replace(/[. \uD800-\uDBFF]+$/, '');
 }
 
-/** Joins the non-empty `parts`, as in `Mezzanine - Cutting plan - IPE200 S275.pdf`. */
-export function buildFileName(parts: readonly string[], extension: string): string {
-  const stem = parts
-    .map((part) => part.replace(UNSAFE_CHARACTER_PATTERN, ' ').replace(/[\s·]+/g, ' '))
-    .map((part) => shortenText(part, MAX_PART_LENGTH))
+function joinParts(parts: string[], maxPartLength: number): string {
+  return parts
+    .map((part) => shortenText(part, maxPartLength))
     .filter(Boolean)
     .join(' - ');
-  return `${shortenText(stem, MAX_STEM_LENGTH) || 'Kerfbar'}.${extension}`;
+}
+
+/**
+ * Joins the non-empty `parts`, as in `Mezzanine - IPE200 S275 - Cutting plan.pdf`. Only the longest
+ * are shortened, so the documents of one project keep different names.
+ */
+export function buildFileName(parts: readonly string[], extension: string): string {
+  const safeParts = parts.map((part) =>
+    part.replace(UNSAFE_CHARACTER_PATTERN, ' ').replace(/[\s·]+/g, ' '),
+  );
+  let maxPartLength = MAX_PART_LENGTH;
+  while (joinParts(safeParts, maxPartLength).length > MAX_STEM_LENGTH) maxPartLength -= 1;
+  return `${joinParts(safeParts, maxPartLength) || 'Kerfbar'}.${extension}`;
 }
