@@ -24,13 +24,18 @@ function listLineColumns(list: PurchaseList, { t }: Localizer): Column[] {
   ];
 }
 
-function renderSummary(list: PurchaseList, currency: string, localizer: Localizer): Block[] {
+/** The caveats are part of the heading, so that every page of the table repeats them. */
+function renderLineHeading(list: PurchaseList, localizer: Localizer): Block[] {
   const caveats = describeCaveats(list, localizer);
-  const barFigure = { label: localizer.t('report.bars'), value: String(list.barCount) };
   return [
-    ...renderFigures([barFigure, ...listSumFigures(list, currency, localizer)]),
+    ...renderHeading(localizer.t('purchaseList.toBuy')),
     ...(caveats ? renderWarning(caveats) : []),
   ];
+}
+
+function renderSummary(list: PurchaseList, currency: string, localizer: Localizer): Block[] {
+  const barFigure = { label: localizer.t('report.bars'), value: String(list.barCount) };
+  return renderFigures([barFigure, ...listSumFigures(list, currency, localizer)]);
 }
 
 function createLineSection(list: PurchaseList, currency: string, localizer: Localizer): Section {
@@ -52,7 +57,7 @@ function createLineSection(list: PurchaseList, currency: string, localizer: Loca
   const { weight, cost } = formatValuation(list, currency, localizer);
   const totalCells = [t('purchaseList.total'), '', '', String(list.barCount), weight, cost];
   return createTableSection({
-    heading: renderHeading(t('purchaseList.toBuy')),
+    heading: renderLineHeading(list, localizer),
     summary: renderSummary(list, currency, localizer),
     columns,
     rows: [...rows, renderRow(columns, totalCells, TOTAL_ROW)],

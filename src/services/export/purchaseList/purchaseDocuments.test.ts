@@ -46,6 +46,17 @@ test('the PDF has a row for each stock length, and a total', async () => {
   );
 });
 
+test('the page that has the total of a long PDF says that plans are out of date', async () => {
+  const rows = Array.from({ length: 50 }, (_, index) => [
+    1000,
+    1,
+    { profile: `FL${20 + index}X5` },
+  ]);
+  const project = changeKerf(await buildPlannedProject(rows));
+  const [, secondPage] = listPageTexts(exportPurchaseList(project, 'pdf'));
+  expect(secondPage).toMatch(/50 plans are out of date.*Total 50/);
+});
+
 describe.each(['pdf', 'csv', 'text'])('the %s order list', (format) => {
   test('can leave out every price', async () => {
     const project = updateMaterialSettings(await buildPricedProject(), IPE200, { pricePerKg: 2 });
