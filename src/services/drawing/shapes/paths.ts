@@ -53,6 +53,10 @@ export function getExtremePoints(subpath: Subpath): Point[] {
   ];
 }
 
+export function getSubpathBounds(subpath: Subpath): Bounds {
+  return getBounds(getExtremePoints(subpath));
+}
+
 export function growBounds({ minX, minY, maxX, maxY }: Bounds, margin: number): Bounds {
   return { minX: minX - margin, minY: minY - margin, maxX: maxX + margin, maxY: maxY + margin };
 }

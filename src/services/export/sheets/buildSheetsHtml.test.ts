@@ -88,6 +88,16 @@ test('the hole table lists every x along each y', () => {
   );
 });
 
+test('holes that fit one column are not split', () => {
+  expect(readText(buildHtml(buildDrilledProject(9))).match(/9 holes/g)).toHaveLength(1);
+});
+
+test('holes that go on in the next column do not read as more holes', () => {
+  expect(readText(buildHtml(buildDrilledProject(20)))).toMatch(
+    /20 holes Ø18 Web.*20 holes Ø18, continued Web/,
+  );
+});
+
 test('a table that runs over several pages loses no hole', () => {
   const project = buildDrilledProject(300);
   const words = new Set(readText(buildHtml(project)).split(' '));

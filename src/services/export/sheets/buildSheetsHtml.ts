@@ -11,7 +11,12 @@ import { sumBy } from '@/utils/collections';
 
 import { html, type Markup, trustMarkup } from '../print/html';
 import { renderDocument } from '../print/renderDocument';
-import { paginateMachiningTable, type TableColumn, type TableLine } from './machiningTable';
+import {
+  countTableLines,
+  paginateMachiningTable,
+  renderMachiningTable,
+  type TableColumn,
+} from './machiningTable';
 import {
   DRAWING_PADDING,
   FRAME_HEIGHT,
@@ -25,6 +30,9 @@ import type { MaterialFacts, SheetsOptions } from './types';
 
 /** Keeps printed dimensions at 5.5 pt or more. */
 const MAX_ENLARGEMENT = 1.5;
+
+/** For the datum note, the out-of-date warning, and the warning that only the layout can raise. */
+const RESERVED_NOTE_LINE_COUNT = 3;
 
 /** The first page of a piece has its drawing. Later ones have the rest of its table. */
 interface SheetPage {
@@ -52,44 +60,16 @@ export function countSheetPages(pieces: readonly Piece[], localizer: Localizer):
   );
 }
 
-function renderLine({ description, location, y, x }: TableLine): Markup {
-  return html`<div class="line">
-    <span class="description">${description}</span>
-    <span class="location">${location}</span>
-    <span class="y">${y}</span>
-    <span>${x}</span>
-  </div>`;
-}
-
-function renderColumn(blocks: TableColumn, { t }: Localizer): Markup {
-  const heading = {
-    description: t('drawing.machining'),
-    location: t('drawing.sheet.face'),
-    y: 'Y',
-    x: 'X',
-  };
-  return html`<div>
-    <div class="heading">${renderLine(heading)}</div>
-    ${blocks.map((lines) => html`<div class="block">${lines.map(renderLine)}</div>`)}
-  </div>`;
-}
-
 /** Fills what the notes, the table and the title block leave of the page. */
 function renderDrawing(
   geometry: PieceGeometry,
   columns: TableColumn[],
   { projection, localizer }: SheetsOptions,
 ): { markup: Markup; warnings: PieceDrawing['warnings'] } {
-  const tableLineCount = Math.max(0, ...columns.map((blocks) => 1 + blocks.flat().length));
-  // The datum note, and room for the warning that only the layout can raise.
-  const noteLineCount = 2 + geometry.warnings.length;
+  const lineCount = countTableLines(columns) + RESERVED_NOTE_LINE_COUNT + geometry.warnings.length;
   const size = {
     width: FRAME_WIDTH - 2 * DRAWING_PADDING,
-    height:
-      FRAME_HEIGHT -
-      DRAWING_PADDING -
-      TITLE_BLOCK_HEIGHT -
-      (tableLineCount + noteLineCount) * LINE_HEIGHT,
+    height: FRAME_HEIGHT - DRAWING_PADDING - TITLE_BLOCK_HEIGHT - lineCount * LINE_HEIGHT,
   };
   const drawing = drawPiece(geometry, {
     ...size,
@@ -110,19 +90,19 @@ function renderPage(
   const { piece, geometry, columns, isContinued } = page;
   const { t, unitSystem } = options.localizer;
   const drawing = geometry && renderDrawing(geometry, columns, options);
-  const table = html`<div class="table">
-    ${columns.map((column) => renderColumn(column, options.localizer))}
-  </div>`;
-  const warnings = drawing?.warnings.map((warning) => t(`drawing.warnings.${warning}`));
+  const table = renderMachiningTable(columns, options.localizer);
+  const warnings = [
+    ...(drawing?.warnings ?? []).map((warning) => t(`drawing.warnings.${warning}`)),
+    ...(facts.isOutOfDate ? [t('drawing.sheet.outOfDate')] : []),
+  ];
   return html`<div class="frame">
     <div class="content">${drawing?.markup ?? table}</div>
     <div class="notes">
-      ${warnings?.map((warning) => html`<p><b>${warning}</b></p>`)}
+      ${warnings.map((warning) => html`<p class="warning">${warning}</p>`)}
       <p>
         ${unitSystem === 'MILLIMETRES' && t('drawing.sheet.metricUnit')} ${t('drawing.sheet.datum')}
         ${geometry?.groups.length === 0 && html`<b>${t('drawing.noMachining')}.</b>`}
         ${isContinued && html`<b>${t('drawing.sheet.continued')}</b>`}
-        ${facts.isPlanStale && html`<b>${t('drawing.sheet.outOfDate')}</b>`}
       </p>
     </div>
     ${drawing && columns.length > 0 && table} ${renderTitleBlock(piece, facts, pageLabel, options)}
@@ -132,8 +112,8 @@ function renderPage(
 function findMaterialFacts(material: Material, options: SheetsOptions): MaterialFacts {
   const { project, inventory } = options;
   const plan = findPlan(project, material);
-  const isPlanStale = plan !== null && listStaleReasons(project, plan, inventory).length > 0;
-  return { material: resolveMaterial(project, material), plan, isPlanStale };
+  const isOutOfDate = plan !== null && listStaleReasons(project, plan, inventory).length > 0;
+  return { material: resolveMaterial(project, material), plan, isOutOfDate };
 }
 
 /** Builds the print HTML of one A4 landscape sheet for each of `pieces`. */

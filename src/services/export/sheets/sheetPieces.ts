@@ -5,6 +5,8 @@ import { findPlan, getMaterialPieces } from '@/services/planning/materials';
 import { listProgramsInRange, type ProgramRange } from '@/services/planning/programSearch';
 import { memoizeByIdentity } from '@/utils/memoize';
 
+import { formatRange } from '../wording';
+
 /** The pieces that are browsed and printed together. */
 export interface SheetSet {
   /** In the order of the piece list. */
@@ -35,12 +37,10 @@ export function listProgramNumbers(plan: Plan, pieceId: string): number[] {
 export function formatNumberRanges(numbers: readonly number[]): string {
   const firsts = numbers.filter((number, index) => numbers[index - 1] !== number - 1);
   const lasts = numbers.filter((number, index) => numbers[index + 1] !== number + 1);
-  return firsts
-    .map((first, index) => (first === lasts[index] ? first : `${first}–${lasts[index]}`))
-    .join(', ');
+  return firsts.map((first, index) => formatRange(first, lasts[index])).join(', ');
 }
 
-/** Selects the pieces of the programs in `range`, or of the material when `piece` is not among them. */
+/** Selects the pieces of the programs in `range`, or of the material when those lack `piece`. */
 export function selectSheetSet(project: Project, piece: Piece, range: ProgramRange): SheetSet {
   const materialSet = { pieces: getMaterialPieces(project, piece), programNumbers: [] };
   const plan = findPlan(project, piece);

@@ -1,11 +1,11 @@
 import { drawProjectionSymbol } from '@/services/drawing/piece/drawProjectionSymbol';
 import { renderSvg } from '@/services/drawing/shapes/renderSvg';
-import { measureText } from '@/services/drawing/shapes/text';
 import { joinDetails } from '@/services/i18n/localizer';
 import type { Piece } from '@/services/model/piece';
 import { valueLength } from '@/services/planning/valuation';
 
 import { html, type Markup, trustMarkup } from '../print/html';
+import { fitFontSize } from '../print/wrapText';
 import { formatNumberRanges, listProgramNumbers } from './sheetPieces';
 import { FRAME_WIDTH, TITLE_BLOCK_COLUMN_COUNT } from './sheetStyles';
 import type { MaterialFacts, SheetsOptions } from './types';
@@ -26,7 +26,7 @@ interface Field {
 function renderField({ label, value, columnCount, isLarge, symbol }: Field): Markup {
   const { fontSize, minFontSize, maxLineCount, rowCount } = isLarge ? LARGE_FIELD : SMALL_FIELD;
   const width = (FRAME_WIDTH * columnCount) / TITLE_BLOCK_COLUMN_COUNT - FIELD_PADDING;
-  const fittingSize = Math.floor(Math.min(fontSize, width / measureText(value, 1)));
+  const fittingSize = fitFontSize(value, width, fontSize);
   const style = `font-size: ${Math.max(minFontSize, fittingSize)}px; -webkit-line-clamp: ${maxLineCount}`;
   return html`<div class="field" style="grid-area: span ${rowCount} / span ${columnCount}">
     ${symbol}

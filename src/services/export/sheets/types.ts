@@ -20,5 +20,5 @@ export interface SheetsOptions {
 export interface MaterialFacts {
   material: ResolvedMaterial;
   plan: Plan | null;
-  isPlanStale: boolean;
+  isOutOfDate: boolean;
 }

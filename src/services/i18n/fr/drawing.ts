@@ -111,7 +111,8 @@ export const drawing: Catalogue['drawing'] = {
     page: 'Page',
     face: 'Face',
     metricUnit: 'Cotes en mm.',
-    datum: 'X et Y partent des lignes marquées 0.',
+    datum:
+      'X et Y partent des lignes marquées 0. Les trous, ronds ou oblongs, sont cotés au centre.',
     continued: 'Suite des positions à la page suivante.',
   },
 };

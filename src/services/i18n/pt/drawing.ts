@@ -111,7 +111,8 @@ export const drawing: Catalogue['drawing'] = {
     page: 'Página',
     face: 'Face',
     metricUnit: 'Cotas em mm.',
-    datum: 'X e Y medem-se a partir das linhas marcadas com 0.',
+    datum:
+      'X e Y medem-se a partir das linhas marcadas com 0 até ao centro dos furos, redondos ou ovalizados.',
     continued: 'As posições continuam na página seguinte.',
   },
 };
