@@ -9,9 +9,10 @@ import { runHermesScript } from './hermesVm';
 const OUTCOME_PREFIX = 'runOnHermes outcome: ';
 
 async function bundleModule(entryPath: string): Promise<string> {
+  const entrySpecifier = JSON.stringify(path.resolve(entryPath));
   const { outputFiles } = await build({
     stdin: {
-      contents: `import './polyfills'; export { run } from ${JSON.stringify(path.resolve(entryPath))};`,
+      contents: `import './polyfills'; export { run } from ${entrySpecifier};`,
       resolveDir: __dirname,
     },
     alias: { '@': path.resolve(__dirname, '../../src') },

@@ -63,8 +63,8 @@ function serializeValue(
     if (existingName) return existingName;
     const closure = serializeValue(value.__closure, valuePath, definitions);
     const name = `worklet${definitions.size}`;
-    const source = `var ${name} = unpackWorklet(${JSON.stringify(value.__initData.code)}, ${closure});`;
-    definitions.set(value, { name, source });
+    const code = JSON.stringify(value.__initData.code);
+    definitions.set(value, { name, source: `var ${name} = unpackWorklet(${code}, ${closure});` });
     return name;
   }
   if (value === undefined) throw new Error(`${valuePath} is captured before its declaration`);

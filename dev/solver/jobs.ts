@@ -1,4 +1,4 @@
-// The JSON-lines format of the solve and bench commands, and its translation to and from the solver.
+// The JSON-lines format of the solve and bench commands, and its translation for the solver.
 
 import { readFileSync } from 'node:fs';
 

@@ -11,7 +11,7 @@ export function buildStockItem(
   return { capacity, cost, availableCount };
 }
 
-/** Each row is a size followed by the demand of each of its marks. A number is one unlimited stock. */
+/** A row is a size, then the demand of each mark. A number as `stock` is an unlimited capacity. */
 export function buildProblem(stock: number | StockItem[], rows: number[][]): Problem {
   return {
     items: rows.map(([size, ...markDemands]) => ({ size, markDemands })),

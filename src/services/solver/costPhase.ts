@@ -18,6 +18,7 @@ export interface BoundedColumns {
   lowerBound: number;
 }
 
+/** Enough to prove nearly every job of up to 30 sizes, and well under a second on Hermes. */
 const BRIEF_SEARCH_POLL_COUNT = 100;
 
 function selectBestHeuristic(

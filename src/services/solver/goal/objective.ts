@@ -43,8 +43,8 @@ export function computePenalty({ instance, objective }: GoalSearch, columns: Col
 }
 
 /**
- * No plan for the items and bars of `columns` has a lower penalty: it needs the columns to hold each
- * mark once, and at best it leaves a single offcut.
+ * A lower bound for the items and bars of `columns`: the columns must hold each mark at least once,
+ * and at best they leave a single offcut.
  */
 export function computeMinPenalty({ instance, objective }: GoalSearch, columns: Column[]): number {
   const { capacity } = instance.stockItems[0];

@@ -1,6 +1,6 @@
 'worklet';
 
-// Offcut reservation: adds a dummy item of the offcut's size and runs the minimum-cost search again.
+// Offcut reservation: adds a dummy item of the offcut's size and minimises the cost again.
 // It gathers slack that is spread over many bars, which moves among a few columns cannot reach.
 
 import { getPlannedDemands, getTotalCost, meetsBound } from '../columns';
@@ -10,6 +10,7 @@ import { spendWork, type WorkMeter } from '../cost/workMeter';
 import { packFirstFitDecreasing } from '../heuristics/firstFitDecreasing';
 import type { Instance } from '../instance';
 
+/** Short enough that a failed reservation does not look like stagnation on a phone. */
 const MAX_POLL_COUNT = 150;
 const WORK_PER_POLL = 10_000;
 
@@ -19,13 +20,10 @@ interface ExtendedInstance extends Instance {
 }
 
 function addDummyItem(instance: Instance, columns: Column[], offcutSize: number): ExtendedInstance {
-  const items = getPlannedDemands(instance, columns)
-    .map((demand, index) => ({
-      index: index as number | null,
-      size: instance.sizes[index],
-      demand,
-    }))
-    .filter((item) => item.demand > 0);
+  const items: { index: number | null; size: number; demand: number }[] = [];
+  getPlannedDemands(instance, columns).forEach((demand, index) => {
+    if (demand > 0) items.push({ index, size: instance.sizes[index], demand });
+  });
   let size = offcutSize;
   // The minimum-cost search needs distinct sizes.
   for (const item of items) if (item.size === size) size--;

@@ -1,8 +1,8 @@
 'worklet';
 
 // Split-and-merge sampling of repeat counts. It regroups the same bars into a given number of
-// slots. Sums and differences of the present repeat counts are the values most likely to divide the
-// demands, and sampling them takes no longer for thousands of bars than for ten.
+// slots. Sums and differences of the present repeat counts tend to suit the same demands, and
+// sampling them takes no longer for thousands of bars than for ten.
 
 import type { Instance } from '../instance';
 import type { Random } from '../random';
@@ -55,7 +55,7 @@ function mergeSlots(slots: StockSlot[], random: Random): void {
   }
 }
 
-/** Moves a slot to other unlimited stock of the same total cost: two 6 m bars become one of 12 m. */
+/** Moves a slot to other unlimited stock of equal cost, such as two 6 m bars to one of 12 m. */
 function exchangeStock({ stockItems }: Instance, slots: StockSlot[], random: Random): void {
   const index = Math.floor(random() * slots.length);
   const slot = slots[index];
