@@ -4,6 +4,7 @@ import { showToast } from '@/hooks/toast';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useServices } from '@/hooks/useServices';
 import type { InputFile } from '@/services/device/types';
+import { preloadDecoder } from '@/services/import/decodeText';
 import { createTextFile, importFiles } from '@/services/import/importFiles';
 import { readTable } from '@/services/import/table/readTable';
 import type { TableLayout } from '@/services/import/table/types';
@@ -72,6 +73,8 @@ export function useImportedFiles(initialSource?: ImportSource): ImportedFiles {
       .finally(() => (isChoosingRef.current = false))
       .then((files) => (files.length > 0 ? readFiles(files) : undefined))
       .catch(() => showToast({ message: t('importing.openFailed'), tone: 'error' }));
+    // The JavaScript thread is idle while a system picker is open.
+    if (source === 'files' || source === 'directory') preloadDecoder();
   }
 
   async function applyLayout(resultIndex: number, layout: TableLayout): Promise<void> {

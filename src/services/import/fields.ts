@@ -1,7 +1,7 @@
 import { MAX_LENGTH_MM } from '@/services/model/limits';
 import { quantitySchema } from '@/services/model/values';
 import { formatInches } from '@/utils/formatInches';
-import { convertToMm, type LengthUnit } from '@/utils/units';
+import { convertToMm, type LengthUnit, MM_PER_UNIT } from '@/utils/units';
 
 import { ImportError } from './issues';
 
@@ -55,13 +55,23 @@ export function readLength(field: Field, unit: LengthUnit = 'mm'): number {
   return requireLength(value === null ? null : convertToMm(value, unit), field);
 }
 
-export function readQuantity(field: Field): number | null {
-  return requireQuantity(parseDecimal(field.text), field);
+/** Reads a quantity for each of `assemblyCount` assemblies, and returns their total. */
+export function readQuantity(field: Field, assemblyCount = 1): number | null {
+  const quantity = requireQuantity(parseDecimal(field.text), field);
+  if (quantity === null) return assemblyCount > 1 ? assemblyCount : null;
+  const total = quantity * assemblyCount;
+  return requireQuantity(total, { text: String(total), line: field.line });
 }
 
 /** Rounds a computed angle or coordinate to three decimals, and turns −0 into 0. */
 export function roundMeasurement(value: number): number {
   return Math.round(value * 1000) / 1000 + 0;
+}
+
+/** Returns `null` for a weight that is unknown, which files write as 0. */
+export function computeWeightPerMetre(weightKg: number, lengthMm: number): number | null {
+  const weightPerMetreKg = roundMeasurement((weightKg * MM_PER_UNIT.m) / lengthMm);
+  return weightPerMetreKg > 0 ? weightPerMetreKg : null;
 }
 
 /** Adds the width to a flat's designation that gives only the thickness: `PL10` to `PL10X110`. */

@@ -8,11 +8,12 @@ import { isHtml, parseHtmlTable } from './table/parseHtmlTable';
 import { parseTextTable } from './table/parseTextTable';
 import { importTable, importWorksheets, isReadWithHeader } from './table/readTable';
 import type { FileResult, ImportContext, PieceList } from './types';
+import { parseXml } from './xml/parseXml';
 import { readAdvanceSteel } from './xml/readAdvanceSteel';
 import { readKerfbarXml } from './xml/readKerfbarXml';
 import { readPowerFab } from './xml/readPowerFab';
 import { readSpreadsheetXml } from './xml/readSpreadsheetXml';
-import { parseXml, type XmlElement } from './xml/xmlElement';
+import type { XmlElement } from './xml/xmlElement';
 
 /** A format is recognised from this many leading characters. */
 const SIGNATURE_LENGTH = 2048;
@@ -37,8 +38,7 @@ async function importXml(
   text: string,
   context: ImportContext,
 ): Promise<FileResult[]> {
-  const root = parseXml(text);
-  await context.yieldControl();
+  const root = await parseXml(text, context);
   if (root.name === 'Workbook') return importWorksheets(name, readSpreadsheetXml(root), context);
   const readPieces = XML_READERS.get(root.name);
   if (readPieces) return [createFileResult(name, readPieces(root))];

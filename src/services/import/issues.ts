@@ -1,5 +1,5 @@
 /** Why one row gives no piece. In a file of one piece, it is the file's error. */
-export const ROW_ISSUE_CODES = [
+const ROW_ISSUE_CODES = [
   'MISSING_LENGTH',
   'INVALID_LENGTH',
   'LENGTH_TOO_LARGE',

@@ -14,8 +14,8 @@ export type PieceFields = Partial<Omit<NewPiece, 'quantity'>> & {
 };
 
 export interface PieceCollector {
-  /** Records the piece that `readFields` returns, or the `ImportError` that it throws. */
-  addRow: (line: number, readFields: () => PieceFields) => void;
+  /** Records the piece that `readFields` returns, or its `ImportError`. Returns `true` for a piece. */
+  addRow: (line: number, readFields: () => PieceFields) => boolean;
   getPieceList: () => PieceList;
 }
 
@@ -54,9 +54,11 @@ export function createPieceCollector(): PieceCollector {
         const fields = readFields();
         pieces.push(buildPiece(fields, line));
         if (fields.quantity === null) missingQuantityCount += 1;
+        return true;
       } catch (error) {
         if (!(error instanceof ImportError)) throw error;
         rowIssues.push(error.issue);
+        return false;
       }
     },
     getPieceList: () => ({

@@ -1,7 +1,13 @@
 import { sumBy } from '@/utils/collections';
-import { KG_PER_LB, MM_PER_UNIT } from '@/utils/units';
+import { KG_PER_LB } from '@/utils/units';
 
-import { parseDecimal, readLength, readQuantity, roundMeasurement, splitLines } from '../fields';
+import {
+  computeWeightPerMetre,
+  parseDecimal,
+  readLength,
+  readQuantity,
+  splitLines,
+} from '../fields';
 import { createCountWarnings, ImportError } from '../issues';
 import { collectPieces, mergeEqualPieces, type PieceFields } from '../pieceCollector';
 import type { PieceList } from '../types';
@@ -52,14 +58,13 @@ function readDetail(record: KissRecord, kgPerWeightUnit: number): PieceFields {
   const { fields, line } = record;
   const lengthMm = readLength({ text: fields[DETAIL.length].replace(/,(?=\d{1,2}$)/, '.'), line });
   const weightKg = (parseDecimal(fields[DETAIL.weight] ?? '') ?? 0) * kgPerWeightUnit;
-  const weightPerMetreKg = roundMeasurement((weightKg * MM_PER_UNIT.m) / lengthMm);
   return {
     mark: fields[DETAIL.mark],
     profile: getDesignation(getTypedSize(record)),
     grade: fields[DETAIL.grade],
     lengthMm,
     quantity: readQuantity({ text: fields[DETAIL.quantity], line }),
-    weightPerMetreKg: weightPerMetreKg > 0 ? weightPerMetreKg : null,
+    weightPerMetreKg: computeWeightPerMetre(weightKg, lengthMm),
   };
 }
 

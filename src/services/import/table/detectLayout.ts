@@ -2,7 +2,7 @@ import { isDesignation } from '@/services/sections/isDesignation';
 import type { LengthUnit } from '@/utils/units';
 
 import type { ImportIssue } from '../issues';
-import { normalizeLabel, parseUnitName } from '../unitNames';
+import { parseUnitName } from '../unitNames';
 import { countColumns, hasNumberCell, matchesMostCells } from './createTable';
 import { getDataRows, getTitleRows } from './dataRows';
 import { assignRole } from './editLayout';
@@ -18,9 +18,6 @@ export interface LayoutDetection {
   error: ImportIssue | null;
   warnings: ImportIssue[];
 }
-
-/** Finds the unit in a title such as `All lengths in cm` or `Units: inches`. */
-const TITLE_UNIT_PATTERN = /\b(?:in|e[mn]|units?|unidade?s?|unites?) (?=([a-z]+))/g;
 
 type DetectedColumns = Header & Pick<TableLayout, 'headerIndex'>;
 
@@ -88,10 +85,11 @@ function addProfileColumn(table: Table, layout: ColumnLayout): Columns {
   return columnIndex === undefined ? columns : assignRole(columns, columnIndex, 'profile');
 }
 
+/** Finds the unit in a title such as `All lengths in cm`, `Units: inches` or `Cut list (m)`. */
 function findTitleUnit(table: Table, layout: ColumnLayout): LengthUnit | undefined {
   return getTitleRows(table, layout)
-    .flatMap(({ cells }) => [...normalizeLabel(cells.join(' ')).matchAll(TITLE_UNIT_PATTERN)])
-    .flatMap(([, unitName]) => parseUnitName(unitName) ?? [])[0];
+    .flatMap(({ cells }) => cells.join(';').split(/[;:(),]| (?:in|e[mn]) /i))
+    .flatMap((phrase) => parseUnitName(phrase) ?? [])[0];
 }
 
 export function detectLayout(table: Table, preferredUnit: LengthUnit): LayoutDetection {

@@ -34,6 +34,12 @@ test('a profile in the first row of a group applies to the whole group', async (
   ).toEqual(['L50', 'L50', 'L50', 'L60', 'L60']);
 });
 
+test('an unreadable first row does not join its group to the one above', async () => {
+  expect(
+    await importProfiles(HEADER, 'L50;1;900', ';1;800', ';1;700', 'L60;1;TBC', ';1;800'),
+  ).toEqual(['L50', 'L50', 'L50', '']);
+});
+
 test('a ditto mark repeats the profile above it', async () => {
   expect(await importProfiles(HEADER, 'L50;1;900', 'idem;1;800')).toEqual(['L50', 'L50']);
 });

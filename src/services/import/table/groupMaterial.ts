@@ -18,7 +18,7 @@ export interface Heading {
 }
 
 export interface GroupTracker {
-  /** Starts a group. A heading that names no section gives `null`. */
+  /** Starts a group, or ends it with `null`. */
   setHeading: (heading: Heading | null) => void;
   /** Takes the rows in order, and gives each that has no profile the material of its group. */
   completeFields: (fields: PieceFields) => PieceFields;
@@ -38,6 +38,7 @@ export function readHeading(row: TableRow): Heading | null {
 
 /** Whether most rows leave the profile empty, and none repeats that of the row above it. */
 function hasOneProfilePerGroup(rows: readonly TableRow[], columns: Columns): boolean {
+  if (columns.profile === undefined) return false;
   const profiles = rows.filter(hasNumberCell).map((row) => getCell(row, columns.profile));
   return (
     profiles.filter(Boolean).length < profiles.length / 2 &&

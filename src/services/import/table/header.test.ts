@@ -62,12 +62,15 @@ test.each([
   expect((await importContent(text)).error).toEqual({ code: 'AMBIGUOUS_COLUMNS' });
 });
 
-test('the user confirms a unit that only the title names', async () => {
-  expect(await importContent('Medidas em cm\nMarca;Qtd;Comprimento\nA;2;320')).toMatchObject({
-    error: { code: 'AMBIGUOUS_UNIT' },
-    tableSource: { layout: { unit: 'cm' } },
-  });
-});
+test.each(['Medidas em cm', 'Unit:;cm', 'Lista (cm)'])(
+  'the user confirms the unit of the title "%s"',
+  async (title) => {
+    expect(await importContent(`${title}\nMarca;Qtd;Comprimento\nA;2;320`)).toMatchObject({
+      error: { code: 'AMBIGUOUS_UNIT' },
+      tableSource: { layout: { unit: 'cm' } },
+    });
+  },
+);
 
 test.each([';IPE200 Total', 'IPE200;Subtotal'])('the row "%s" is a total', async (cells) => {
   const text = `Profile;Mark;Qty;Length\nIPE200;A;2;2000\nIPE200;B;1;900\n${cells};3;2900`;

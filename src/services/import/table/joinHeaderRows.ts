@@ -14,7 +14,10 @@ function isHeaderPair(upper: TableRow, lower: TableRow): boolean {
   if ([lower, upper].some((row) => hasNumberCell(row) || readHeading(row))) return false;
   const isUpperHeader = scoreHeader(upper.cells) > HEADER_SCORES.none;
   const isLowerHeader = scoreHeader(lower.cells) > HEADER_SCORES.none;
-  if (!isUpperHeader) return isLowerHeader && upper.cells.some(isQualifier);
+  if (!isUpperHeader) {
+    // Above a header, a row such as `Unit: cm` is a title.
+    return isLowerHeader && upper.cells.some(isQualifier) && !upper.cells.some(parseUnitName);
+  }
   if (!isLowerHeader) return lower.cells.some(isQualifier);
   // A label that is merged over both rows leaves its lower cell empty.
   return upper.cells.some((cell, index) => cell !== '' && getCell(lower, index) === '');

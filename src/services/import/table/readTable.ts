@@ -70,8 +70,9 @@ async function readRows(
       rowLayout = { ...layout, columns, unit: unit ?? layout.unit };
     } else {
       const heading = readHeading(row);
-      if (!hasNumberCell(row)) groups.setHeading(heading);
-      if (!heading) collector.addRow(row.line, () => readPieceRow(row));
+      const isPiece = !heading && collector.addRow(row.line, () => readPieceRow(row));
+      // An unreadable row can be the start of another group, so it ends the current one.
+      if (!isPiece) groups.setHeading(heading);
     }
   }
   const { pieces, warnings } = collector.getPieceList();

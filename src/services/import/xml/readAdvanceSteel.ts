@@ -1,11 +1,4 @@
-import {
-  parseDecimal,
-  readLength,
-  readNumber,
-  readQuantity,
-  requireQuantity,
-  roundMeasurement,
-} from '../fields';
+import { parseDecimal, readLength, readNumber, readQuantity, roundMeasurement } from '../fields';
 import { createCountWarnings, type ImportIssue } from '../issues';
 import { collectPieces, mergeEqualPieces, type PieceFields } from '../pieceCollector';
 import type { PieceList } from '../types';
@@ -21,16 +14,15 @@ interface PartRow {
   part: XmlElement;
 }
 
-function readPart({ line, mainPart, singlePart, part }: PartRow): PieceFields {
+function readPart({ mainPart, singlePart, part }: PartRow): PieceFields {
   const getNumber = (name: string): number => readNumber(getField(part, name)) ?? 0;
-  const quantity = readQuantity(getField(singlePart, 'quantity'));
-  const total = (quantity ?? 1) * (readQuantity(getField(mainPart, 'quantity')) ?? 1);
+  const assemblyCount = readQuantity(getField(mainPart, 'quantity')) ?? 1;
   return {
     mark: getText(singlePart, 'num'),
     profile: getText(part, 'name'),
     grade: findElements(part, 'material')[0]?.attributes.name ?? '',
     lengthMm: readLength(getField(part, getNumber('sawLength') > 0 ? 'sawLength' : 'length')),
-    quantity: quantity && requireQuantity(total, { text: String(total), line }),
+    quantity: readQuantity(getField(singlePart, 'quantity'), assemblyCount),
     // The extract has no outline that would tell a flat bar from a shaped plate.
     isLocked: /plate/i.test(getText(part, 'class')),
     weightPerMetreKg: roundMeasurement(getNumber('weightPerMeter') / GRAMS_PER_KG) || null,

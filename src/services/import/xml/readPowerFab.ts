@@ -1,12 +1,6 @@
-import { KG_PER_LB, MM_PER_UNIT } from '@/utils/units';
+import { KG_PER_LB } from '@/utils/units';
 
-import {
-  parseDecimal,
-  readLength,
-  readQuantity,
-  requireQuantity,
-  roundMeasurement,
-} from '../fields';
+import { computeWeightPerMetre, parseDecimal, readLength, readQuantity } from '../fields';
 import { createCountWarnings, ImportError, type ImportIssue } from '../issues';
 import { getDesignation, isFastener, type TypedSize } from '../kiss/materialTypes';
 import { collectPieces, mergeEqualPieces, type PieceFields } from '../pieceCollector';
@@ -60,19 +54,17 @@ function readWeightPerMetre(part: XmlElement, lengthMm: number): number | null {
   const unitName = findElements(part, 'WeightEach')[0]?.attributes.UOM ?? '';
   const weight = parseDecimal(getText(part, 'WeightEach')) ?? 0;
   const weightKg = weight * (KG_PER_WEIGHT_UNIT.get(unitName.toLowerCase()) ?? 0);
-  return weightKg > 0 ? roundMeasurement((weightKg * MM_PER_UNIT.m) / lengthMm) : null;
+  return computeWeightPerMetre(weightKg, lengthMm);
 }
 
 function readPart(part: XmlElement, multiplier: number): PieceFields {
   const lengthMm = readPartLength(part);
-  const quantity = readQuantity(getField(part, 'PartQuantity'));
-  const total = (quantity ?? 1) * multiplier;
   return {
     mark: getText(part, 'PartMark'),
     profile: getDesignation(getTypedSize(part)),
     grade: getText(part, 'Grade'),
     lengthMm,
-    quantity: quantity && requireQuantity(total, { text: String(total), line: part.line }),
+    quantity: readQuantity(getField(part, 'PartQuantity'), multiplier),
     weightPerMetreKg: readWeightPerMetre(part, lengthMm),
   };
 }

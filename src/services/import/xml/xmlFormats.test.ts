@@ -60,6 +60,14 @@ describe('Tekla PowerFab', () => {
     expect(error).toMatchObject({ code: 'UNKNOWN_UNIT', line: 4 });
   });
 
+  test('counts a part without a quantity once for each assembly', async () => {
+    const parts = [
+      POWERFAB_PART,
+      { ...POWERFAB_PART, PartMark: 'p2', MainMember: 'false', PartQuantity: '' },
+    ];
+    expect((await importContent(buildPowerFab(parts, 3))).pieces[1].quantity).toBe(3);
+  });
+
   test('skips and counts fasteners', async () => {
     const { warnings } = await importContent(buildPowerFab([POWERFAB_PART, { Shape: 'NU' }]));
     expect(warnings).toEqual([{ code: 'FASTENERS_SKIPPED', count: 1 }]);
@@ -123,6 +131,11 @@ describe('any XML file', () => {
     ['a byte order mark', `\uFEFF${xml}`],
     ['UTF-16', Buffer.from(`\uFEFF${xml}`, 'utf16le')],
     ['a blank line before its declaration', `\r\n<?xml version="1.0"?>${xml}`],
+    ...['windows-1252', 'ISO-8859-1'].map((encoding) => [
+      `a declaration of ${encoding}`,
+      Buffer.from(`<?xml version="1.0" encoding="${encoding}"?>${xml}`, 'latin1'),
+    ]),
+    ['namespace prefixes', xml.replace(/<(\/?)(?=\w)/g, '<$1k:')],
     ['a character reference', xml.replace('ç', '&#231;')],
     [
       'a stray byte in a comment',
@@ -130,6 +143,15 @@ describe('any XML file', () => {
     ],
   ])('reads the same with %s', async (_, variant) => {
     expect(await importContent(variant)).toEqual(await importContent(xml));
+  });
+
+  test('gives the screen a turn for each part', async () => {
+    const yieldControl = jest.fn(async () => {});
+    await importContent(buildPowerFab(Array(50).fill(POWERFAB_PART)), {
+      preferredUnit: 'mm',
+      yieldControl,
+    });
+    expect(yieldControl.mock.calls.length).toBeGreaterThan(50);
   });
 
   test('gets a warning when a mark is not UTF-8', async () => {
@@ -144,6 +166,16 @@ describe('any XML file', () => {
       'closes the wrong element',
       xml.replace('</pieces>', '</piece>'),
       { code: 'MALFORMED_XML', line: 3 },
+    ],
+    [
+      'is damaged inside a piece',
+      '<kerfbar><pieces>\n<piece lengthMm="9">\n<section></piece></pieces></kerfbar>',
+      { code: 'MALFORMED_XML', line: 3 },
+    ],
+    [
+      'is damaged below a piece of several lines',
+      '<kerfbar><pieces><piece lengthMm="9">\r\n\r\n</piece>\r\n</kerfbar>',
+      { code: 'MALFORMED_XML', line: 4 },
     ],
     ['is DSTV XML', '<NC-DATA><workpiece/></NC-DATA>', { code: 'DSTV_XML' }],
     ['has an unknown root', '<svg/>', { code: 'UNKNOWN_FORMAT' }],
