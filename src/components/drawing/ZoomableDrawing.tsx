@@ -8,7 +8,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { IconButton } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Flex';
 import { useColors } from '@/components/ui/theme';
-import { REDRAW_DISTANCE_SHARE, useZoom } from '@/hooks/drawing/useZoom';
+import { REDRAW_DISTANCE_FRACTION, useZoom } from '@/hooks/drawing/useZoom';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import type { Drawing, Size } from '@/services/drawing/shapes/types';
 import { getZoomLimits, getZoomRegion, type Zoom } from '@/services/drawing/zoom';
@@ -27,7 +27,7 @@ interface LayerProps {
  * size. This layer draws only what is in view, and undoes `zoom` so that it maps pixel to pixel.
  */
 function SharpLayer({ drawing, viewport, zoom }: LayerProps & { zoom: Zoom }): ReactElement {
-  const margin = Math.round(REDRAW_DISTANCE_SHARE * Math.min(viewport.width, viewport.height));
+  const margin = Math.round(REDRAW_DISTANCE_FRACTION * Math.min(viewport.width, viewport.height));
   const size = { width: viewport.width + 2 * margin, height: viewport.height + 2 * margin };
   const style = {
     ...size,

@@ -13,9 +13,9 @@ import {
 
 const ANIMATION = { duration: 180 };
 /** Of the largest scale, at which labels are comfortable to read. */
-const DOUBLE_TAP_SCALE_SHARE = 0.5;
-/** A pan of this share of the viewport redraws the drawing before the finger lifts. */
-export const REDRAW_DISTANCE_SHARE = 0.2;
+const DOUBLE_TAP_SCALE_FRACTION = 0.5;
+/** A pan of this fraction of the viewport redraws the drawing before the finger lifts. */
+export const REDRAW_DISTANCE_FRACTION = 0.2;
 
 interface ZoomControl {
   /** Follows the fingers on the UI thread. */
@@ -52,7 +52,7 @@ export function useZoom(limits: ZoomLimits): ZoomControl {
 
   const gesture = useMemo(() => {
     const redrawDistance =
-      REDRAW_DISTANCE_SHARE * Math.min(limits.viewport.width, limits.viewport.height);
+      REDRAW_DISTANCE_FRACTION * Math.min(limits.viewport.width, limits.viewport.height);
     const pinch = Gesture.Pinch()
       .onChange(({ scaleChange, focalX, focalY }) => {
         liveZoom.set(scaleZoom(liveZoom.get(), scaleChange, { x: focalX, y: focalY }, limits));
@@ -72,7 +72,7 @@ export function useZoom(limits: ZoomLimits): ZoomControl {
       .numberOfTaps(2)
       .onStart(({ x, y }) => {
         const zoom = liveZoom.get();
-        const factor = zoom.scale > 1 ? 0 : DOUBLE_TAP_SCALE_SHARE * limits.maxScale;
+        const factor = zoom.scale > 1 ? 0 : DOUBLE_TAP_SCALE_FRACTION * limits.maxScale;
         animateZoom(scaleZoom(zoom, factor, { x, y }, limits));
       });
     return Gesture.Race(Gesture.Simultaneous(pinch, pan), doubleTap);

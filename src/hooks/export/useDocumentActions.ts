@@ -6,10 +6,10 @@ import { useServices } from '@/hooks/useServices';
 import type { OutputFile } from '@/services/device/types';
 import type { PdfDocument, SavableDocument, ShareableDocument } from '@/services/export/document';
 
-export type DocumentAction = 'print' | 'save' | 'share';
+type DocumentAction = 'print' | 'save' | 'share';
 
 /** No action rejects: a failure shows a message. One action runs at a time. */
-export interface DocumentActions {
+interface DocumentActions {
   printDocument: (document: PdfDocument) => Promise<void>;
   saveDocument: (document: SavableDocument) => Promise<void>;
   shareDocument: (document: ShareableDocument) => Promise<void>;

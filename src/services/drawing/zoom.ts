@@ -17,7 +17,7 @@ export const FITTED_ZOOM: Zoom = { scale: 1, x: 0, y: 0 };
 /** Labels can be enlarged to this many times their own size, however crowded the drawing is. */
 const MAX_LABEL_SCALE = 4;
 
-export function getFitScale(drawing: Size, viewport: Size): number {
+function getFitScale(drawing: Size, viewport: Size): number {
   return Math.min(viewport.width / drawing.width, viewport.height / drawing.height);
 }
 

@@ -5,7 +5,7 @@ import {
   buildSlot,
   COPED_WEB,
 } from '../../../../dev/testing/drawings';
-import { getBounds, getExtremePoints } from '../shapes/paths';
+import { getBounds, getSubpathBounds } from '../shapes/paths';
 import { buildPieceGeometry } from './buildPieceGeometry';
 
 const buildGeometry = (fields) => buildPieceGeometry(buildBeam(fields));
@@ -17,7 +17,7 @@ const formatPoints = (points) =>
   points.map(({ x, y }) => `${roundValue(x)} ${roundValue(y)}`).join(', ');
 const formatOutline = (view) => formatPoints(view.layers.at(-1).points);
 const listValues = (points, axis) => [...new Set(points.map((point) => roundValue(point[axis])))];
-const listBounds = (subpath) => Object.values(getBounds(getExtremePoints(subpath))).map(roundValue);
+const listBounds = (subpath) => Object.values(getSubpathBounds(subpath)).map(roundValue);
 
 describe('end angles', () => {
   test.each([

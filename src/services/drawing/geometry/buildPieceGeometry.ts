@@ -1,8 +1,8 @@
 import type { Face } from '@/services/model/machining';
 import type { NewPiece } from '@/services/model/piece';
-import { dedupeBy, groupBy } from '@/utils/collections';
+import { groupBy } from '@/utils/collections';
 
-import { createRectangle, getBounds, getExtremePoints } from '../shapes/paths';
+import { createRectangle, getBounds, getExtremePoints, getSubpathBounds } from '../shapes/paths';
 import type { Point, Polyline } from '../shapes/types';
 import { getFaceOutline } from './faceOutlines';
 import {
@@ -15,6 +15,7 @@ import {
 } from './faces';
 import { isSameCut, isThrough } from './feature';
 import { isNear, TOLERANCE_MM } from './intervals';
+import { findStart, listWarnings } from './pieceChecks';
 import { readSurface, type Surface } from './pieceSurfaces';
 import { resolveSection } from './resolveSection';
 import type {
@@ -27,7 +28,6 @@ import type {
   ViewName,
 } from './types';
 import { buildViewBody, type PieceFaces } from './viewBody';
-import { findStart, listWarnings } from './pieceChecks';
 
 const GROUP_ORDER: FeatureSpec['type'][] = [
   'HOLE',
@@ -74,7 +74,7 @@ function buildModel(piece: NewPiece): PieceModel {
 /** The ends of a contour that neither the overall length nor an angled cut accounts for. */
 function listShortenedEnds({ piece, angledCuts }: PieceModel, { points }: Polyline): Point[] {
   const { minX, maxX } = getBounds(points);
-  const cutBounds = angledCuts.map(({ subpath }) => getBounds(getExtremePoints(subpath)));
+  const cutBounds = angledCuts.map(({ subpath }) => getSubpathBounds(subpath));
   const isExplained = (x: number): boolean =>
     isNear(x, 0) ||
     isNear(x, piece.lengthMm) ||
@@ -145,10 +145,10 @@ function isViewNeeded(model: PieceModel, name: ViewName): boolean {
 }
 
 function groupFeatures(views: View[]): FeatureGroup[] {
-  const primaryFirst = dedupeBy(
-    [...views.filter(({ name }) => isPrimaryView(name)), ...views],
-    ({ name }) => name,
-  );
+  const primaryFirst = [
+    ...views.filter(({ name }) => isPrimaryView(name)),
+    ...views.filter(({ name }) => !isPrimaryView(name)),
+  ];
   const allFeatures = primaryFirst.flatMap(({ features }) =>
     [...features].sort((left, right) => left.position.x - right.position.x),
   );

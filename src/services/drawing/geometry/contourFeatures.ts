@@ -10,6 +10,8 @@ import type { Feature, PieceEnd, ViewName } from './types';
 /** Files give square ends with noise of about 0.1°. */
 const SQUARE_TOLERANCE_DEG = 0.15;
 const MAX_CUT_ANGLE_DEG = 80;
+/** Of the face. Each of two cuts that meet in a point crosses about half of it. */
+const MIN_CUT_FRACTION = 0.45;
 
 interface Contour {
   viewName: ViewName;
@@ -44,8 +46,9 @@ function isOnBounds({ x, y }: Point, { minX, minY, maxX, maxY }: Bounds): boolea
 function findExposedEnd({ start, end }: Edge, { polygon, bounds }: Contour): PieceEnd | null {
   const middle = getMidpoint(start, end);
   const reachMm = bounds.maxY - bounds.minY + Math.abs(end.x - start.x);
-  if (!isNear(middle.x, bounds.minX, reachMm) && !isNear(middle.x, bounds.maxX, reachMm))
+  if (!isNear(middle.x, bounds.minX, reachMm) && !isNear(middle.x, bounds.maxX, reachMm)) {
     return null;
+  }
   const spans = findSpans([polygon], middle.y);
   if (spans.length === 0) return null;
   if (isNear(spans[0].min, middle.x)) return 'START';
@@ -60,7 +63,8 @@ function findAngledCut(edge: Edge, contour: Contour): Feature | null {
   if (edge.radiusMm !== 0 || viewName === 'UNROLLED') return null;
   if (slopeDeg < SQUARE_TOLERANCE_DEG || slopeDeg > MAX_CUT_ANGLE_DEG) return null;
 
-  const isLong = Math.abs(edge.end.y - edge.start.y) >= 0.45 * (bounds.maxY - bounds.minY);
+  const isLong =
+    Math.abs(edge.end.y - edge.start.y) >= MIN_CUT_FRACTION * (bounds.maxY - bounds.minY);
   const hasEndAngle = (end: PieceEnd): boolean =>
     endAnglesDeg[end] !== 0 && isNear(endAnglesDeg[end], angleDeg, ANGLE_TOLERANCE_DEG);
   if (!isLong && !hasEndAngle('START') && !hasEndAngle('END')) return null;

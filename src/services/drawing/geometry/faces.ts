@@ -22,6 +22,11 @@ export function isPrimaryView(viewName: ViewName): boolean {
   return viewName === 'FRONT' || viewName === 'TOP';
 }
 
+/** Seen from outside with x to the right, y runs down the page on these faces. */
+export function isYDownwards(viewName: ViewName): boolean {
+  return viewName === 'TOP' || viewName === 'REAR';
+}
+
 export function listPerpendicularFaces(face: Face): Face[] {
   return isWebView(face) ? ['TOP', 'BOTTOM'] : ['FRONT', 'REAR'];
 }

@@ -1,4 +1,4 @@
-import { getBounds, getExtremePoints } from '../shapes/paths';
+import { getSubpathBounds } from '../shapes/paths';
 import type { Bounds, Point, Subpath } from '../shapes/types';
 import { isWebView } from './faces';
 import { isNear } from './intervals';
@@ -46,7 +46,7 @@ export function createOutlineFeature(
   subpath: Subpath,
   dimensions: OutlineDimensions,
 ): Feature {
-  const { minX, minY } = getBounds(getExtremePoints(subpath));
+  const { minX, minY } = getSubpathBounds(subpath);
   const groupId = getGroupId(viewName, spec);
   return { groupId, viewName, spec, subpath, position: { x: minX, y: minY }, ...dimensions };
 }

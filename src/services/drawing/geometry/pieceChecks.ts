@@ -1,7 +1,7 @@
 import type { Face } from '@/services/model/machining';
 import type { NewPiece } from '@/services/model/piece';
 
-import { doBoundsOverlap, getBounds, getExtremePoints } from '../shapes/paths';
+import { doBoundsOverlap, getBounds, getSubpathBounds } from '../shapes/paths';
 import { traceEndCut } from './endCuts';
 import { FACES } from './faces';
 import { getXInterval, isNear, TOLERANCE_MM } from './intervals';
@@ -38,7 +38,7 @@ function hasHoleOutside({ layers, features }: View): boolean {
   return features.some(
     ({ spec, subpath }) =>
       (spec.type === 'HOLE' || spec.type === 'SLOT') &&
-      !doBoundsOverlap(material, getBounds(getExtremePoints(subpath))),
+      !doBoundsOverlap(material, getSubpathBounds(subpath)),
   );
 }
 

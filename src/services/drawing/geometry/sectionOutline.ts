@@ -43,8 +43,9 @@ function listLowerCorners(section: DrawnSection): Corner[] {
     [web.max, flangeMm, radiusMm],
   ];
   if (type === 'U') return channel;
-  if (type === 'I' || type === 'H')
+  if (type === 'I' || type === 'H') {
     return [[web.min, flangeMm, radiusMm], [0, flangeMm], ...channel];
+  }
   if (type === 'T') {
     const stem = getWall(section, 'TOP');
     return [

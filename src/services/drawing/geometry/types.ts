@@ -46,7 +46,7 @@ export type FeatureSpec =
   | { type: 'PUNCH_MARK' };
 
 /** The points that get a running dimension along each axis. */
-export interface DimensionPoints {
+interface DimensionPoints {
   xPoints: Point[];
   yPoints: Point[];
 }

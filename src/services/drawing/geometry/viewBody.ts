@@ -1,13 +1,7 @@
 import type { Face } from '@/services/model/machining';
 import { dedupeBy } from '@/utils/collections';
 
-import {
-  createLine,
-  createPolyline,
-  createRectangle,
-  getBounds,
-  getExtremePoints,
-} from '../shapes/paths';
+import { createLine, createPolyline, createRectangle, getSubpathBounds } from '../shapes/paths';
 import type { Polyline } from '../shapes/types';
 import { type FaceOutline, PROBE_DEPTH_MM } from './faceOutlines';
 import {
@@ -73,7 +67,7 @@ function listWallEdges({ section, outlines }: PieceFaces, face: Face): Polyline[
 
 /** A hole or pocket of `side` seen from the side: down from its face, along its floor and back. */
 function traceSideProfile(section: DrawnSection, side: Face, { spec, subpath }: Feature): Polyline {
-  const { minX, maxX } = getBounds(getExtremePoints(subpath));
+  const { minX, maxX } = getSubpathBounds(subpath);
   const { min, max } = getWall(section, side);
   const depthMm = Math.min(('depthMm' in spec && spec.depthMm) || Infinity, max - min);
   const [surfaceY, floorY] = isPrimaryView(side) ? [max, max - depthMm] : [min, min + depthMm];
@@ -93,7 +87,7 @@ function classifySideProfile(
   feature: Feature,
 ): keyof SideProfiles {
   if (feature.spec.type !== 'POCKET') return 'hiddenEdges';
-  const { minY, maxY } = getBounds(getExtremePoints(feature.subpath));
+  const { minY, maxY } = getSubpathBounds(feature.subpath);
   const reachesLowSide = minY <= TOLERANCE_MM;
   const reachesHighSide = maxY >= getViewDepth(section, face) - TOLERANCE_MM;
   // A skewed pocket is wider along x than the gap that it leaves in the silhouette.
@@ -106,10 +100,12 @@ function listSideProfiles({ section, features }: PieceFaces, face: Face): SidePr
   const profiles: SideProfiles = { visibleEdges: [], hiddenEdges: [], recesses: [] };
   for (const side of listPerpendicularFaces(face)) {
     const cavities = features[side].filter(({ spec }) => 'depthMm' in spec);
-    for (const feature of dedupeBy(
+    // Equal cavities at one x look alike from the side.
+    const distinctCavities = dedupeBy(
       cavities,
       ({ groupId, position }) => `${groupId} ${position.x}`,
-    )) {
+    );
+    for (const feature of distinctCavities) {
       const profile = traceSideProfile(section, side, feature);
       profiles[classifySideProfile(section, face, feature)].push(profile);
     }

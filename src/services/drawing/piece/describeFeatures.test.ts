@@ -42,6 +42,13 @@ test.each([
   expect(listRows(fields)).toEqual(expected);
 });
 
+test('translation syntax in a marking stays text', () => {
+  const text = '$t(common.mark) {{count}} $&';
+  expect(listRows({ machining: [buildTextMarking('FRONT', 50, 40, text)] })).toEqual([
+    `Marking “${text}” | Web`,
+  ]);
+});
+
 test('a row highlights its own features and no others', () => {
   const [{ id }] = buildPieceGeometry(buildBeam({ machining: HOLES })).groups;
   expect(

@@ -19,8 +19,9 @@ export function countDimensionSteps(lengthMm: number, { unitSystem }: Localizer)
 export function formatDimension(lengthMm: number, localizer: Localizer): string {
   const stepCount = countDimensionSteps(lengthMm, localizer);
   if (stepCount === 0) return '0';
-  if (localizer.unitSystem === 'MILLIMETRES')
+  if (localizer.unitSystem === 'MILLIMETRES') {
     return localizer.formatLength(stepCount * METRIC_STEP_MM);
+  }
   const roundedMm = stepCount * IMPERIAL_STEP_MM;
   return localizer.formatLength(
     Math.abs(roundedMm - lengthMm) <= FILE_ROUNDING_MM ? roundedMm : lengthMm,

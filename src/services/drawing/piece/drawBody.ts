@@ -1,16 +1,12 @@
-import { createPaths, createPolygon, createPolyline, getBounds } from '../shapes/paths';
+import { createPaths, createPolygon, createPolyline } from '../shapes/paths';
 import type { Bounds, PathStyle, Point, Shape, Subpath } from '../shapes/types';
-import { mapSubpaths, type PieceLayout, type PlacedView } from './layOutPiece';
+import type { PieceLayout } from './layOutPiece';
+import { getBodyBounds, mapSubpaths, type PlacedView } from './placedView';
 import { PATH_STYLES } from './styles';
 
 const BREAK_HALF_WIDTH = 2.5;
 const BREAK_OVERHANG = 4;
 const MAX_ZIGZAG_SIZE = 4;
-
-/** The part of the page that the view's material covers. */
-export function getBodyBounds({ view, toPage }: PlacedView): Bounds {
-  return getBounds(view.layers.flatMap(({ points }) => points).map(toPage));
-}
 
 export function drawBody({ view, toPage }: PlacedView, { scale }: PieceLayout): Shape[] {
   const drawPaths = (subpaths: Subpath[], style: PathStyle): Shape[] =>

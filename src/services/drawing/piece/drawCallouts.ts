@@ -9,15 +9,15 @@ import {
   getBounds,
   getExtremePoints,
 } from '../shapes/paths';
-import { createText, getTextBounds } from '../shapes/text';
+import { addBackdrop, createText, getTextBounds } from '../shapes/text';
 import type { Bounds, Point, Polyline, Shape, TextShape } from '../shapes/types';
-import { getBodyBounds, listBreakBounds } from './drawBody';
-import { addBackdrop } from './drawDimensions';
+import type { Callout } from './callouts';
+import { listBreakBounds } from './drawBody';
 import { getCalloutWidth } from './labelSpace';
-import type { PieceLayout, PlacedView } from './layOutPiece';
+import type { PieceLayout } from './layOutPiece';
+import { getBodyBounds, type PlacedView } from './placedView';
 import { spreadLabels } from './spreadLabels';
 import { CALLOUT_GAP, FONT_SIZE, LABEL_GAP, PATH_STYLES, TEXT_STYLES } from './styles';
-import type { Callout } from './viewLabels';
 
 /** Moves a callout aside, so that its leader slopes and is not taken for an edge. */
 const LEADER_OFFSET = 6;
@@ -49,8 +49,8 @@ function listMarkingCandidates({ marking, target }: Callout, { toPage }: PlacedV
 /** Writes markings on the piece, where they cover no feature and no other marking. */
 function placeMarkings(placedView: PlacedView, layout: PieceLayout): Map<Callout, TextShape> {
   const { view, callouts, toPage } = placedView;
-  const placed = new Map<Callout, TextShape>();
-  if (!callouts.some(({ marking }) => marking)) return placed;
+  const labelByCallout = new Map<Callout, TextShape>();
+  if (!callouts.some(({ marking }) => marking)) return labelByCallout;
 
   const body = getBodyBounds(placedView);
   const subpaths = [...view.features, ...view.throughFeatures].map(({ subpath }) => subpath);
@@ -68,10 +68,10 @@ function placeMarkings(placedView: PlacedView, layout: PieceLayout): Map<Callout
       );
     });
     if (!label) continue;
-    placed.set(callout, label);
+    labelByCallout.set(callout, label);
     obstacles.push(getTextBounds(label));
   }
-  return placed;
+  return labelByCallout;
 }
 
 /** Underlines `label`, and runs from the nearer end of that line towards `target`. */
@@ -81,8 +81,11 @@ function traceLeader(label: TextShape, target: Point, clearance: number): Polyli
     x,
     y: maxY + 1,
   }));
-  const share = 1 - clearance / getDistance(near, target);
-  const tip = { x: near.x + (target.x - near.x) * share, y: near.y + (target.y - near.y) * share };
+  const fraction = 1 - clearance / getDistance(near, target);
+  const tip = {
+    x: near.x + (target.x - near.x) * fraction,
+    y: near.y + (target.y - near.y) * fraction,
+  };
   return createPolyline([far, near, tip]);
 }
 

@@ -5,7 +5,8 @@ import { createLine, createPaths } from '../shapes/paths';
 import { createText } from '../shapes/text';
 import type { Bounds, Point, Shape } from '../shapes/types';
 import { drawDimensionLine } from './drawDimensions';
-import { mapSubpaths, type PieceLayout, type PlacedView } from './layOutPiece';
+import type { PieceLayout } from './layOutPiece';
+import { mapSubpaths, type PlacedView } from './placedView';
 import { FONT_SIZE, LABEL_GAP, PATH_STYLES, PROFILE_CAPTION_HEIGHT, TEXT_STYLES } from './styles';
 
 const DIMENSION_OFFSET = 10;

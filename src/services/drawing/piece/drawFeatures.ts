@@ -2,15 +2,10 @@ import { groupBy } from '@/utils/collections';
 
 import { isThrough } from '../geometry/feature';
 import type { Feature, FeatureSpec } from '../geometry/types';
-import {
-  createLine,
-  createPaths,
-  createRectangle,
-  getBounds,
-  getExtremePoints,
-} from '../shapes/paths';
+import { createLine, createPaths, createRectangle, getSubpathBounds } from '../shapes/paths';
 import type { PathStyle, Shape, Subpath } from '../shapes/types';
-import { mapSubpaths, type PieceLayout, type PlacedView } from './layOutPiece';
+import type { PieceLayout } from './layOutPiece';
+import { mapSubpaths, type PlacedView } from './placedView';
 import { PATH_STYLES } from './styles';
 
 const CENTER_LINE_OVERHANG = 2.5;
@@ -19,18 +14,17 @@ const MARKER_RADIUS = 1.8;
 /** A punch mark is a small cross, and the start of a text marking a small square. */
 function traceFeature(feature: Feature, { toPage }: PlacedView, scale: number): Subpath[] {
   const { type } = feature.spec;
-  if (type !== 'PUNCH_MARK' && type !== 'TEXT_MARKING')
+  if (type !== 'PUNCH_MARK' && type !== 'TEXT_MARKING') {
     return mapSubpaths([feature.subpath], toPage, scale);
-  const marker = getBounds(
-    getExtremePoints({ center: toPage(feature.position), radius: MARKER_RADIUS }),
-  );
+  }
+  const marker = getSubpathBounds({ center: toPage(feature.position), radius: MARKER_RADIUS });
   const { minX, minY, maxX, maxY } = marker;
   if (type === 'TEXT_MARKING') return [createRectangle(marker)];
   return [createLine(minX, minY, maxX, maxY), createLine(minX, maxY, maxX, minY)];
 }
 
 function traceCenterLines(outline: Subpath): Subpath[] {
-  const { minX, minY, maxX, maxY } = getBounds(getExtremePoints(outline));
+  const { minX, minY, maxX, maxY } = getSubpathBounds(outline);
   const x = (minX + maxX) / 2;
   const y = (minY + maxY) / 2;
   return [
@@ -58,7 +52,7 @@ function getFeatureStyle(spec: FeatureSpec, isHighlighted: boolean): PathStyle {
 }
 
 function getFeatureLength({ subpath }: Feature): number {
-  const { minX, maxX } = getBounds(getExtremePoints(subpath));
+  const { minX, maxX } = getSubpathBounds(subpath);
   return maxX - minX;
 }
 

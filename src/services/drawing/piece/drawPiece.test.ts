@@ -2,6 +2,7 @@ import { createLocalizer } from '@/services/i18n/localizer';
 
 import {
   buildHole,
+  buildSlot,
   buildTextMarking,
   COPED_WEB,
   drawBeam,
@@ -9,6 +10,7 @@ import {
   listSubpaths,
   listTexts,
 } from '../../../../dev/testing/drawings';
+import { findSpans } from '../geometry/intervals';
 import { getBounds } from '../shapes/paths';
 
 const CAPTIONS = ['Front', 'Top', 'Bottom', 'Rear'];
@@ -50,6 +52,14 @@ describe('projection', () => {
   });
 
   describe.each(['EU', 'US'])('in %s', (projection) => {
+    test('the end view of a channel has its web on the left', () => {
+      const drawing = drawBeam({ profile: 'UPN200' }, { projection });
+      const { minX, minY, maxY } = getEndViewBounds(drawing);
+      expect(findSpans(listSubpaths(drawing, 'ink'), (minY + maxY) / 2)).toMatchObject([
+        { min: minX },
+      ]);
+    });
+
     test.each([
       ['FRONT', 'up'],
       ['BOTTOM', 'up'],
@@ -98,6 +108,11 @@ describe('dimensions', () => {
     const [{ center }] = listHoles(drawing);
     expect(findLabel(drawing, '150').x).toBeCloseTo(center.x);
     expect(findLabel(drawing, '35').y).toBeCloseTo(center.y);
+  });
+
+  test('a callout names slots, since parentheses would mean a reference dimension', () => {
+    const machining = [buildSlot('FRONT', 100, 60), buildSlot('FRONT', 100, 140)];
+    expect(listTexts(drawBeam({ machining }))).toContain('2 slots 34 × 14');
   });
 
   test('an angled end has its angle and its short point', () => {

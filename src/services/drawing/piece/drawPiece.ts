@@ -1,13 +1,15 @@
 import type { DrawingWarning, PieceGeometry } from '../geometry/types';
 import type { Drawing } from '../shapes/types';
+import { drawAngles } from './drawAngles';
 import { drawBody, drawBreaks } from './drawBody';
 import { drawCallouts } from './drawCallouts';
-import { drawAngles, drawOrdinates, drawOverallLength } from './drawDimensions';
+import { drawOverallLength } from './drawDimensions';
 import { drawEndView } from './drawEndView';
 import { drawFeatures } from './drawFeatures';
+import { drawOrdinates } from './drawOrdinates';
 import { type LayoutOptions, layOutPiece } from './layOutPiece';
 
-export interface PieceOptions extends LayoutOptions {
+interface PieceOptions extends LayoutOptions {
   highlightedGroupId?: string | null;
 }
 

@@ -1,76 +1,29 @@
-import { sumBy } from '@/utils/collections';
-
-import type { DrawnSection } from '../geometry/types';
 import type { Size } from '../shapes/types';
-import { type LabelSpace, limitLabels, measureLabelSpace } from './labelSpace';
-import { getMinAxisWidth, type Stretches } from './lengthAxis';
+import {
+  type Content,
+  type Fit,
+  getColumnWidth,
+  getContentHeight,
+  getMaxAxisWidth,
+  getMinGapWidth,
+  getSectionSize,
+  MAX_ROW_FILL,
+  measureContent,
+} from './content';
+import { getMinAxisWidth } from './lengthAxis';
+import { limitLabels } from './limitLabels';
 import { LABEL_PITCH } from './styles';
-import type { ViewLabels } from './viewLabels';
-
-export const PAGE_PADDING = 8;
-export const OVERALL_LENGTH_HEIGHT = 24;
-export const VIEW_GAP = 10;
-export const END_VIEW_GAP = 8;
 
 /** The drawn size of the section's longer side, below which the frame is enlarged. */
 const MIN_SECTION_SIZE = 34;
 const MIN_SLENDER_SECTION_SIZE = 12;
-/** The share of the frame that the section of a shortened piece may take. */
-const MAX_SECTION_SHARE = 0.3;
+/** The fraction of the frame that the section of a shortened piece may take. */
+const MAX_SECTION_FRACTION = 0.3;
 /** Breaks are used only when they enlarge the piece by this factor. */
 const MIN_BREAK_GAIN = 1.4;
 const MAX_SCALE = 6;
 const ENLARGEMENT_STEP = 1.06;
 const BISECTION_STEP_COUNT = 24;
-/** Rows of ordinates that are any fuller fan out too far from their features. */
-const MAX_ROW_FILL = 0.9;
-
-/** What a drawing must hold, apart from its scale. */
-export interface Content {
-  section: DrawnSection;
-  stretches: Stretches;
-  rows: { labels: ViewLabels; space: LabelSpace }[];
-  /** Between the piece and the sides of the column that holds the lengthwise views. */
-  leftMargin: number;
-  rightMargin: number;
-  minRowWidth: number;
-  minEndViewWidth: number;
-}
-
-export interface Fit {
-  content: Content;
-  frame: Size;
-  scale: number;
-}
-
-export function measureContent(
-  viewLabels: ViewLabels[],
-  base: Pick<Content, 'section' | 'stretches' | 'minEndViewWidth'>,
-): Content {
-  const rows = viewLabels.map((labels) => ({ labels, space: measureLabelSpace(labels) }));
-  const getMax = (getValue: (space: LabelSpace) => number): number =>
-    Math.max(...rows.map(({ space }) => getValue(space)));
-  const leftMargin = getMax(({ left, gutters, captionWidth }) =>
-    Math.max(left + gutters.START, captionWidth),
-  );
-  return {
-    ...base,
-    rows,
-    leftMargin,
-    rightMargin: Math.max(
-      LABEL_PITCH / 2,
-      getMax(({ gutters }) => gutters.END),
-    ),
-    minRowWidth: getMax(({ ordinatesWidth, calloutsWidth }) =>
-      Math.max(ordinatesWidth / MAX_ROW_FILL, leftMargin + calloutsWidth),
-    ),
-  };
-}
-
-function getSectionSize({ section }: Content): number {
-  return Math.max(section.heightMm, section.widthMm);
-}
-
 function getPieceLength({ stretches }: Content): number {
   return stretches.max - stretches.min;
 }
@@ -88,37 +41,6 @@ function getMinScale(content: Content, { width }: Size): number {
   // A piece that cannot be shortened stays slender, or its labels would be tiny beside it.
   const slenderScale = MIN_SLENDER_SECTION_SIZE / getSectionSize(content);
   return Math.min(scale, Math.max(slenderScale, width / 2 / getPieceLength(content)));
-}
-
-export function getMinGapWidth(content: Content, scale: number): number {
-  return Math.max(26, Math.min(0.6 * getSectionSize(content) * scale, 64));
-}
-
-export function getEndViewWidth({ section, minEndViewWidth }: Content, scale: number): number {
-  return Math.max(minEndViewWidth, section.widthMm * scale);
-}
-
-function getColumnWidth({ content, frame, scale }: Fit): number {
-  return frame.width - 2 * PAGE_PADDING - END_VIEW_GAP - getEndViewWidth(content, scale);
-}
-
-export function getMaxAxisWidth(fit: Fit): number {
-  return getColumnWidth(fit) - fit.content.leftMargin - fit.content.rightMargin;
-}
-
-/** The height of a view with its y ordinates, the outer two of which overhang it by half. */
-export function getBandHeight({ labels, space }: Content['rows'][number], scale: number): number {
-  const { minY, maxY } = labels.view.bounds;
-  const overhang = space.minColumnHeight > 0 ? LABEL_PITCH : 0;
-  return Math.max((maxY - minY) * scale, space.minColumnHeight - overhang);
-}
-
-export function getContentHeight({ rows }: Content, scale: number): number {
-  const rowsHeight = sumBy(
-    rows,
-    (row) => row.space.above + getBandHeight(row, scale) + row.space.below,
-  );
-  return 2 * PAGE_PADDING + OVERALL_LENGTH_HEIGHT + rowsHeight + VIEW_GAP * (rows.length - 1);
 }
 
 function findLargestScale(isFitting: (scale: number) => boolean, maxScale: number): number {
@@ -149,7 +71,7 @@ function selectScale(content: Content, frame: Size): number {
     (scale) => isPieceFitting({ content, frame, scale }, Infinity),
     MAX_SCALE,
   );
-  const maxSectionSize = MAX_SECTION_SHARE * Math.min(frame.width, frame.height);
+  const maxSectionSize = MAX_SECTION_FRACTION * Math.min(frame.width, frame.height);
   const brokenScale = findLargestScale(
     (scale) => isPieceFitting({ content, frame, scale }),
     Math.min(MAX_SCALE, maxSectionSize / getSectionSize(content)),

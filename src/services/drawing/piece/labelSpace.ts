@@ -3,7 +3,7 @@ import { sumBy } from '@/utils/collections';
 import type { PieceEnd } from '../geometry/types';
 import { measureText } from '../shapes/text';
 import { CALLOUT_GAP, FONT_SIZE, LABEL_GAP, LABEL_PITCH } from './styles';
-import type { Callout, Ordinate, ViewLabels } from './viewLabels';
+import type { Ordinate, ViewLabels } from './viewLabels';
 
 const MIN_LEADER_LENGTH = 9;
 const MAX_LEADER_LENGTH = 40;
@@ -64,50 +64,4 @@ export function measureLabelSpace(labels: ViewLabels): LabelSpace {
     minColumnHeight:
       Math.max(yOrdinates.length, startLabels.length, endLabels.length) * LABEL_PITCH,
   };
-}
-
-function sampleEvenly<Item>(items: Item[], count: number): Item[] {
-  if (items.length <= count) return items;
-  const step = (items.length - 1) / Math.max(1, count - 1);
-  return Array.from({ length: count }, (_, index) => items[Math.round(index * step)]);
-}
-
-/** Corners are kept first, since a table of positions describes them less well than holes. */
-function limitOrdinates(ordinates: Ordinate[], room: number): Ordinate[] {
-  const maxCount = Math.max(2, Math.floor(room / LABEL_PITCH));
-  const isCorner = ({ corners, valueMm }: Ordinate): boolean => corners.length > 0 || valueMm === 0;
-  const corners = sampleEvenly(ordinates.filter(isCorner), maxCount);
-  const centers = sampleEvenly(
-    ordinates.filter((ordinate) => !isCorner(ordinate)),
-    maxCount - corners.length,
-  );
-  return [...corners, ...centers].sort((left, right) => left.valueMm - right.valueMm);
-}
-
-function limitCallouts(callouts: Callout[], room: number): Callout[] {
-  const markingsLast = [...callouts].sort(
-    (left, right) => Number(!!left.marking) - Number(!!right.marking),
-  );
-  let usedWidth = 0;
-  const kept = new Set(
-    markingsLast.filter((callout) => (usedWidth += getCalloutWidth(callout)) <= room),
-  );
-  return callouts.filter((callout) => kept.has(callout));
-}
-
-/** Leaves out the labels of each kind that exceed the length of their strip. */
-export function limitLabels(
-  labels: ViewLabels,
-  room: Record<'xOrdinates' | 'yOrdinates' | 'callouts', number>,
-): ViewLabels {
-  return {
-    ...labels,
-    xOrdinates: limitOrdinates(labels.xOrdinates, room.xOrdinates),
-    yOrdinates: limitOrdinates(labels.yOrdinates, room.yOrdinates),
-    callouts: limitCallouts(labels.callouts, room.callouts),
-  };
-}
-
-export function countLabels({ xOrdinates, yOrdinates, callouts }: ViewLabels): number {
-  return xOrdinates.length + yOrdinates.length + callouts.length;
 }

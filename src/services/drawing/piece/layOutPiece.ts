@@ -2,16 +2,14 @@ import type { Localizer } from '@/services/i18n/localizer';
 import type { Projection } from '@/services/model/appSettings';
 import { sumBy } from '@/utils/collections';
 
-import { isRound } from '../geometry/faces';
+import { isRound, isYDownwards } from '../geometry/faces';
 import type { Interval, PieceGeometry } from '../geometry/types';
 import { measureText } from '../shapes/text';
-import type { Point, Size, Subpath } from '../shapes/types';
-import { formatDimension } from './describeFeatures';
+import type { Size } from '../shapes/types';
 import {
   type Content,
   END_VIEW_GAP,
   type Fit,
-  fitContent,
   getBandHeight,
   getContentHeight,
   getEndViewWidth,
@@ -21,13 +19,17 @@ import {
   OVERALL_LENGTH_HEIGHT,
   PAGE_PADDING,
   VIEW_GAP,
-} from './fitScale';
-import { countLabels, getMaxTextWidth, type LabelSpace } from './labelSpace';
+} from './content';
+import { formatDimension } from './describeFeatures';
+import { fitContent } from './fitScale';
+import { getMaxTextWidth } from './labelSpace';
 import { createLengthAxis, findStretches } from './lengthAxis';
+import { countLabels } from './limitLabels';
+import type { PlacedView } from './placedView';
 import { FONT_SIZE, PROFILE_CAPTION_HEIGHT, TEXT_STYLES } from './styles';
-import { isYDownwards, listViewLabels, type ViewLabels } from './viewLabels';
+import { listViewLabels, type ViewLabels } from './viewLabels';
 
-const MAX_PROFILE_WIDTH_SHARE = 0.16;
+const MAX_PROFILE_WIDTH_FRACTION = 0.16;
 const MAX_EXTRA_VIEW_GAP = 24;
 
 export interface LayoutOptions extends Size {
@@ -37,14 +39,6 @@ export interface LayoutOptions extends Size {
   isTrueScale: boolean;
   /** How many times larger than `width` × `height` a crowded drawing may be. */
   maxEnlargement: number;
-}
-
-/** A lengthwise view at its position on the page. */
-export interface PlacedView extends ViewLabels {
-  space: LabelSpace;
-  /** The rows of the page that hold the view itself. */
-  band: Interval;
-  toPage: (point: Point) => Point;
 }
 
 export interface PieceLayout extends Size {
@@ -65,7 +59,7 @@ function formatTexts(
   options: LayoutOptions,
 ): PieceLayout['texts'] {
   const hasRoomForProfile =
-    measureText(profile, FONT_SIZE) <= MAX_PROFILE_WIDTH_SHARE * options.width;
+    measureText(profile, FONT_SIZE) <= MAX_PROFILE_WIDTH_FRACTION * options.width;
   return {
     overallLength: options.localizer.formatLength(lengthMm),
     width: section.isWidthKnown
@@ -97,7 +91,7 @@ function placeViews(
     top = band.max + space.below + viewGap;
 
     const { minY, maxY } = labels.view.bounds;
-    const yScale = isYDownwards(labels.view) ? scale : -scale;
+    const yScale = isYDownwards(labels.view.name) ? scale : -scale;
     const originY = (band.min + band.max) / 2 - ((minY + maxY) / 2) * yScale;
     return {
       ...labels,
@@ -152,19 +146,4 @@ export function layOutPiece(geometry: PieceGeometry, options: LayoutOptions): Pi
     texts,
     hasOmittedLabels: sumBy(views, countLabels) < sumBy(viewLabels, countLabels),
   };
-}
-
-/** Keeps the smallest hole visible. */
-const MIN_RADIUS = 1;
-
-export function mapSubpaths(
-  subpaths: Subpath[],
-  toPage: (point: Point) => Point,
-  scale: number,
-): Subpath[] {
-  return subpaths.map((subpath) =>
-    'points' in subpath
-      ? { points: subpath.points.map(toPage), isClosed: subpath.isClosed }
-      : { center: toPage(subpath.center), radius: Math.max(MIN_RADIUS, subpath.radius * scale) },
-  );
 }

@@ -10,7 +10,7 @@ export interface Stretches extends Interval {
 }
 
 /** Maps x along the piece to the page. Every view shares it, which keeps them aligned. */
-export interface LengthAxis {
+interface LengthAxis {
   width: number;
   /** The middles of the shortened gaps. */
   breakOffsets: number[];

@@ -9,6 +9,9 @@ export const LABEL_PITCH = FONT_SIZE + 1;
 export const LABEL_GAP = 3;
 export const CALLOUT_GAP = 8;
 
+/** Between a corner and its extension line. */
+export const CORNER_GAP = 2;
+
 /** Under the end view. */
 export const PROFILE_CAPTION_HEIGHT = FONT_SIZE + 2 * LABEL_GAP;
 

@@ -1,18 +1,10 @@
 import type { Localizer } from '@/services/i18n/localizer';
-import { groupBy } from '@/utils/collections';
 
 import { isMarking } from '../geometry/feature';
 import type { Feature, PieceEnd, View } from '../geometry/types';
-import { truncateText } from '../shapes/text';
 import type { Point } from '../shapes/types';
-import {
-  countDimensionSteps,
-  describeSize,
-  formatDimension,
-  formatRadius,
-} from './describeFeatures';
-
-const MAX_MARKING_LENGTH = 20;
+import { type Callout, listCallouts } from './callouts';
+import { countDimensionSteps, describeSize, formatDimension } from './describeFeatures';
 
 /** A running dimension from the view's origin. */
 export interface Ordinate {
@@ -24,17 +16,7 @@ export interface Ordinate {
   corners: Point[];
 }
 
-/** A note above the view, with a leader to one of its features. */
-export interface Callout {
-  text: string;
-  target: Point;
-  /** The leader stops this far from the target. */
-  clearanceMm: number;
-  /** Set for a marking, which is written on the piece instead when there is room. */
-  marking?: { text: string; isVertical: boolean; groupId: string };
-}
-
-export interface AngleLabel {
+interface AngleLabel {
   text: string;
   end: PieceEnd;
   longPoint: Point;
@@ -48,11 +30,6 @@ export interface ViewLabels {
   yOrdinates: Ordinate[];
   callouts: Callout[];
   angleLabels: AngleLabel[];
-}
-
-/** Seen from outside with x to the right, y runs down the page on these faces. */
-export function isYDownwards({ name }: View): boolean {
-  return name === 'TOP' || name === 'REAR';
 }
 
 function isCentered({ spec }: Feature): boolean {
@@ -84,64 +61,6 @@ function listOrdinates(view: View, axis: 'x' | 'y', localizer: Localizer): Ordin
     for (const point of feature[pointsKey]) getOrdinate(point[axis])[role].push(point);
   }
   return [...ordinates.values()].sort((left, right) => left.valueMm - right.valueMm);
-}
-
-function prefixCount(count: number, text: string): string {
-  return count > 1 ? `${count}× ${text}` : text;
-}
-
-/** The first of the points that are nearest to the row of callouts. */
-function findTopmost(points: Point[], view: View): Point {
-  const sign = isYDownwards(view) ? -1 : 1;
-  return points.reduce((top, point) => {
-    const rise = sign * (point.y - top.y);
-    return rise > 0 || (rise === 0 && point.x < top.x) ? point : top;
-  });
-}
-
-function createGroupCallouts(features: Feature[], view: View, localizer: Localizer): Callout[] {
-  const { spec, groupId } = features[0];
-  const target = findTopmost(
-    features.map(({ position }) => position),
-    view,
-  );
-  if (spec.type === 'TEXT_MARKING') {
-    const marking = { ...spec, text: truncateText(spec.text, MAX_MARKING_LENGTH), groupId };
-    const text = prefixCount(features.length, describeSize(marking, localizer));
-    return [{ text, target, clearanceMm: 0, marking: features.length === 1 ? marking : undefined }];
-  }
-  if (!('depthMm' in spec)) return [];
-
-  const size = describeSize(spec, localizer);
-  if (spec.type !== 'HOLE') {
-    const text = prefixCount(features.length, features.length > 1 ? `(${size})` : size);
-    const clearanceMm = spec.type === 'SLOT' ? Math.min(spec.lengthMm, spec.widthMm) / 2 : 0;
-    return [{ text, target, clearanceMm }];
-  }
-  const finish =
-    spec.finish === 'PLAIN' ? '' : `, ${localizer.t(`drawing.finishes.${spec.finish}`)}`;
-  return [
-    { text: prefixCount(features.length, size + finish), target, clearanceMm: spec.diameterMm / 2 },
-  ];
-}
-
-function listCallouts(view: View, localizer: Localizer): Callout[] {
-  const groups = [...groupBy(view.features, ({ groupId }) => groupId).values()];
-  const allArcs = view.features.flatMap(({ arcs }) => arcs);
-  const radiusCallouts = [
-    ...groupBy(allArcs, ({ radiusMm }) => formatRadius(radiusMm, localizer)),
-  ].map(([text, arcs]) => ({
-    text: prefixCount(arcs.length, text),
-    target: findTopmost(
-      arcs.map(({ middle }) => middle),
-      view,
-    ),
-    clearanceMm: 0,
-  }));
-  return [
-    ...groups.flatMap((features) => createGroupCallouts(features, view, localizer)),
-    ...radiusCallouts,
-  ].sort((left, right) => left.target.x - right.target.x);
 }
 
 function listAngleLabels({ features }: View, localizer: Localizer): AngleLabel[] {

@@ -1,4 +1,5 @@
-import type { Bounds, Point, TextShape, TextStyle } from './types';
+import { createPaths, createRectangle } from './paths';
+import type { Bounds, Paint, Point, Shape, TextShape, TextStyle } from './types';
 
 /** Upper bounds on the advance widths of IBM Plex Sans SemiBold, in em. */
 const WIDTH_CLASSES: [characters: string, widthEm: number][] = [
@@ -42,4 +43,9 @@ export function getTextBounds({ text, x, y, fontSize, isVertical }: TextShape): 
   const width = isVertical ? fontSize : length;
   const height = isVertical ? length : fontSize;
   return { minX: x - width / 2, minY: y - height / 2, maxX: x + width / 2, maxY: y + height / 2 };
+}
+
+/** Keeps lines that pass behind `label` from striking through it. */
+export function addBackdrop(label: TextShape, fill: Paint = 'paper'): Shape[] {
+  return [...createPaths([createRectangle(getTextBounds(label))], { fill }), label];
 }

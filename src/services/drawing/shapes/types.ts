@@ -27,7 +27,7 @@ export interface Size {
   height: number;
 }
 
-export type ColorRole =
+type ColorRole =
   'paper' | 'ink' | 'secondaryInk' | 'material' | 'dimension' | 'highlight' | 'waste' | 'hatch';
 
 /** Each renderer resolves the roles, so one drawing serves light mode, dark mode and print. */
