@@ -5,8 +5,9 @@ import { completeBar, completeCut } from '@/services/planning/cuttingProgress';
 import { addPieces, updatePieces } from '@/services/planning/pieceEdits';
 import { setPlanProgress, updateJobSettings } from '@/services/planning/projectEdits';
 
-import { buildPieces, buildProject, calculateProject, IPE200 } from './projects';
+import { buildPieces, buildProject, calculateProject, completeCuts, IPE200 } from './projects';
 
+const FIRST_CUT = { programIndex: 0, barIndex: 0, cutIndex: 0 };
 const COMPOUND_ENDS = { webStartDeg: -22.5, webEndDeg: 45, flangeStartDeg: -10.5, flangeEndDeg: 0 };
 
 /** Each long piece takes a bar, so the plan has exactly `programCount` programs. */
@@ -45,12 +46,17 @@ export async function buildWorstCaseProject() {
   const remnants = [{ ...IPE200, id: 'remnant', lengthMm: 2800, sourceProjectId: null }];
   const planned = await calculateProject(project, { remnants });
 
-  const firstCut = { programIndex: 0, barIndex: 0, cutIndex: 0 };
-  const rejectedPlan = rejectCut(completeBar(planned.plans[0], firstCut), firstCut);
-  const startedPlan = completeCut(rejectedPlan, { ...firstCut, programIndex: 1 });
+  const rejectedPlan = rejectCut(completeBar(planned.plans[0], FIRST_CUT), FIRST_CUT);
+  const startedPlan = completeCut(rejectedPlan, { ...FIRST_CUT, programIndex: 1 });
   const started = setPlanProgress(planned, startedPlan);
   const stale = updatePieces(started, [project.pieces[6].id], () => ({ lengthMm: 2100 }));
   return addPieces(stale, buildPieces([[1500, 5, { profile: 'UPN120', mark: 'U1' }]]));
+}
+
+/** Completes `completedCutCount` cuts of the first plan, and rejects the first of them. */
+export function rejectFirstCut(project, completedCutCount = 1) {
+  const plan = completeCuts(project.plans[0], completedCutCount);
+  return setPlanProgress(project, rejectCut(plan, FIRST_CUT));
 }
 
 /** Puts every plan out of date. */

@@ -1,8 +1,6 @@
-import { rejectCut } from '@/services/planning/cutCorrections';
-import { setPlanProgress } from '@/services/planning/projectEdits';
-
 import { exportPlan, listPageTexts } from '../../../dev/testing/exportContent';
-import { buildPlannedProject, completeCuts } from '../../../dev/testing/projects';
+import { rejectFirstCut } from '../../../dev/testing/exportProjects';
+import { buildPlannedProject } from '../../../dev/testing/projects';
 
 /** Returns the labels of each sheet. */
 function listSheets(project) {
@@ -34,10 +32,5 @@ test('a sheet holds 21 labels', async () => {
 
 test('a rejected cut has no label', async () => {
   const project = await buildPlannedProject([[2900, 2]]);
-  const plan = rejectCut(completeCuts(project.plans[0], 1), {
-    programIndex: 0,
-    barIndex: 0,
-    cutIndex: 0,
-  });
-  expect(listSheets(setPlanProgress(project, plan))).toEqual([[expect.stringContaining('Cut 2')]]);
+  expect(listSheets(rejectFirstCut(project))).toEqual([[expect.stringContaining('Cut 2')]]);
 });

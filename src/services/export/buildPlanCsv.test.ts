@@ -1,11 +1,10 @@
 import Papa from 'papaparse';
 
 import { SQUARE_ENDS } from '@/services/model/angles';
-import { rejectCut } from '@/services/planning/cutCorrections';
-import { setPlanProgress } from '@/services/planning/projectEdits';
 
 import { exportPlan } from '../../../dev/testing/exportContent';
-import { buildPlannedProject, completeCuts } from '../../../dev/testing/projects';
+import { rejectFirstCut } from '../../../dev/testing/exportProjects';
+import { buildPlannedProject } from '../../../dev/testing/projects';
 
 function exportRows(project, options) {
   return Papa.parse(exportPlan(project, 'csv', options), { header: true, skipEmptyLines: true })
@@ -81,11 +80,6 @@ test('imperial lengths are decimal inches', async () => {
 
 test('each cut has its status', async () => {
   const project = await buildPlannedProject([[1900, 3]]);
-  const plan = rejectCut(completeCuts(project.plans[0], 2), {
-    programIndex: 0,
-    barIndex: 0,
-    cutIndex: 0,
-  });
-  const rows = exportRows(setPlanProgress(project, plan));
+  const rows = exportRows(rejectFirstCut(project, 2));
   expect(rows.map(({ Status }) => Status)).toEqual(['Rejected', 'Done', 'To cut']);
 });

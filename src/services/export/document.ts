@@ -23,7 +23,7 @@ export interface FileDocument {
 }
 
 /** Text that is shared as the body of a message, with no file. */
-export interface MessageDocument {
+interface MessageDocument {
   type: 'message';
   buildText: () => string;
 }

@@ -15,7 +15,7 @@ type CreateDocument = (selection: ExportSelection, context: ExportContext) => Sa
 type DocumentName = 'plan' | 'cutList' | 'pieceList' | 'labels';
 
 /** `Mezzanine - IPE200 S275 - 2-4 - Cutting plan.pdf`. */
-function nameFile(
+function buildPlanFileName(
   { project, scope }: ExportSelection,
   name: DocumentName,
   extension: string,
@@ -34,37 +34,37 @@ function nameFile(
 export const PLAN_DOCUMENTS = {
   report: (selection, context) => ({
     type: 'pdf',
-    fileName: nameFile(selection, 'plan', 'pdf', context.localizer),
+    fileName: buildPlanFileName(selection, 'plan', 'pdf', context.localizer),
     orientation: 'portrait',
     buildHtml: (fonts) => buildReportHtml(selection, 'drawings', context, fonts),
   }),
   compact: (selection, context) => ({
     type: 'pdf',
-    fileName: nameFile(selection, 'cutList', 'pdf', context.localizer),
+    fileName: buildPlanFileName(selection, 'cutList', 'pdf', context.localizer),
     orientation: 'portrait',
     buildHtml: (fonts) => buildReportHtml(selection, 'compact', context, fonts),
   }),
   labels: (selection, context) => ({
     type: 'pdf',
-    fileName: nameFile(selection, 'labels', 'pdf', context.localizer),
+    fileName: buildPlanFileName(selection, 'labels', 'pdf', context.localizer),
     orientation: 'portrait',
     buildHtml: (fonts) => buildLabelsHtml(selection, context, fonts),
   }),
   csv: (selection, { localizer }) => ({
     type: 'file',
-    fileName: nameFile(selection, 'cutList', 'csv', localizer),
+    fileName: buildPlanFileName(selection, 'cutList', 'csv', localizer),
     mimeType: CSV_MIME_TYPE,
     buildContent: () => buildPlanCsv(selection, localizer),
   }),
   xml: (selection, { localizer, timestamp }) => ({
     type: 'file',
-    fileName: nameFile(selection, 'plan', 'xml', localizer),
+    fileName: buildPlanFileName(selection, 'plan', 'xml', localizer),
     mimeType: 'text/xml',
     buildContent: () => buildPlanXml(selection, timestamp),
   }),
   kiss: (selection, context) => ({
     type: 'file',
-    fileName: nameFile(selection, 'pieceList', 'kss', context.localizer),
+    fileName: buildPlanFileName(selection, 'pieceList', 'kss', context.localizer),
     // Android would append .txt to the name of a text/plain file.
     mimeType: 'application/octet-stream',
     buildContent: () => buildKiss(selection, context),

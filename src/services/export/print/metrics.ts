@@ -11,7 +11,7 @@ export const CONTENT_HEIGHT = PAGE_HEIGHT - 2 * VERTICAL_MARGIN;
 
 export const CELL_PADDING = 5;
 
-export interface TextSize {
+interface TextSize {
   fontSize: number;
   lineHeight: number;
 }

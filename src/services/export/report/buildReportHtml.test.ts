@@ -1,5 +1,4 @@
 import { SQUARE_ENDS } from '@/services/model/angles';
-import { rejectCut } from '@/services/planning/cutCorrections';
 import { setPlanProgress } from '@/services/planning/projectEdits';
 
 import { exportPlan, listPageTexts } from '../../../../dev/testing/exportContent';
@@ -7,6 +6,7 @@ import {
   buildCrowdedBarProject,
   buildProgramsProject,
   changeKerf,
+  rejectFirstCut,
 } from '../../../../dev/testing/exportProjects';
 import {
   buildPlannedProject,
@@ -30,13 +30,12 @@ describe.each(['report', 'compact'])('the %s PDF', (format) => {
     });
   });
 
-  test('gives the totals, the bars to fetch and the saw settings', async () => {
-    const text = getText(await buildPlannedProject([[2900, 4]], { pricePerKg: 2 }));
-    expect(text).toContain(
-      'Bars 2 Pieces 4 Efficiency 96.7% Waste 400 mm Weight 269 kg Cost €537.60',
-    );
-    expect(text).toContain('Bars to fetch 2 × 6000 mm');
-    expect(text).toContain('Saw settings Saw kerf 3 mm');
+  test.each([
+    ['the totals', 'Bars 2 Pieces 4 Efficiency 96.7% Waste 400 mm Weight 269 kg Cost €537.60'],
+    ['the bars to fetch', 'Bars to fetch 2 × 6000 mm'],
+    ['the saw settings', 'Saw settings Saw kerf 3 mm'],
+  ])('gives %s', async (_, expected) => {
+    expect(getText(await buildPlannedProject([[2900, 4]], { pricePerKg: 2 }))).toContain(expected);
   });
 
   test('lists the mark and length of pieces too short to label on the bar', async () => {
@@ -71,11 +70,13 @@ describe.each(['report', 'compact'])('the %s PDF', (format) => {
     expect(text).toContain('P2 IPE200 7000 ×2 Too long P3 IPE200 500 ×3 Locked');
   });
 
-  test('says which cuts are already made', async () => {
+  test.each([
+    ['cuts are already made', 'Already cut: bars 1–2 · bar 3 through cut 1'],
+    ['bars are not yet at the saw', 'Bars still to fetch 1 × 6000 mm'],
+  ])('says which %s', async (_, expected) => {
     const project = await buildPlannedProject([[1900, 12]]);
-    const text = getText(setPlanProgress(project, completeCuts(project.plans[0], 7)));
-    expect(text).toContain('Already cut: bars 1–2 · bar 3 through cut 1');
-    expect(text).toContain('Bars still to fetch 1 × 6000 mm');
+    const startedProject = setPlanProgress(project, completeCuts(project.plans[0], 7));
+    expect(getText(startedProject)).toContain(expected);
   });
 
   test('has a tick box in the state of each bar', async () => {
@@ -86,18 +87,18 @@ describe.each(['report', 'compact'])('the %s PDF', (format) => {
 
   test('marks a rejected cut', async () => {
     const project = await buildPlannedProject([[1900, 3]]);
-    const plan = rejectCut(completeCuts(project.plans[0], 1), {
-      programIndex: 0,
-      barIndex: 0,
-      cutIndex: 0,
-    });
-    expect(getText(setPlanProgress(project, plan))).toContain('1 1900 ×1 P1 Rejected: spoiled');
+    expect(getText(rejectFirstCut(project))).toContain('1 1900 ×1 P1 Rejected: spoiled');
   });
 
-  test('warns on every page of an out-of-date plan, and claims no minimum', async () => {
+  test('warns on every page of an out-of-date plan', async () => {
     const pages = listPages(changeKerf(await buildProgramsProject(80)));
     expect(pages.filter((page) => !page.includes('Out of date'))).toEqual([]);
-    expect(pages[0]).not.toContain('Proven minimum');
+  });
+
+  test('claims a minimum only while the plan is up to date', async () => {
+    const project = await buildPlannedProject([[1000]]);
+    expect(getText(project)).toContain('Proven minimum');
+    expect(getText(changeKerf(project))).not.toContain('Proven minimum');
   });
 
   test('keeps the program numbers of a range, and totals only that range', async () => {

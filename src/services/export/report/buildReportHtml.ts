@@ -13,7 +13,7 @@ import { renderPlanSummary } from './planSummary';
 import { createOverviewSection, createUnplannedSection } from './projectSections';
 import { REPORT_STYLES } from './styles';
 
-export type ReportLayout = 'drawings' | 'compact';
+type ReportLayout = 'drawings' | 'compact';
 
 function createPlanSection(
   project: Project,

@@ -3,7 +3,7 @@ import type { Program } from '@/services/model/plan';
 import { countBars, getRepeatCount, isRemnantProgram } from '@/services/planning/bars';
 import { isOffcutKept } from '@/services/planning/totals';
 
-export interface ProgramWording {
+interface ProgramWording {
   offcutLabel: string;
   /** `3 bars · 12000 mm`, or `1 offcut · 2800 mm · From the rack`. */
   describeStock: (program: Program) => string;

@@ -1,6 +1,7 @@
 import { NO_INVENTORY } from '@/services/planning/inventory';
 
 import { buildHole, buildTextMarking, ENGLISH } from '../../../../dev/testing/drawings';
+import { listPageTexts } from '../../../../dev/testing/exportContent';
 import { buildPlannedProject, buildProject } from '../../../../dev/testing/projects';
 import { buildSheetsHtml, countSheetPages } from './buildSheetsHtml';
 
@@ -18,12 +19,8 @@ function buildHtml(project, options = {}) {
   });
 }
 
-/** The text outside the drawings. */
-function readText(html) {
-  return html.replace(/<(svg|style)[^]*?<\/\1>|<[^>]+>/g, ' ').replace(/\s+/g, ' ');
-}
-
-const countPages = (html) => html.split('class="page"').length - 1;
+const readText = (html) => listPageTexts(html).join('');
+const countPages = (html) => listPageTexts(html).length;
 
 function buildDrilledProject(holeCount) {
   const machining = Array.from({ length: holeCount }, (_, index) =>
@@ -32,7 +29,7 @@ function buildDrilledProject(holeCount) {
   return buildProject([[5000, 1, { machining }]]);
 }
 
-test('each mark has one landscape sheet, whatever its quantity', () => {
+test('each mark has one sheet, whatever its quantity', () => {
   const html = buildHtml(
     buildProject([
       [2000, 5],
@@ -40,7 +37,10 @@ test('each mark has one landscape sheet, whatever its quantity', () => {
     ]),
   );
   expect(countPages(html)).toBe(2);
-  expect(html).toContain('size: A4 landscape');
+});
+
+test('a sheet is A4 landscape', () => {
+  expect(buildHtml(buildProject([[2000]]))).toContain('size: A4 landscape');
 });
 
 test.each([
