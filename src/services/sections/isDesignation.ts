@@ -10,8 +10,8 @@ const MAX_SECTION_SIZE_MM = 1100;
 /** Families for which `findSection` lacks some or all sizes. */
 const OTHER_FAMILY_PATTERN = /^(IP[EN]|HE[ABM]|UP[EN]|UAP|[RSC]HS|TUB[EO][A-Z]*)$/;
 
-/** `D12` and `RB20` are round bars, but more often marks. */
-const MARK_PATTERN = /^[A-Z]{1,2}-?\d+$/;
+/** `D12`, `RB20` and `TUBE2` can be sections, but are more often marks. */
+const MARK_PATTERN = /^([A-Z]{1,2}-?\d+|[A-Z]+\d)$/;
 
 /** Whether free text names a section, as opposed to a mark, a grade or a remark. */
 export function isDesignation(text: string): boolean {

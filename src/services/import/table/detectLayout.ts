@@ -74,13 +74,15 @@ function findColumnError({
   return { code: headerIndex === null ? 'UNKNOWN_FORMAT' : 'NO_LENGTH_COLUMN' };
 }
 
-/** Without a profile column, one that holds designations takes the role, whatever its name. */
+/** Without a profile column, one that holds designations takes the role, unless it is named as the mark. */
 function addProfileColumn(table: Table, layout: ColumnLayout): Columns {
-  const { columns } = layout;
+  const { columns, headerIndex } = layout;
   if (columns.profile !== undefined) return columns;
   const rows = getDataRows(table, layout);
-  const columnIndex = [...Array(countColumns(rows)).keys()].find((index) =>
-    matchesMostCells(rows, index, isDesignation),
+  const columnIndex = [...Array(countColumns(rows)).keys()].find(
+    (index) =>
+      (headerIndex === null || index !== columns.mark) &&
+      matchesMostCells(rows, index, isDesignation),
   );
   return columnIndex === undefined ? columns : assignRole(columns, columnIndex, 'profile');
 }

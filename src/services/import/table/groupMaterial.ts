@@ -5,7 +5,7 @@ import { isDesignation } from '@/services/sections/isDesignation';
 import { createCountWarnings, type ImportIssue } from '../issues';
 import type { PieceFields } from '../pieceCollector';
 import { getCell, hasNumberCell } from './createTable';
-import type { Columns, TableRow } from './types';
+import type { ColumnLayout, TableRow } from './types';
 
 const DITTO_PATTERN = /^(["”〃']{1,2}|idem|ditto|id\.|do\.?)$/i;
 const CAPTION_PATTERN = /^[^:\d]*: *| *:$/g;
@@ -37,8 +37,11 @@ export function readHeading(row: TableRow): Heading | null {
 }
 
 /** Whether most rows leave the profile empty, and none repeats that of the row above it. */
-function hasOneProfilePerGroup(rows: readonly TableRow[], columns: Columns): boolean {
-  if (columns.profile === undefined) return false;
+function hasOneProfilePerGroup(
+  rows: readonly TableRow[],
+  { headerIndex, columns }: ColumnLayout,
+): boolean {
+  if (headerIndex === null || columns.profile === undefined) return false;
   const profiles = rows.filter(hasNumberCell).map((row) => getCell(row, columns.profile));
   return (
     profiles.filter(Boolean).length < profiles.length / 2 &&
@@ -46,8 +49,8 @@ function hasOneProfilePerGroup(rows: readonly TableRow[], columns: Columns): boo
   );
 }
 
-export function createGroupTracker(rows: readonly TableRow[], columns: Columns): GroupTracker {
-  const isFilledDown = hasOneProfilePerGroup(rows, columns);
+export function createGroupTracker(rows: readonly TableRow[], layout: ColumnLayout): GroupTracker {
+  const isFilledDown = hasOneProfilePerGroup(rows, layout);
   let group: Heading | null = null;
   let previous: Heading | null = null;
   let completedCount = 0;

@@ -18,6 +18,9 @@ describe('4 pieces of 2550 mm', () => {
     ['a unit length beside a plain one', 'Mark;Qty;Length;Unit length\nV1;4;10200;2550'],
     ['a cumulative length', 'Repère;Qté;Longueur cumulée (m);Longueur finie\nV1;4;10,2;2550'],
     ['abbreviated labels', 'Pos;N.º peças;L unit (m);L total (m)\nV1;4;2,55;10,2'],
+    ['a weight per unit length', 'Mark;Qty;Length;Mass/unit length\nV1;4;2550;422'],
+    ['a tolerance', 'Mark;Qty;Length;Cut length tolerance\nV1;4;2550;2'],
+    ['a column named Length unit', 'Mark;Qty;Length;Length unit\nV1;4;255;cm'],
     ['a quantity in metres', 'Marca;Un;Comprimento;Quantidade (m)\nV1;4;2550;10'],
     ['a quantity in kilograms', 'Mark;Qty (kg);Pcs;Length\nV1;57;4;2550'],
     ['"in" as a preposition', 'Mark;Qty in model;Length in model\nV1;4;2550'],
@@ -57,6 +60,7 @@ test.each([
 
 test.each([
   ['a bill of quantities', 'Uds;Longitud (m);kg/m;Cantidad\n4;2,5;22,4;224'],
+  ['outer and inner lengths', 'Qtd;Comp. ext.;Comp. int.\n2;1250;1170'],
   ['a list of bolts', 'Qty;Diameter;Grade;Length\n48;20;8.8;60'],
 ])('the user confirms the columns of %s', async (_, text) => {
   expect((await importContent(text)).error).toEqual({ code: 'AMBIGUOUS_COLUMNS' });
@@ -75,6 +79,11 @@ test.each(['Medidas em cm', 'Unit:;cm', 'Lista (cm)'])(
 test.each([';IPE200 Total', 'IPE200;Subtotal'])('the row "%s" is a total', async (cells) => {
   const text = `Profile;Mark;Qty;Length\nIPE200;A;2;2000\nIPE200;B;1;900\n${cells};3;2900`;
   expect((await importContent(text)).warnings).toEqual([{ code: 'TOTAL_ROW', line: 4 }]);
+});
+
+test('a No. column after the mark is the quantity, even when it counts 1, 2', async () => {
+  const { pieces } = await importContent('Mark;No.;Length\nA;1;900\nB;2;800');
+  expect(pieces[1].quantity).toBe(2);
 });
 
 test('rows whose angles are left out are counted', async () => {

@@ -68,6 +68,14 @@ export function getColumnRole(cell: string): ColumnRole | null {
   return readLabel(cell, 0).role;
 }
 
+/** `Length unit` is the length of one piece in some lists, and the length's unit in others. */
+function correctUnitLabel(label: Label, rows: readonly TableRow[]): Label {
+  const holdsUnits =
+    label.role === 'length' &&
+    matchesMostCells(rows, label.columnIndex, (cell) => parseUnitName(cell) !== null);
+  return holdsUnits ? { ...label, role: 'unit' } : label;
+}
+
 /** Finds the quantity among columns whose label alone does not tell. */
 function findUnnamedQuantity(labels: Label[], rows: readonly TableRow[]): Label | undefined {
   const patterns = [ROW_NUMBER_PATTERN, POSSIBLE_QUANTITY_PATTERN, QUALIFIED_QUANTITY_PATTERN];
@@ -76,7 +84,9 @@ function findUnnamedQuantity(labels: Label[], rows: readonly TableRow[]): Label 
     const cells = rows.map((row) => row.cells[columnIndex]).filter(Boolean);
     const numbers = cells.filter((cell) => /^\d+$/.test(cell)).map(Number);
     const countsRows =
-      ROW_NUMBER_PATTERN.test(text) && numbers.every((number, index) => number === index + 1);
+      ROW_NUMBER_PATTERN.test(text) &&
+      !labels.slice(0, columnIndex).some(({ role }) => role) &&
+      numbers.every((number, index) => number === index + 1);
     return numbers.length > cells.length / 2 && !countsRows;
   });
 }
@@ -146,7 +156,7 @@ function findSizeColumns(labels: Label[], rows: readonly TableRow[]): Columns {
 
 /** Reads `cells` as column names. `rows` are the rows below them. */
 export function readHeader(cells: readonly string[], rows: readonly TableRow[]): Header {
-  const labels = cells.map(readLabel);
+  const labels = cells.map(readLabel).map((label) => correctUnitLabel(label, rows));
   const bestLabels = selectBestLabels(labels);
   const quantity = bestLabels.get('quantity') ?? findUnnamedQuantity(labels, rows);
   const length = bestLabels.get('length');

@@ -8,7 +8,8 @@ const MARK = 'mark|mk|pos|position|marca|posicao|posicion|repere|rep';
 const PIECE = 'part|piece|item|peca|pieza';
 const PROFILE = 'profile?|section|perfil|secc?ao|seccion';
 const EACH = 'each|ea|unit|unitari[ao]|unitaire|un|ud|u';
-const TOTAL = 'totale?s?|totais|totaux|tot|ext|extended|sum|cumul(ee?s?)?|acumulad[ao]';
+/** `Ext.` means extended before a noun, and exterior after one. */
+const TOTAL = 'totale?s?|totais|totaux|tot|^ext|extended|sum|cumul(ee?s?)?|acumulad[ao]';
 const GRADE = 'grade|quality|qualidade|calidad|nuance|qualite';
 
 /** Words that make a column something other than a value of one piece, as in `Total length`. */
@@ -22,16 +23,17 @@ export const QUALIFIER_PATTERN = new RegExp(`^(${EACH}|${TOTAL})( [a-z]{1,3})?$`
 export const ANGLE_PATTERN =
   /\b(ang|angle|angulo|mitre|miter|bevel|inglete|esquadria|biais|onglet)s?\d?\b|^(left|right) (web|flange)$/;
 
-const BAR_WORD_PATTERN = '(?!.*\\b(bars?|barras?|barres?)\\b)';
+/** Words that change the subject of a label, as in `Bar length` and `Length tolerance`. */
+const OTHER_SUBJECT = 'bar|barra|barre|weight|mass|peso|poids|tolerance|tolerancia';
 
 function matchLabel(alternatives: string): RegExp {
   return new RegExp(`^(${alternatives})s?$`);
 }
 
-/** Matches a label that has a word from each group, in any order, and is not about stock bars. */
+/** Matches a label that has a word from each group, in any order, and no other subject. */
 function matchWords(...groups: string[]): RegExp {
   const lookaheads = groups.map((alternatives) => `(?=.*\\b(${alternatives})s?\\b)`);
-  return new RegExp(`^${BAR_WORD_PATTERN}${lookaheads.join('')}`);
+  return new RegExp(`^(?!.*\\b(${OTHER_SUBJECT})s?\\b)${lookaheads.join('')}`);
 }
 
 /** Headers that give the profile only when no other column describes the section. */
@@ -63,7 +65,8 @@ export const QUALIFIED_QUANTITY_PATTERN = matchWords(QUANTITY, 'totale?|tot|asse
 export const HEADER_PATTERNS: [ColumnRole, RegExp][] = [
   ['length', matchWords(LENGTH, 'saw|cut|cutting|raw|corte|bruto|cruda|debit|coupe')],
   ['length', matchLabel('cutlength|sawlength')],
-  ['length', matchWords(`${LENGTH}|l`, `${EACH}|${PIECE}`)],
+  ['length', matchLabel(`(${LENGTH}|l)( p[aeo]r| d[ae]| de la)? (${EACH}|${PIECE})`)],
+  ['length', matchLabel(`(${EACH}|${PIECE}) (${LENGTH})`)],
   ['length', matchLabel(LENGTH)],
   ['length', matchWords(LENGTH)],
   ['length', matchLabel('l|medida|unit qty')],

@@ -60,6 +60,19 @@ test('skips an assembly, and warns that its parts are not multiplied', async () 
   });
 });
 
+test('multiplies parts whose quantities cannot be the totals of their assembly', async () => {
+  const report = buildPage(
+    1,
+    'C1       3 COLUMN                             1475',
+    '  c1     1 HEA200                   4000',
+    '  p1     6 FL100X10                  300',
+  );
+  expect(await importContent(report)).toMatchObject({
+    pieces: [{ quantity: 3 }, { quantity: 18 }],
+    warnings: [{ code: 'ASSEMBLY_MULTIPLIED', value: 'C1', count: 3 }],
+  });
+});
+
 test('keeps a row that differs from a title only in its numbers', async () => {
   const text = '12.03.2026\n\nQty   Length   Weight\n  4   2500.5     56.0';
   expect((await importContent(text)).pieces).toMatchObject([{ lengthMm: 2500.5 }]);

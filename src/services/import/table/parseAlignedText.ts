@@ -1,9 +1,9 @@
 import type { Field } from '../fields';
-import type { ImportIssue } from '../issues';
-import { createTable, getCell } from './createTable';
+import { expandAssemblies } from './assemblies';
+import { createTable } from './createTable';
 import { isTotalRow } from './dataRows';
 import { parseHeading } from './groupMaterial';
-import { findHeaderRow, getColumnRole, MAX_HEADER_ROW_COUNT, readHeader } from './header';
+import { findHeaderRow, getColumnRole, MAX_HEADER_ROW_COUNT } from './header';
 import type { Table, TableRow } from './types';
 
 /** In characters; several times the width of a printed page. */
@@ -74,24 +74,6 @@ function getTitleKey({ text }: Field): string {
   return text.replace(/\d+/g, '0').replace(/\s+/g, '');
 }
 
-/** Drops assemblies, which are not cut: rows below a rule that have a quantity and no length. */
-function removeAssemblyRows(header: TableRow, rows: TableRow[]): Table {
-  const { columns } = readHeader(header.cells, rows);
-  const filledLines = new Set([header, ...rows].map(({ line }) => line));
-  const isAssembly = (row: TableRow): boolean =>
-    columns.length !== undefined &&
-    !filledLines.has(row.line - 1) &&
-    getCell(row, columns.length) === '' &&
-    /^\d{1,9}$/.test(getCell(row, columns.quantity));
-
-  const warnings = rows.filter(isAssembly).flatMap((row): ImportIssue[] => {
-    const count = Number(getCell(row, columns.quantity));
-    const value = row.cells.find(Boolean);
-    return count > 1 ? [{ code: 'ASSEMBLY_NOT_MULTIPLIED', line: row.line, value, count }] : [];
-  });
-  return { ...createTable([header, ...rows.filter((row) => !isAssembly(row))]), warnings };
-}
-
 function splitWithoutHeader({ text, line }: Field): TableRow {
   return toRow(line, findSpans(text, text.trim().includes('  ') ? PHRASE_PATTERN : WORD_PATTERN));
 }
@@ -128,6 +110,6 @@ export function parseAlignedText(lines: readonly Field[]): Table {
     )
     .filter(({ text, line }) => !isTotalRow({ line, cells: [text.trim()] }))
     .map((field) => splitUnderLabels(field, labels));
-  const table = removeAssemblyRows(toRow(lines[index].line, labels), rows);
+  const table = expandAssemblies(toRow(lines[index].line, labels), rows);
   return { ...table, rows: [...titleRows, ...table.rows] };
 }

@@ -3,6 +3,8 @@ import { importContent } from '../../../../dev/testing/importContent';
 test.each([
   '4 x 2500',
   '4x2500',
+  '1. 4 x 2500',
+  '[09/01, 10:15] Office: 4 x 2500',
   '2500 × 4',
   '2500 x 4 pcs',
   '- 4 pcs 2500mm',
@@ -27,7 +29,7 @@ test.each([
   expect((await importContent(text)).pieces).toMatchObject(expected);
 });
 
-test.each(['300 x 120', '4 x 2500\n500 x 40'])(
+test.each(['300 x 120', '45x95\n4 x 2500', '4 x 2500\n500 x 40'])(
   'the user says which number of %j is the quantity',
   async (text) => {
     expect((await importContent(text)).error).toEqual({ code: 'AMBIGUOUS_COLUMNS' });

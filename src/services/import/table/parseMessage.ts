@@ -9,8 +9,9 @@ import type { Table, TableRow } from './types';
 
 const COLUMNS = { mark: 0, length: 1, quantity: 2, profile: 3, grade: 4 };
 const MAX_ITEM_LENGTH = 120;
-/** Of two bare numbers the smaller is the quantity, without a question up to this value. */
+/** Of two bare numbers the smaller is the quantity. Outside these bounds the user confirms it. */
 const MAX_EVIDENT_QUANTITY = 99;
+const MIN_EVIDENT_LENGTH = 300;
 
 const UNIT = ` ?(?:[cm]?m|mts?|m[eè]t[a-z]+|in|ft)\\b`;
 const NUMBER = `\\d+(?:[.,]\\d+)*(?:${UNIT}|'(?:[\\d /-]*\\d"?)?|(?:[ -]\\d+/\\d+)?")?`;
@@ -22,7 +23,8 @@ const ITEM_PATTERN = new RegExp(
 );
 const LENGTH_PATTERN = new RegExp(`^${NUMBER}$`, 'i');
 const MARK_PATTERN = /^([A-Z]|[A-Z]{1,3}-?\d+[A-Z]?)$/i;
-const PUNCTUATION_PATTERN = /^[-–•*] +|[,;.]$/g;
+/** A bullet, a list number, the `[time] sender:` of a chat, or closing punctuation. */
+const DECORATION_PATTERN = /^([-–•*]|\d+[.)]|\[[^\]]*\][^:]*:) |[,;.]$/g;
 const INTEGER_PATTERN = /^\d+$/;
 
 interface Item {
@@ -96,7 +98,7 @@ function parseLines(lines: readonly Field[]): MessageLine[] {
   return lines
     .filter(({ text }) => /\d/.test(text))
     .map((field) => {
-      const text = field.text.trim().replace(/\s+/g, ' ').replace(PUNCTUATION_PATTERN, '');
+      const text = field.text.trim().replace(/\s+/g, ' ').replace(DECORATION_PATTERN, '');
       return { line: field.line, text, items: parseItems(text) };
     });
 }
@@ -122,8 +124,10 @@ export function parseMessage(allLines: readonly Field[]): Table {
     buildRows({ ...line, items: line.items.map((item) => alignOrder(item, quantityIndex)) }),
   );
   const isCertain = guessedItems.every(
-    ({ guessedQuantityIndex, quantity }) =>
-      guessedQuantityIndex === quantityIndex && Number(quantity) <= MAX_EVIDENT_QUANTITY,
+    ({ guessedQuantityIndex, quantity, length }) =>
+      guessedQuantityIndex === quantityIndex &&
+      Number(quantity) <= MAX_EVIDENT_QUANTITY &&
+      Number(length) >= MIN_EVIDENT_LENGTH,
   );
   return { ...createTable(rows), columnGuess: { columns: COLUMNS, isCertain } };
 }

@@ -45,7 +45,7 @@ async function readRows(
     layout.headerIndex === null ? null : table.rows[layout.headerIndex].cells.join();
   const collector = createPieceCollector();
   const isTotal = createTotalDetector();
-  const groups = createGroupTracker(rows, layout.columns);
+  const groups = createGroupTracker(rows, layout);
   groups.setHeading(getTitleRows(table, layout).map(readHeading).filter(Boolean).at(-1) ?? null);
   let rowLayout = layout;
 
