@@ -26,6 +26,7 @@ export default defineConfig({
     ? undefined
     : {
         command: `npm run preview:export && npx sirv dev/dist --single --quiet --port ${STATIC_PORT}`,
+        cwd: __dirname,
         url: STATIC_URL,
         timeout: 900_000,
       },

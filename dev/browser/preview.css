@@ -6,6 +6,13 @@
 }
 
 /* A sheet that is sliding in extends below the window, and must not make the page scrollable. */
-#root {
-  overflow: clip;
+#root,
+[style*='overflow: hidden'] {
+  overflow: clip !important;
+}
+
+/* As on a phone, text shrinks only when its style says so, and then below its longest word too. */
+:where([dir='auto']) {
+  flex-shrink: 0;
+  min-width: 0;
 }

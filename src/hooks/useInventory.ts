@@ -12,7 +12,8 @@ import { createId } from '@/utils/id';
 
 import { showToast } from './toast';
 import { useLocalizer } from './useLocalizer';
-import { useProjectStore, useStores } from './useStores';
+import { useProjectStore } from './useProjectStore';
+import { useStores } from './useStores';
 
 export type RemnantFields = Pick<Remnant, 'profile' | 'grade' | 'lengthMm'>;
 
@@ -27,7 +28,7 @@ interface InventoryEditor {
 export function useInventory(): InventoryEditor {
   const { t, formatLengthWithUnit } = useLocalizer();
   const { value: inventory, updateValue } = useStore(useStores().inventoryStore);
-  const summaries = useProjectStore((state) => state.summaries);
+  const { summaries } = useProjectStore();
   const entries = useMemo(() => listInventoryEntries(inventory, summaries), [inventory, summaries]);
 
   function storeRemnants(remnants: Remnant[]): void {

@@ -1,23 +1,29 @@
 import { createContext, useCallback } from 'react';
 
+import { joinDetails } from '@/services/i18n/localizer';
 import type { Project } from '@/services/model/project';
+import { countLostCuts } from '@/services/planning/cutPieces';
 
 import { type ChangeKind, getUndoSteps } from './stores/projectHistory';
+import { getLoadedProject } from './stores/projectStore';
 import { hideToast, showToast } from './toast';
+import { useLocalizer } from './useLocalizer';
+import { useProjectStore } from './useProjectStore';
 import { useRequiredContext } from './useRequiredContext';
-import { useProjectStore, useStores } from './useStores';
+import { useStores } from './useStores';
 
-export const ProjectContext = createContext<Project | null>(null);
+export const ProjectIdContext = createContext<string | null>(null);
 
 /** Returns the open project, on any screen under /project/[projectId]. */
 export function useProject(): Project {
-  return useRequiredContext(ProjectContext, 'ProjectGate');
+  const projectId = useRequiredContext(ProjectIdContext, 'ProjectGate');
+  return getLoadedProject(useProjectStore(), projectId);
 }
 
 export interface ProjectEditor {
   /**
    * Applies `update` to the latest state of the project, and saves it. A change of pieces or plans
-   * can be undone; `undoMessage` says so in a toast.
+   * can be undone; `undoMessage` says so in a toast, which also warns of completed cuts made waste.
    */
   editProject: (update: (project: Project) => Project, undoMessage?: string) => void;
   canUndo: boolean;
@@ -25,9 +31,10 @@ export interface ProjectEditor {
 }
 
 export function useProjectEditor(kind: ChangeKind = 'edit'): ProjectEditor {
+  const { t } = useLocalizer();
   const { id } = useProject();
   const { projectStore } = useStores();
-  const canUndo = useProjectStore(({ history }) => getUndoSteps(history, id, kind).length > 0);
+  const canUndo = getUndoSteps(useProjectStore().history, id, kind).length > 0;
 
   const undoChange = useCallback(() => {
     hideToast();
@@ -37,12 +44,21 @@ export function useProjectEditor(kind: ChangeKind = 'edit'): ProjectEditor {
   const editProject = useCallback<ProjectEditor['editProject']>(
     (update, undoMessage) => {
       const { history, updateProject } = projectStore.getState();
-      updateProject(id, kind, update);
-      if (undoMessage) showToast({ message: undoMessage, onUndo: undoChange });
+      let lostCount = 0;
+      updateProject(id, kind, (before) => {
+        const after = update(before);
+        if (after.pieces !== before.pieces) lostCount = countLostCuts(before, after);
+        return after;
+      });
+      const message = joinDetails(
+        undoMessage,
+        lostCount > 0 && t('common.cutsLost', { count: lostCount }),
+      );
+      if (message) showToast({ message, onUndo: undoChange });
       // The Undo button of an earlier toast would now undo this change instead.
       else if (projectStore.getState().history !== history) hideToast();
     },
-    [projectStore, id, kind, undoChange],
+    [projectStore, id, kind, undoChange, t],
   );
 
   return { editProject, canUndo, undoChange };

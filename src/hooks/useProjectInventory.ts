@@ -6,13 +6,14 @@ import { getProjectInventory, type ProjectInventory } from '@/services/planning/
 import { listStaleReasons, type StaleReason } from '@/services/planning/staleness';
 
 import { useProject } from './useProject';
-import { useProjectStore, useStores } from './useStores';
+import { useProjectStore } from './useProjectStore';
+import { useStores } from './useStores';
 
 /** Returns the rack as the open project sees it. */
 export function useProjectInventory(): ProjectInventory {
   const project = useProject();
   const inventory = useStore(useStores().inventoryStore, ({ value }) => value);
-  const summaries = useProjectStore((state) => state.summaries);
+  const { summaries } = useProjectStore();
   return useMemo(
     () => getProjectInventory(project, inventory, summaries),
     [project, inventory, summaries],

@@ -4,7 +4,8 @@ import type { Project } from '@/services/model/project';
 import { getRecordErrorCode, type RecordErrorCode } from '@/services/storage/record';
 
 import { hideToast } from './toast';
-import { useProjectStore, useStores } from './useStores';
+import { useProjectStore } from './useProjectStore';
+import { useStores } from './useStores';
 
 interface ProjectLoader {
   project: Project | undefined;
@@ -14,7 +15,7 @@ interface ProjectLoader {
 
 export function useProjectLoader(projectId: string): ProjectLoader {
   const { projectStore } = useStores();
-  const project = useProjectStore(({ loadedProjects }) => loadedProjects.get(projectId));
+  const project = useProjectStore().loadedProjects.get(projectId);
   const [errorCode, setErrorCode] = useState<RecordErrorCode | null>(null);
 
   const startLoad = useCallback(() => {
@@ -22,15 +23,19 @@ export function useProjectLoader(projectId: string): ProjectLoader {
     loadProject(projectId).catch((error: unknown) => setErrorCode(getRecordErrorCode(error)));
   }, [projectStore, projectId]);
 
+  // A project can also vanish while it is open, when the opening of its file is undone.
   useEffect(() => {
-    startLoad();
+    if (!project) startLoad();
+  }, [project, startLoad]);
+
+  useEffect(() => {
     // Undo ends with the visit, because other projects may then take the remnants it released.
     return () => {
       if (projectStore.getState().history?.projectId !== projectId) return;
       projectStore.setState({ history: null });
       hideToast();
     };
-  }, [projectStore, projectId, startLoad]);
+  }, [projectStore, projectId]);
 
   return { project, errorCode, retryLoad: startLoad };
 }

@@ -91,7 +91,7 @@ test('Use this plan stops the run and keeps its best plan', async () => {
   await pressControl('Run');
   await pressControl('Use this plan');
 
-  expect(await screen.findByText('bars, 12.0 m')).toBeVisible();
+  expect(await screen.findByText('bars of 6000')).toBeVisible();
 });
 
 test('a run can be undone when it replaces a plan', async () => {

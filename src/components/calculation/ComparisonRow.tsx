@@ -15,11 +15,11 @@ import type { Metric, Score } from '@/services/planning/comparePlans';
 import type { Algorithm } from '@/services/solver/types';
 
 const COLUMN_FLEX: Record<Metric, number> = {
-  barCount: 4,
+  barCount: 4.6,
   stockMm: 6,
   programCount: 5.5,
-  changeCount: 5.5,
-  longestOffcutMm: 8,
+  changeCount: 6,
+  longestOffcutMm: 7.4,
 };
 
 function formatScore({ metric, value }: Score, localizer: Localizer): string {

@@ -15,10 +15,13 @@ const SELECTED_TAB_INSET = 128;
 interface MaterialTabsProps {
   materials: ResolvedMaterial[];
   selectedMaterial: Material;
+  /** Returns what a tab should warn of, if anything. */
+  getWarning?: (material: Material) => string | null;
 }
 
 /** Sets the route's `material` parameter, and keeps the selected tab in view. */
-export function MaterialTabs({ materials, selectedMaterial }: MaterialTabsProps): ReactElement {
+export function MaterialTabs(props: MaterialTabsProps): ReactElement {
+  const { materials, selectedMaterial, getWarning } = props;
   const { t, formatMaterial } = useLocalizer();
   const scrollRef = useRef<ScrollView>(null);
   const [offsetsByKey, setOffsetsByKey] = useState<Record<string, number>>({});
@@ -58,6 +61,7 @@ export function MaterialTabs({ materials, selectedMaterial }: MaterialTabsProps)
             <Chip
               role="tab"
               label={getLabel(material)}
+              warning={getWarning?.(material)}
               isSelected={key === selectedKey}
               renderIcon={(color) => <SectionIcon type={material.section?.type} color={color} />}
               onPress={() => router.setParams({ material: key })}

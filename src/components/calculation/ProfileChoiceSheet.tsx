@@ -1,11 +1,14 @@
+import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 
 import { RowCard } from '@/components/ui/Card';
+import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { useProjectNavigation } from '@/hooks/calculation/useProjectNavigation';
 import { useWorkloads } from '@/hooks/calculation/useWorkloads';
 import { navigateBack } from '@/hooks/navigation';
 import { useLocalizer } from '@/hooks/useLocalizer';
+import { useProject } from '@/hooks/useProject';
 import { getMaterialKey } from '@/services/model/material';
 
 import { AllWorkloadsRow, WorkloadRow } from './WorkloadRow';
@@ -13,6 +16,7 @@ import { AllWorkloadsRow, WorkloadRow } from './WorkloadRow';
 export function ProfileChoiceSheet(): ReactElement {
   const { t } = useLocalizer();
   const workloads = useWorkloads();
+  const hasUnaddedRow = Boolean(useProject().pieceDraft?.lengthText);
   // Algorithm replaces this modal, because iOS would put a pushed screen behind it.
   const { replaceScreen } = useProjectNavigation();
   return (
@@ -21,6 +25,7 @@ export function ProfileChoiceSheet(): ReactElement {
       subtitle={t('calculation.profileChoice.subtitle')}
       onClose={navigateBack}
     >
+      {hasUnaddedRow && <Notice tone="warning" icon={Info} title={t('pieces.entry.notAdded')} />}
       <RowCard>
         <AllWorkloadsRow workloads={workloads} onPress={() => replaceScreen('algorithm')} />
         {workloads.map((workload) => (

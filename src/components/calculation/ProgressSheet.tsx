@@ -42,9 +42,9 @@ function RunningTaskSheet({ task }: ProgressSheetProps): ReactElement | null {
         label={t('calculation.progress.label')}
         fraction={getProgressFraction(position, progress, nowMs)}
       />
-      <Row gap="sm" align="flex-end">
+      <Row wrap gap="sm" justify="space-between">
         {FIGURES.map((figure) => (
-          <Column key={figure} flex={1} accessible>
+          <Column key={figure} accessible>
             <Text variant="caption" color="textSecondary">
               {t(`calculation.progress.${figure}`)}
             </Text>

@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/components/ui/theme';
 import { useProjectActions } from '@/hooks/home/useProjectActions';
 import { useLocalizer } from '@/hooks/useLocalizer';
-import { useProjectStore } from '@/hooks/useStores';
+import { useProjectStore } from '@/hooks/useProjectStore';
 import { MAX_RECENT_PROJECT_COUNT } from '@/services/model/limits';
 import type { ProjectSummary } from '@/services/model/projectSummary';
 
@@ -21,12 +21,11 @@ import { ProjectRow } from './ProjectRow';
 export function ArchiveScreen(): ReactElement {
   const { t } = useLocalizer();
   const { reopenProject } = useProjectActions();
-  const summaries = useProjectStore((state) => state.summaries).slice(MAX_RECENT_PROJECT_COUNT);
+  const summaries = useProjectStore().summaries.slice(MAX_RECENT_PROJECT_COUNT);
   const [menuSummary, setMenuSummary] = useState<ProjectSummary | null>(null);
   const explanation = t('home.archive.explanation', { maximum: MAX_RECENT_PROJECT_COUNT });
-  const subtitle = t('home.archive.projects', { count: summaries.length });
   return (
-    <Screen header={<Header title={t('home.archive.title')} subtitle={subtitle} />}>
+    <Screen header={<Header title={t('home.archive.title')} />}>
       {summaries.length === 0 ? (
         <EmptyState icon={Archive} title={t('home.archive.emptyTitle')} message={explanation} />
       ) : (

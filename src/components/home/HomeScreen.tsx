@@ -7,7 +7,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { useDemo } from '@/hooks/home/useDemo';
 import { useLocalizer } from '@/hooks/useLocalizer';
-import { useProjectStore } from '@/hooks/useStores';
+import { useProjectStore } from '@/hooks/useProjectStore';
 
 import { BarsIllustration } from './BarsIllustration';
 import { HomeActions } from './HomeActions';
@@ -31,9 +31,8 @@ function DemoLink(): ReactElement {
 
 export function HomeScreen(): ReactElement {
   const { t } = useLocalizer();
-  const isEmpty = useProjectStore(
-    ({ summaries, unreadableIds }) => summaries.length + unreadableIds.length === 0,
-  );
+  const { summaries, unreadableIds } = useProjectStore();
+  const isEmpty = summaries.length + unreadableIds.length === 0;
   return (
     <Screen header={<HomeHeader />} footer={<HomeActions />}>
       <ScrollContent>

@@ -56,7 +56,7 @@ export function ProjectRow({ summary, onOpen, onOpenMenu }: ProjectRowProps): Re
       ? t('common.profiles', { count: summary.materialCount })
       : summary.profile,
     formatUpdateDay(summary.updatedAt, localizer),
-    summary.cuttingProgress?.material === null && t('home.allCut'),
+    summary.cuttingProgress?.isComplete && t('home.allCut'),
   );
   return (
     <SwipeToDelete itemId={summary.id} onDelete={() => deleteProject(summary.id, name)}>

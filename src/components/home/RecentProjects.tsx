@@ -8,7 +8,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { useProjectActions } from '@/hooks/home/useProjectActions';
 import { useLocalizer } from '@/hooks/useLocalizer';
-import { useProjectStore } from '@/hooks/useStores';
+import { useProjectStore } from '@/hooks/useProjectStore';
 import { MAX_RECENT_PROJECT_COUNT } from '@/services/model/limits';
 import type { ProjectSummary } from '@/services/model/projectSummary';
 
@@ -20,8 +20,7 @@ import { UnreadableProjectRow } from './UnreadableRecords';
 export function RecentProjects(): ReactElement {
   const { t } = useLocalizer();
   const { openProject } = useProjectActions();
-  const summaries = useProjectStore((state) => state.summaries);
-  const unreadableIds = useProjectStore((state) => state.unreadableIds);
+  const { summaries, unreadableIds } = useProjectStore();
   const [menuSummary, setMenuSummary] = useState<ProjectSummary | null>(null);
 
   const recentSummaries = summaries.slice(0, MAX_RECENT_PROJECT_COUNT);

@@ -24,7 +24,7 @@ test('adds several offcuts under their normalised profile', async () => {
   await typeText('Profile', 'hea 160');
   await typeText('Length', '1500');
   await typeText('Quantity', '2');
-  await pressControl('Add');
+  await pressControl('Save');
   expect(screen.getByText('HEA160')).toBeOnTheScreen();
   expect(screen.getAllByText('1500 mm')).toHaveLength(2);
 });

@@ -36,6 +36,7 @@ export function InventoryScreen(): ReactElement {
 
   return (
     <Screen
+      resizesForKeyboard
       header={<Header title={t('inventory.title')} subtitle={subtitle} />}
       footer={
         <Button icon={Plus} label={t('inventory.addOffcut')} onPress={() => setIsAdding(true)} />

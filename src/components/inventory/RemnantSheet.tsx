@@ -3,10 +3,10 @@ import { Controller, useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { MaterialFields } from '@/components/setup/MaterialFields';
-import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Flex';
+import { FormSheet } from '@/components/ui/FormSheet';
 import { NumberField } from '@/components/ui/NumberField';
-import { Sheet, type SheetProps } from '@/components/ui/Sheet';
+import type { SheetProps } from '@/components/ui/Sheet';
 import type { RemnantFields } from '@/hooks/useInventory';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { getMaterial, type Material } from '@/services/model/material';
@@ -23,7 +23,7 @@ export function RemnantSheet(props: RemnantSheetProps): ReactElement {
   const { initialMaterial, initialLengthMm, onSubmit, ...sheetProps } = props;
   const { t } = useLocalizer();
   const isNew = initialLengthMm === null;
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     mode: 'onTouched',
     defaultValues: {
       material: getMaterial(initialMaterial),
@@ -37,7 +37,7 @@ export function RemnantSheet(props: RemnantSheetProps): ReactElement {
     onSubmit({ ...normalizeMaterial(material), lengthMm }, quantity);
   });
   return (
-    <Sheet {...sheetProps}>
+    <FormSheet {...sheetProps} hasChanges={formState.isDirty} onSave={submitForm}>
       <Controller
         control={control}
         name="material"
@@ -61,8 +61,7 @@ export function RemnantSheet(props: RemnantSheetProps): ReactElement {
           />
         )}
       </Row>
-      <Button label={t(isNew ? 'common.add' : 'common.save')} onPress={submitForm} />
-    </Sheet>
+    </FormSheet>
   );
 }
 

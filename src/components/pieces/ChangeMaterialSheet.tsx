@@ -1,13 +1,18 @@
 import { type ReactElement, useState } from 'react';
 
-import { MaterialFields } from '@/components/setup/MaterialFields';
+import { UncontrolledMaterialFields } from '@/components/setup/MaterialFields';
+import { RowCard } from '@/components/ui/Card';
+import { CheckRow } from '@/components/ui/ChoiceRows';
+import { FormSheet } from '@/components/ui/FormSheet';
 import { usePieceActions } from '@/hooks/pieces/usePieceActions';
 import { useLocalizer } from '@/hooks/useLocalizer';
+import { useProject } from '@/hooks/useProject';
+import { getMaterial, isSameMaterial } from '@/services/model/material';
 import type { Piece } from '@/services/model/piece';
 import { getMaterialChanges, getSharedMaterial } from '@/services/planning/materialEdits';
+import { findPlan, getMaterialPieces } from '@/services/planning/materials';
 
 import { AlreadyCutNotice } from './AlreadyCutNotice';
-import { FormSheet } from './FormSheet';
 
 interface ChangeMaterialSheetProps {
   pieces: readonly Piece[];
@@ -22,15 +27,24 @@ export function ChangeMaterialSheet({
   onClose,
 }: ChangeMaterialSheetProps): ReactElement {
   const { t } = useLocalizer();
-  const { changeMaterial } = usePieceActions();
+  const project = useProject();
+  const { changeMaterial, renameGroup } = usePieceActions();
+  const [isSameSteel, setIsSameSteel] = useState(false);
   const [sharedMaterial] = useState(() => getSharedMaterial(pieces));
   const [typedMaterial, setTypedMaterial] = useState(sharedMaterial);
   const changes = getMaterialChanges(sharedMaterial, typedMaterial);
   const getPlaceholder = (sharedValue: string): string =>
     sharedValue ? '' : t('pieces.changeMaterial.mixed');
 
+  const [source] = pieces;
+  const isWholeGroup =
+    getMaterialPieces(project, source).length === pieces.length &&
+    pieces.every((piece) => isSameMaterial(piece, source));
+  const canRename = isWholeGroup && findPlan(project, source) !== null;
+
   function saveChanges(): void {
-    changeMaterial(pieces, changes);
+    if (isSameSteel) renameGroup(source, { ...getMaterial(source), ...changes });
+    else changeMaterial(pieces, changes);
     onChanged();
   }
 
@@ -42,15 +56,25 @@ export function ChangeMaterialSheet({
       onSave={saveChanges}
       onClose={onClose}
     >
-      <MaterialFields
-        value={typedMaterial}
+      <UncontrolledMaterialFields
+        initialValue={typedMaterial}
         onChange={setTypedMaterial}
         placeholders={{
           profile: getPlaceholder(sharedMaterial.profile),
           grade: getPlaceholder(sharedMaterial.grade),
         }}
       />
-      <AlreadyCutNotice pieces={pieces} changes={changes} />
+      {canRename && (
+        <RowCard>
+          <CheckRow
+            title={t('pieces.changeMaterial.sameSteel')}
+            subtitle={t('pieces.changeMaterial.sameSteelHint')}
+            isSelected={isSameSteel}
+            onPress={() => setIsSameSteel(!isSameSteel)}
+          />
+        </RowCard>
+      )}
+      {!isSameSteel && <AlreadyCutNotice pieces={pieces} changes={changes} />}
     </FormSheet>
   );
 }

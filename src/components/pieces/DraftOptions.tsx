@@ -4,7 +4,7 @@ import { FormProvider, useForm } from 'react-hook-form';
 
 import { SectionIcon } from '@/components/materials/SectionIcon';
 import { ChipRow } from '@/components/setup/ChipRow';
-import { MaterialFields } from '@/components/setup/MaterialFields';
+import { UncontrolledMaterialFields } from '@/components/setup/MaterialFields';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
@@ -42,7 +42,7 @@ function DraftMaterialSheet({ draft, onChange, onClose }: DraftSheetProps): Reac
       footer={<Button label={t('common.done')} onPress={onClose} />}
       onClose={onClose}
     >
-      <MaterialFields value={typedMaterial} onChange={changeMaterial} />
+      <UncontrolledMaterialFields initialValue={typedMaterial} onChange={changeMaterial} />
     </Sheet>
   );
 }

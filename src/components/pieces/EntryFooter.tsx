@@ -1,10 +1,10 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Notice } from '@/components/ui/Notice';
 import { useReturnCount } from '@/hooks/setup/useReturnCount';
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useProject, useProjectEditor } from '@/hooks/useProject';
 import { MAX_ROW_COUNT } from '@/services/model/limits';
@@ -30,7 +30,7 @@ export function EntryFooter({ groups, onPieceAdded }: EntryFooterProps): ReactEl
   const project = useProject();
   const { editProject } = useProjectEditor();
   const returnCount = useReturnCount();
-  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const keyboardHeight = useKeyboardHeight();
   const freeHeight = useWindowDimensions().height - keyboardHeight;
   const hasRoomForTotals = keyboardHeight === 0 || freeHeight >= MIN_HEIGHT_FOR_TOTALS;
 

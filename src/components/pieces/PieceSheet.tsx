@@ -6,6 +6,7 @@ import { FormProvider, useForm, useWatch } from 'react-hook-form';
 
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Flex';
+import { FormSheet } from '@/components/ui/FormSheet';
 import { getProjectHref } from '@/hooks/navigation';
 import { usePieceActions } from '@/hooks/pieces/usePieceActions';
 import { useLocalizer } from '@/hooks/useLocalizer';
@@ -18,7 +19,6 @@ import { updatePieces } from '@/services/planning/pieceEdits';
 
 import { AlreadyCutNotice } from './AlreadyCutNotice';
 import { readAngles } from './AngleFields';
-import { FormSheet } from './FormSheet';
 import { PieceFields, type PieceValues } from './PieceFields';
 
 function getPieceValues(piece: Piece): PieceValues {

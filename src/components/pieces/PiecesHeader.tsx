@@ -10,7 +10,7 @@ import { Row } from '@/components/ui/Flex';
 import { Header } from '@/components/ui/Header';
 import { SearchField } from '@/components/ui/SearchField';
 import { SPACING } from '@/components/ui/theme';
-import { useBackButton } from '@/hooks/pieces/useBackButton';
+import { useBackButton } from '@/hooks/useBackButton';
 import type { PieceSearch } from '@/hooks/pieces/usePieceSearch';
 import type { PieceSelection } from '@/hooks/pieces/usePieceSelection';
 import { useLocalizer } from '@/hooks/useLocalizer';

@@ -19,14 +19,17 @@ export function TotalsBar({ groups }: { groups: PieceGroup[] }): ReactElement {
   const project = useProject();
   const { pushScreen } = useProjectNavigation();
   const { canUndo, undoChange } = useProjectEditor();
-  const { pieceCount, lengthMm } = sumGroupTotals(groups);
+  const { pieceCount, lengthMm, tooLongCount } = sumGroupTotals(groups);
 
   function openCalculation(): void {
     const workloads = listWorkloads(project);
     Keyboard.dismiss();
+    if (workloads.length > 1) {
+      pushScreen('profile-choice');
+      return;
+    }
     if (project.pieceDraft?.lengthText) showToast({ message: t('pieces.entry.notAdded') });
-    if (workloads.length > 1) pushScreen('profile-choice');
-    else pushScreen('algorithm', workloads[0].material);
+    pushScreen('algorithm', workloads[0].material);
   }
 
   return (
@@ -35,6 +38,12 @@ export function TotalsBar({ groups }: { groups: PieceGroup[] }): ReactElement {
         <Text variant="strong">{t('common.pieces', { count: pieceCount })}</Text>
         <Text variant="caption" color="textSecondary">
           {formatTotalLength(lengthMm)}
+          {tooLongCount > 0 && (
+            <Text
+              variant="caption"
+              color="error"
+            >{` · ${t('results.unplanned.TOO_LONG', { count: tooLongCount })}`}</Text>
+          )}
         </Text>
       </Column>
       {canUndo && (

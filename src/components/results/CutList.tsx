@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { MarkBadge } from '@/components/materials/MarkBadge';
@@ -98,7 +98,11 @@ function CutButton({ cutRun, isCompleted, isHighlighted, onPress }: CutButtonPro
 }
 
 /** The cuts of one bar in order. They are the touch targets, as a drawn piece can be tiny. */
-export function CutList({ program, cutFilter, onOpenPiece }: CutListProps): ReactElement {
+export const CutList = memo(function CutList({
+  program,
+  cutFilter,
+  onOpenPiece,
+}: CutListProps): ReactElement {
   const completedCutCount = countCompletedCuts(program);
   return (
     <Row wrap align="stretch" style={useStyles().list}>
@@ -113,7 +117,7 @@ export function CutList({ program, cutFilter, onOpenPiece }: CutListProps): Reac
       ))}
     </Row>
   );
-}
+});
 
 const useStyles = createStyles((colors) => ({
   list: { marginHorizontal: -SPACING.xs, paddingVertical: SPACING.xs },

@@ -6,9 +6,9 @@ import { Row } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import type { Plan } from '@/services/model/plan';
+import { hasCuttingStarted } from '@/services/planning/bars';
 import { listUnstartedBars } from '@/services/planning/programStatus';
 import { getSingleStockLength } from '@/services/planning/proof';
-import { hasCuttingStarted } from '@/services/planning/summarizeProject';
 import { listStockUsage } from '@/services/planning/totals';
 
 /** Lists the bars and remnants to bring to the saw. For one length, the summary says it all. */

@@ -1,14 +1,16 @@
 import Calculator from 'lucide-react-native/icons/calculator';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { MaterialTabs } from '@/components/calculation/MaterialTabs';
 import { NoWorkloadState } from '@/components/calculation/NoWorkloadState';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useProject } from '@/hooks/useProject';
+import { useProjectInventory } from '@/hooks/useProjectInventory';
 import type { Material } from '@/services/model/material';
 import { findPlan, listMaterials, resolveMaterial } from '@/services/planning/materials';
-import type { UnplannedPiece } from '@/services/planning/quantities';
+import { listUnplannedPieces, type UnplannedPiece } from '@/services/planning/quantities';
+import { listStaleReasons } from '@/services/planning/staleness';
 import { getWorkload } from '@/services/planning/workload';
 
 import { FetchCard } from './FetchCard';
@@ -36,13 +38,29 @@ interface OverviewProps {
 }
 
 /** Everything above the programs: the tabs, the summary, and what needs the user's attention. */
-export function Overview({ material, unplannedPieces }: OverviewProps): ReactElement {
+export const Overview = memo(function Overview({
+  material,
+  unplannedPieces,
+}: OverviewProps): ReactElement {
+  const { t } = useLocalizer();
   const project = useProject();
+  const inventory = useProjectInventory();
   const plan = findPlan(project, material);
   const materials = listMaterials(project).map((other) => resolveMaterial(project, other));
+
+  function getWarning(tabMaterial: Material): string | null {
+    const tabPlan = findPlan(project, tabMaterial);
+    if (!tabPlan) return null;
+    if (listStaleReasons(project, tabPlan, inventory).length > 0) return t('results.stale.short');
+    const lacksPieces = listUnplannedPieces(project, tabPlan).some(
+      ({ reason }) => reason !== 'LOCKED',
+    );
+    return lacksPieces ? t('results.incomplete') : null;
+  }
+
   return (
     <>
-      <MaterialTabs materials={materials} selectedMaterial={material} />
+      <MaterialTabs materials={materials} selectedMaterial={material} getWarning={getWarning} />
       {plan ? (
         <>
           <StalePlanNotice plan={plan} />
@@ -56,4 +74,4 @@ export function Overview({ material, unplannedPieces }: OverviewProps): ReactEle
       )}
     </>
   );
-}
+});

@@ -15,10 +15,10 @@ import { useLocalizer } from '@/hooks/useLocalizer';
 import { useProject } from '@/hooks/useProject';
 import { useStaleReasons } from '@/hooks/useProjectInventory';
 import type { Plan } from '@/services/model/plan';
+import { hasCuttingStarted } from '@/services/planning/bars';
 import { resolveMaterial, updateMaterialSettings } from '@/services/planning/materials';
 import { listUnstartedBars } from '@/services/planning/programStatus';
 import { getPlanProof } from '@/services/planning/proof';
-import { hasCuttingStarted } from '@/services/planning/summarizeProject';
 import { getPlanRequest } from '@/services/planning/workload';
 
 interface PlanProps {

@@ -1,6 +1,6 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { BarDrawing } from '@/components/drawing/BarDrawing';
@@ -82,10 +82,10 @@ interface ProgramCardProps extends CutListProps {
   scaleLengthMm: number;
   /** Names the bar's length, for a plan whose bars differ. */
   showsStock: boolean;
-  onOpenMenu: () => void;
+  onOpenMenu: (program: Program) => void;
 }
 
-export function ProgramCard(props: ProgramCardProps): ReactElement {
+export const ProgramCard = memo(function ProgramCard(props: ProgramCardProps): ReactElement {
   const { program, number, scaleLengthMm, showsStock, cutFilter, onOpenMenu, onOpenPiece } = props;
   const { t } = useLocalizer();
   const hasProgress = program.barGroups.some(isStarted);
@@ -98,7 +98,7 @@ export function ProgramCard(props: ProgramCardProps): ReactElement {
             icon={EllipsisVertical}
             label={t('common.moreActionsFor', { name: t('common.programNumber', { number }) })}
             color="textSecondary"
-            onPress={onOpenMenu}
+            onPress={() => onOpenMenu(program)}
             style={styles.menuButton}
           />
         </Row>
@@ -117,7 +117,7 @@ export function ProgramCard(props: ProgramCardProps): ReactElement {
       </Column>
     </RowCard>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { marginBottom: SPACING.md },

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Column } from '@/components/ui/Flex';
@@ -10,7 +10,9 @@ import type { ProgramSearch } from '@/hooks/results/useProgramSearch';
 import { useSearchScroll } from '@/hooks/results/useSearchScroll';
 import { useProject } from '@/hooks/useProject';
 import type { Material } from '@/services/model/material';
+import type { Program } from '@/services/model/plan';
 import { findPlan } from '@/services/planning/materials';
+import { getProgramKey } from '@/services/planning/mergePrograms';
 import type { NumberedProgram } from '@/services/planning/programSearch';
 import { getLongestBarLength } from '@/services/planning/programStatus';
 import { getSingleStockLength } from '@/services/planning/proof';
@@ -42,12 +44,16 @@ export function ProgramList({ material, search }: ProgramListProps): ReactElemen
   const items: Item[] = isSearching ? matches : [...matches, ...unplanned];
   const scaleLengthMm = getLongestBarLength(plan?.programs ?? []);
   const showsStock = plan !== null && getSingleStockLength(plan) === null;
+  const { from, to } = range;
 
-  function openDrawing(pieceId: string): void {
-    const { from, to } = range;
-    const params = { pieceId, ...(from !== null && { from }), ...(to !== null && { to }) };
-    router.push(getProjectHref(project.id, 'drawing', params));
-  }
+  const openMenu = useCallback((program: Program) => setEdit({ program, sheet: 'menu' }), []);
+  const openDrawing = useCallback(
+    (pieceId: string) => {
+      const params = { pieceId, ...(from !== null && { from }), ...(to !== null && { to }) };
+      router.push(getProjectHref(project.id, 'drawing', params));
+    },
+    [project.id, from, to],
+  );
 
   function renderItem({ item, index }: { item: Item; index: number }): ReactElement {
     if ('piece' in item) {
@@ -60,7 +66,7 @@ export function ProgramList({ material, search }: ProgramListProps): ReactElemen
         scaleLengthMm={scaleLengthMm}
         showsStock={showsStock}
         cutFilter={search.cutFilter}
-        onOpenMenu={() => setEdit({ program: item.program, sheet: 'menu' })}
+        onOpenMenu={openMenu}
         onOpenPiece={openDrawing}
       />
     );
@@ -81,7 +87,7 @@ export function ProgramList({ material, search }: ProgramListProps): ReactElemen
       <List
         {...listProps}
         data={items}
-        keyExtractor={(item) => ('piece' in item ? item.piece.id : String(item.number))}
+        keyExtractor={(item) => ('piece' in item ? item.piece.id : getProgramKey(item.program))}
         getItemType={(item) => ('piece' in item ? 'piece' : 'program')}
         renderItem={renderItem}
         ListHeaderComponent={header}

@@ -8,7 +8,7 @@ import { SearchField } from '@/components/ui/SearchField';
 import { Text } from '@/components/ui/Text';
 import { createStyles, SPACING } from '@/components/ui/theme';
 import { useIsNarrow } from '@/components/ui/useIsNarrow';
-import { useBackButton } from '@/hooks/pieces/useBackButton';
+import { useBackButton } from '@/hooks/useBackButton';
 import type { ProgramSearch } from '@/hooks/results/useProgramSearch';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { joinDetails, type Localizer } from '@/services/i18n/localizer';
@@ -63,7 +63,11 @@ export function ProgramSearchBar(props: SearchBarProps): ReactElement {
   return (
     <Column gap="sm">
       <Row>
-        <Text aria-live="polite" variant={isNarrow ? 'label' : 'title'} style={styles.filling}>
+        <Text
+          accessibilityLiveRegion="polite"
+          variant={isNarrow ? 'label' : 'title'}
+          style={styles.filling}
+        >
           {describeMatches(props, localizer)}
         </Text>
         {!openedBy && (

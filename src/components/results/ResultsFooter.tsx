@@ -11,8 +11,8 @@ import { useWorkloads } from '@/hooks/calculation/useWorkloads';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { isSameMaterial, type Material } from '@/services/model/material';
 import type { Plan } from '@/services/model/plan';
+import { hasCuttingStarted } from '@/services/planning/bars';
 import { getSawPosition } from '@/services/planning/cuttingProgress';
-import { hasCuttingStarted } from '@/services/planning/summarizeProject';
 
 function getCuttingAction(plan: Plan): 'startCutting' | 'continueCutting' | 'reviewCutting' {
   if (!hasCuttingStarted(plan)) return 'startCutting';

@@ -13,6 +13,7 @@ import { type ReactElement, useState } from 'react';
 import { IconButton } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
 import { MenuSheet } from '@/components/ui/MenuSheet';
+import { useIsNarrow } from '@/components/ui/useIsNarrow';
 import { useProjectNavigation } from '@/hooks/calculation/useProjectNavigation';
 import { usePrintReport } from '@/hooks/export/usePrintReport';
 import { getProjectHref } from '@/hooks/navigation';
@@ -81,6 +82,7 @@ export function ResultsHeader({ material, range }: ResultsHeaderProps): ReactEle
   const plan = findPlan(project, material);
   const { pushScreen } = useProjectNavigation();
   const { printReport, isBusy } = usePrintReport();
+  const isNarrow = useIsNarrow();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   const actions = (
@@ -92,7 +94,8 @@ export function ResultsHeader({ material, range }: ResultsHeaderProps): ReactEle
           onPress={() => pushScreen('order-list')}
         />
       )}
-      {plan && (
+      {/* On a narrow screen the title needs the room, and the Export sheet prints too. */}
+      {plan && !isNarrow && (
         <IconButton
           icon={Printer}
           label={t('results.print')}

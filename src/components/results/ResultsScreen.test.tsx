@@ -50,9 +50,11 @@ describe('summary', () => {
     }
   });
 
-  test('once cutting has started, the proof covers the remaining pieces', async () => {
+  test('after a recalculation with started bars, the proof covers the remaining pieces', async () => {
     const project = await buildPlannedProject([[1990, 6]]);
-    await openResults(setPlanProgress(project, completeCuts(project.plans[0], 4)));
+    await openResults(
+      await calculateProject(setPlanProgress(project, completeCuts(project.plans[0], 4))),
+    );
 
     expect(await screen.findByText('Proven minimum for the remaining pieces')).toBeVisible();
   });

@@ -18,9 +18,9 @@ import { useProject } from '@/hooks/useProject';
 import { useStaleReasons } from '@/hooks/useProjectInventory';
 import { joinDetails } from '@/services/i18n/localizer';
 import type { Plan } from '@/services/model/plan';
+import { hasCuttingStarted } from '@/services/planning/bars';
 import { resolveMaterial } from '@/services/planning/materials';
 import { getPlanProof } from '@/services/planning/proof';
-import { hasCuttingStarted } from '@/services/planning/summarizeProject';
 import { getTotals } from '@/services/planning/totals';
 import { valueLength, valuePrograms } from '@/services/planning/valuation';
 

@@ -1,8 +1,7 @@
 import { joinDetails, type Localizer } from '@/services/i18n/localizer';
 import { hasGoal, type Plan } from '@/services/model/plan';
-import { getPlanProof, getSingleStockLength } from '@/services/planning/proof';
-import { hasCuttingStarted } from '@/services/planning/summarizeProject';
-import { getTotals } from '@/services/planning/totals';
+import { getPlanProof } from '@/services/planning/proof';
+import { getTotals, listStockUsage } from '@/services/planning/totals';
 
 /** `Optimized Plus · Least waste`. */
 export function describeMethod({ algorithm, goal }: Plan, { t }: Localizer): string {
@@ -16,8 +15,8 @@ export function describeMethod({ algorithm, goal }: Plan, { t }: Localizer): str
 export function describeBars(plan: Plan, localizer: Localizer): string {
   const { t, formatLength, formatTotalLength } = localizer;
   const { barCount: count, stockMm } = getTotals(plan.programs);
-  const lengthMm = getSingleStockLength(plan);
-  return lengthMm === null
+  const [{ lengthMm }, ...otherUsages] = listStockUsage(plan.programs);
+  return otherUsages.length > 0
     ? t('results.summary.barsTotalling', { count, length: formatTotalLength(stockMm) })
     : t('results.summary.barsOf', { count, length: formatLength(lengthMm) });
 }
@@ -27,7 +26,7 @@ export function describeProof(plan: Plan, { t, formatLengthWithUnit }: Localizer
   const proof = getPlanProof(plan);
   if (proof.isOptimal) {
     const claim = t(`results.proof.${proof.measure}`);
-    return hasCuttingStarted(plan) ? t('results.proof.forRemainder', { proof: claim }) : claim;
+    return plan.assumesStartedBars ? t('results.proof.forRemainder', { proof: claim }) : claim;
   }
   const amount =
     proof.measure === 'BARS'

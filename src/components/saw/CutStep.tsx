@@ -8,7 +8,7 @@ import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
-import { SAW_TOUCH_TARGET } from '@/components/ui/theme';
+import { SAW_TOUCH_TARGET, SPACING } from '@/components/ui/theme';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { joinDetails } from '@/services/i18n/localizer';
 import type { Program } from '@/services/model/plan';
@@ -102,7 +102,7 @@ export function CutStep({ cut, ...stepProps }: SawStepProps & Pick<CutProps, 'cu
     />
   );
   return (
-    <SawFrame {...stepProps} actions={doneButton}>
+    <SawFrame {...stepProps} action={doneButton}>
       <CutHeadline program={program} cut={cut} />
       <BarDrawing
         program={program}
@@ -120,6 +120,6 @@ export function CutStep({ cut, ...stepProps }: SawStepProps & Pick<CutProps, 'cu
 
 const styles = StyleSheet.create({
   headline: { flexGrow: 1 },
-  markRow: { alignSelf: 'stretch' },
+  markRow: { alignSelf: 'stretch', paddingTop: SPACING.xs },
   bulkButton: { flex: 1, minHeight: SAW_TOUCH_TARGET },
 });

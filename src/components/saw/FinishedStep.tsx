@@ -7,13 +7,15 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
-import { getProjectHref, navigateBack } from '@/hooks/navigation';
+import { useProjectNavigation } from '@/hooks/calculation/useProjectNavigation';
+import { navigateBack } from '@/hooks/navigation';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useProject } from '@/hooks/useProject';
 import { joinDetails } from '@/services/i18n/localizer';
 import { getMaterialKey } from '@/services/model/material';
+import { findPlanToCut } from '@/services/planning/cuttingProgress';
+import { listMaterials } from '@/services/planning/materials';
 import { listUnplannedPieces } from '@/services/planning/quantities';
-import { findPlanToCut } from '@/services/planning/summarizeProject';
 import { getTotals } from '@/services/planning/totals';
 import { sumBy } from '@/utils/collections';
 
@@ -22,10 +24,14 @@ import { SawFrame, type SawStepProps } from './SawFrame';
 export function FinishedStep({ plan, controls }: Omit<SawStepProps, 'position'>): ReactElement {
   const { t, formatMaterial } = useLocalizer();
   const project = useProject();
+  const { showResults } = useProjectNavigation();
   const { barCount, pieceCount } = getTotals(plan.programs);
-  const unplannedCount = sumBy(listUnplannedPieces(project, plan), ({ quantity }) => quantity);
-  const resultsHref = getProjectHref(project.id, 'results', { material: getMaterialKey(plan) });
-  const nextPlan = findPlanToCut(project.plans);
+  const nextPlan = findPlanToCut(project);
+  // After the last plan, the job is done only if no other material has pieces waiting.
+  const unplannedPieces = (nextPlan ? [plan] : listMaterials(project)).flatMap((material) =>
+    listUnplannedPieces(project, material),
+  );
+  const unplannedCount = sumBy(unplannedPieces, ({ quantity }) => quantity);
   const action = nextPlan
     ? {
         label: t('saw.nextMaterial', { profile: formatMaterial(nextPlan) }),
@@ -38,12 +44,13 @@ export function FinishedStep({ plan, controls }: Omit<SawStepProps, 'position'>)
       plan={plan}
       position={null}
       controls={controls}
-      actions={<Button fillsRow size="saw" disabled={controls.isDebouncing} {...action} />}
+      action={<Button fillsRow size="saw" disabled={controls.isDebouncing} {...action} />}
     >
       <EmptyState
         illustration={<Icon glyph={CircleCheck} size={88} color="success" />}
-        title={t('saw.finishedTitle', { material: formatMaterial(plan) })}
+        title={t('saw.finishedTitle')}
         message={joinDetails(
+          formatMaterial(plan),
           t('common.pieces', { count: pieceCount }),
           t('common.bars', { count: barCount }),
         )}
@@ -53,7 +60,10 @@ export function FinishedStep({ plan, controls }: Omit<SawStepProps, 'position'>)
           tone="warning"
           icon={Inbox}
           title={t('saw.notPlanned', { count: unplannedCount })}
-          action={{ label: t('saw.showResults'), onPress: () => router.dismissTo(resultsHref) }}
+          action={{
+            label: t('saw.showResults'),
+            onPress: () => showResults(unplannedPieces[0].piece),
+          }}
         />
       )}
     </SawFrame>

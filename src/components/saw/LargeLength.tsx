@@ -3,6 +3,7 @@ import { useWindowDimensions } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { CONTENT_COLUMN, SPACING } from '@/components/ui/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useLocalizer } from '@/hooks/useLocalizer';
 
 /** The advance of a digit of the typeface, per unit of font size. No other sign of a length is wider. */
@@ -18,11 +19,11 @@ export function LargeLength({ lengthMm }: { lengthMm: number }): ReactElement {
   const fontSize = Math.floor(
     Math.min(height * WINDOW_HEIGHT_SHARE, lineWidth / (text.length * DIGIT_WIDTH)),
   );
+  useAnnouncement(formatLengthWithUnit(lengthMm));
   return (
     <Text
       role="heading"
       aria-label={formatLengthWithUnit(lengthMm)}
-      aria-live="polite"
       allowFontScaling={false}
       weight="semibold"
       align="center"

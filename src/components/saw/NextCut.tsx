@@ -30,7 +30,14 @@ export function NextCut({ plan, position, currentLengthMm }: NextCutProps): Reac
       <Text variant="title" weight="regular" color="textSecondary">
         {t('saw.next')}
       </Text>
-      <Text variant="title" weight="regular" color="textSecondary" align="right" style={styles.cut}>
+      <Text
+        variant="title"
+        weight="regular"
+        color="textSecondary"
+        align="right"
+        numberOfLines={2}
+        style={styles.cut}
+      >
         <Text variant="title">{formatLength(cut.lengthMm)}</Text>{' '}
         {joinDetails(
           cut.mark,

@@ -1,4 +1,5 @@
 import Recycle from 'lucide-react-native/icons/recycle';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
@@ -20,6 +21,9 @@ import { getBarUsage } from '@/services/planning/programLayout';
 import { LargeLength } from './LargeLength';
 import { SawFrame, type SawStepProps } from './SawFrame';
 
+/** A mill delivers a bar up to this much longer than ordered. More than that is a typing error. */
+const MAX_OVERLENGTH_MM = 150;
+
 /** Asks whether to keep the offcut of the bars that were just cut. */
 export function OffcutStep(stepProps: SawStepProps): ReactElement {
   const { t, formatLengthWithUnit } = useLocalizer();
@@ -28,6 +32,7 @@ export function OffcutStep(stepProps: SawStepProps): ReactElement {
   const program = plan.programs[programIndex];
   const { stockLengthMm } = program;
   const { offcutMm } = getBarUsage(program);
+  const maxLengthMm = Math.floor(offcutMm + MAX_OVERLENGTH_MM);
   const { control, handleSubmit } = useForm({
     mode: 'onTouched',
     defaultValues: { measuredLengthMm: offcutMm },
@@ -36,20 +41,18 @@ export function OffcutStep(stepProps: SawStepProps): ReactElement {
     controls.recordProgress(keepOffcuts(plan, programIndex, measuredLengthMm)),
   );
 
-  const buttonProps = { fillsRow: true, size: 'saw', disabled: controls.isDebouncing } as const;
-  const actions = (
-    <>
-      <Button
-        {...buttonProps}
-        variant="muted"
-        label={t('saw.scrap')}
-        onPress={() => controls.recordProgress(scrapOffcuts(plan, programIndex))}
-      />
-      <Button {...buttonProps} icon={Recycle} label={t('saw.keep')} onPress={keepMeasuredOffcuts} />
-    </>
+  const buttonProps = { size: 'saw', disabled: controls.isDebouncing } as const;
+  const keepButton = (
+    <Button
+      {...buttonProps}
+      fillsRow
+      icon={Recycle}
+      label={t('saw.keep')}
+      onPress={keepMeasuredOffcuts}
+    />
   );
   return (
-    <SawFrame {...stepProps} actions={actions}>
+    <SawFrame {...stepProps} action={keepButton}>
       <Column justify="center" style={styles.headline}>
         <Text role="heading" variant="headline" align="center">
           {t('saw.offcutQuestion', { count: countUndecidedOffcuts(program) })}
@@ -70,11 +73,18 @@ export function OffcutStep(stepProps: SawStepProps): ReactElement {
           label={t('saw.measuredLength')}
           hint={t('saw.measureHint')}
           validate={(lengthMm) =>
-            lengthMm < stockLengthMm ||
-            t('saw.longerThanBar', { length: formatLengthWithUnit(stockLengthMm) })
+            lengthMm <= maxLengthMm ||
+            t('common.fieldErrors.maximum', { maximum: formatLengthWithUnit(maxLengthMm) })
           }
         />
       </Card>
+      <Button
+        {...buttonProps}
+        variant="secondary"
+        icon={Trash}
+        label={t('saw.scrap')}
+        onPress={() => controls.recordProgress(scrapOffcuts(plan, programIndex))}
+      />
     </SawFrame>
   );
 }

@@ -29,8 +29,8 @@ export interface SawStepProps {
 interface SawFrameProps extends Omit<SawStepProps, 'position'> {
   /** `null` when every bar is finished. */
   position: CutReference | null;
-  /** The buttons beside Undo. */
-  actions: ReactNode;
+  /** The button beside Undo. */
+  action: ReactNode;
   children: ReactNode;
 }
 
@@ -70,11 +70,11 @@ export function SawFrame({
   plan,
   position,
   controls,
-  actions,
+  action,
   children,
 }: SawFrameProps): ReactElement {
   const { t } = useLocalizer();
-  const { undoStep } = controls;
+  const { canUndo, undoStep, isDebouncing } = controls;
   const footer = (
     <Row gap="md" align="stretch">
       <IconButton
@@ -82,10 +82,10 @@ export function SawFrame({
         variant="muted"
         size="saw"
         label={t('common.undo')}
-        disabled={!undoStep}
-        onPress={() => undoStep?.()}
+        disabled={!canUndo || isDebouncing}
+        onPress={undoStep}
       />
-      {actions}
+      {action}
     </Row>
   );
   return (

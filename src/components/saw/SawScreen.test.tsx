@@ -54,10 +54,12 @@ test('resumes from Home at the same cut after a restart', async () => {
   expect(await screen.findByText(/^Cut 2 of 3/)).toBeOnTheScreen();
 });
 
-test('undoes a cut made before a restart', async () => {
+test('undoes the cuts made before a restart one by one', async () => {
   const view = await renderSaw();
   await pressControl('Cut done');
+  await pressControl('Cut done');
   await resumeAfterRestart(view);
+  await pressControl('Undo');
   await pressControl('Undo');
   expect(screen.getByText('Cut 1 of 3')).toBeOnTheScreen();
 });
@@ -65,7 +67,7 @@ test('undoes a cut made before a restart', async () => {
 test('undoes a whole program in one step', async () => {
   await renderSaw(await buildPlannedProject([[2900, 6]]));
   await pressControl('Whole program done');
-  expect(screen.getByText('IPE200 is all cut')).toBeOnTheScreen();
+  expect(screen.getByText('All planned bars are cut')).toBeOnTheScreen();
   await pressControl('Undo');
   expect(screen.getByText('Program 1 · bar 1 of 3')).toBeOnTheScreen();
 });
@@ -78,6 +80,14 @@ test('puts a kept offcut in the rack with its measured length', async () => {
   await pressControl('Done');
   await pressControl('Offcut rack');
   expect(screen.getByText('1485 mm')).toBeOnTheScreen();
+});
+
+test('refuses a measured length far above the offcut', async () => {
+  await renderSaw();
+  await pressControl('Whole bar done');
+  await typeText('Measured length', '4185');
+  await pressControl('Keep');
+  expect(screen.getByText('Enter 1640 mm at most')).toBeOnTheScreen();
 });
 
 test('plans a spoiled piece again', async () => {

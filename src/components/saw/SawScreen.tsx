@@ -2,11 +2,13 @@ import Hand from 'lucide-react-native/icons/hand';
 import Inbox from 'lucide-react-native/icons/inbox';
 import { type ReactElement, useEffect } from 'react';
 
-import { StalePlanNotice } from '@/components/results/StalePlanNotice';
+import { ProgressSheet } from '@/components/calculation/ProgressSheet';
+import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
+import { useCalculation } from '@/hooks/calculation/useCalculation';
 import { useSawControls } from '@/hooks/saw/useSawControls';
 import { useSawPlan } from '@/hooks/saw/useSawPlan';
 import { useLocalizer } from '@/hooks/useLocalizer';
@@ -16,6 +18,7 @@ import { getMaterialKey } from '@/services/model/material';
 import type { Plan } from '@/services/model/plan';
 import { getSawPosition } from '@/services/planning/cuttingProgress';
 import { getCutLayout } from '@/services/planning/programLayout';
+import { getPlanRequest } from '@/services/planning/workload';
 
 import { CutStep } from './CutStep';
 import { FinishedStep } from './FinishedStep';
@@ -32,6 +35,32 @@ function CurrentStep({ plan }: { plan: Plan }): ReactElement {
   return <OffcutStep key={`${plan.revision} ${position.programIndex}`} {...stepProps} />;
 }
 
+function StalePlanStep({ plan }: { plan: Plan }): ReactElement {
+  const { t } = useLocalizer();
+  const { task, calculatePlans } = useCalculation();
+  const reasons = useStaleReasons(plan).map((reason) => t(`results.stale.reasons.${reason}`));
+  const footer = (
+    <Button
+      size="saw"
+      label={t('common.recalculate')}
+      isBusy={task.isRunning}
+      onPress={() => calculatePlans([getPlanRequest(plan)])}
+    />
+  );
+  return (
+    <Screen header={<Header title={t('saw.title')} exit="close" />} footer={footer}>
+      <ScrollContent>
+        <EmptyState
+          icon={Hand}
+          title={t('saw.staleTitle')}
+          message={[...reasons, t('saw.staleMessage')].join(' ')}
+        />
+      </ScrollContent>
+      <ProgressSheet task={task} />
+    </Screen>
+  );
+}
+
 export function SawScreen(): ReactElement {
   const { t } = useLocalizer();
   const { display } = useServices();
@@ -39,19 +68,11 @@ export function SawScreen(): ReactElement {
   const isStale = useStaleReasons(plan).length > 0;
   useEffect(() => display.keepAwake(), [display]);
 
-  if (plan && !isStale) return <CurrentStep key={getMaterialKey(plan)} plan={plan} />;
+  if (plan && isStale) return <StalePlanStep plan={plan} />;
+  if (plan) return <CurrentStep key={getMaterialKey(plan)} plan={plan} />;
   return (
     <Screen header={<Header title={t('saw.title')} exit="close" />}>
-      <ScrollContent>
-        {plan ? (
-          <>
-            <EmptyState icon={Hand} title={t('saw.staleTitle')} message={t('saw.staleMessage')} />
-            <StalePlanNotice plan={plan} />
-          </>
-        ) : (
-          <EmptyState icon={Inbox} title={t('saw.noPlan')} message={t('saw.noPlanMessage')} />
-        )}
-      </ScrollContent>
+      <EmptyState icon={Inbox} title={t('saw.noPlan')} message={t('saw.noPlanMessage')} />
     </Screen>
   );
 }

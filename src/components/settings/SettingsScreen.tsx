@@ -5,7 +5,6 @@ import { type ReactElement, useState } from 'react';
 
 import { BackupSheet } from '@/components/transfer/BackupSheet';
 import { RowCard } from '@/components/ui/Card';
-import { RadioRow } from '@/components/ui/ChoiceRows';
 import { Header } from '@/components/ui/Header';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
@@ -14,34 +13,17 @@ import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
 import { useLocalizer } from '@/hooks/useLocalizer';
-import { useUpdateSettings } from '@/hooks/useSettings';
-import { LOCALES } from '@/services/i18n/locales';
-import { LANGUAGES } from '@/services/model/appSettings';
 
 import { DefaultsCard } from './DefaultsCard';
-import { DisplayCard } from './DisplayCard';
+import { DisplayChoices } from './DisplayChoices';
 
 export function SettingsScreen(): ReactElement {
-  const { t, language: currentLanguage } = useLocalizer();
-  const updateSettings = useUpdateSettings();
+  const { t } = useLocalizer();
   const [isBackupOpen, setIsBackupOpen] = useState(false);
   return (
     <Screen header={<Header title={t('settings.title')} />}>
       <ScrollContent>
-        <SectionHeader title={t('settings.language')} />
-        <RowCard role="radiogroup" aria-label={t('settings.language')}>
-          {LANGUAGES.map((language) => (
-            <RadioRow
-              key={language}
-              title={LOCALES[language].name}
-              isSelected={language === currentLanguage}
-              onPress={() => updateSettings({ language })}
-            />
-          ))}
-        </RowCard>
-
-        <SectionHeader title={t('settings.display')} />
-        <DisplayCard />
+        <DisplayChoices />
 
         <SectionHeader title={t('settings.newProjects')} />
         <DefaultsCard />

@@ -1,5 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
+// On Android, a sheet's drag would take the gesture from React Native's own ScrollView.
+import { ScrollView } from 'react-native-gesture-handler';
 
 import { SPACING } from '@/components/ui/theme';
 

@@ -13,12 +13,8 @@ import { useRememberStock } from '@/hooks/setup/useRememberStock';
 import { useSetupForm } from '@/hooks/setup/useSetupForm';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useProject, useProjectEditor } from '@/hooks/useProject';
-import {
-  getJobValues,
-  hasJobMaterial,
-  isSameStock,
-  setJobValues,
-} from '@/services/planning/jobSetup';
+import { isSameStock } from '@/services/model/stock';
+import { getJobValues, hasJobMaterial, setJobValues } from '@/services/planning/jobSetup';
 import { getMaterialSettings } from '@/services/planning/materials';
 
 import { CostFields, PriceField } from './CostFields';

@@ -1,4 +1,4 @@
-import { type ReactElement, type Ref, useRef } from 'react';
+import { type ReactElement, type Ref, useRef, useState } from 'react';
 
 import { SectionIcon } from '@/components/materials/SectionIcon';
 import { Chip } from '@/components/ui/Chip';
@@ -98,4 +98,20 @@ export function MaterialFields(props: MaterialFieldsProps): ReactElement {
       </Row>
     </>
   );
+}
+
+/** For a `Sheet`, whose fields must keep their own text. */
+export function UncontrolledMaterialFields({
+  initialValue,
+  onChange,
+  ...fieldsProps
+}: Omit<MaterialFieldsProps, 'value'> & { initialValue: Material }): ReactElement {
+  const [value, setValue] = useState(initialValue);
+
+  function changeValue(material: Material): void {
+    setValue(material);
+    onChange(material);
+  }
+
+  return <MaterialFields {...fieldsProps} value={value} onChange={changeValue} />;
 }

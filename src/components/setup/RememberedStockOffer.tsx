@@ -5,8 +5,8 @@ import { useFormContext } from 'react-hook-form';
 import { Notice } from '@/components/ui/Notice';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useSettings } from '@/hooks/useSettings';
-import type { StockItem } from '@/services/model/stock';
-import { findRememberedStock, isSameStock, type SetupValues } from '@/services/planning/jobSetup';
+import { isSameStock, type StockItem } from '@/services/model/stock';
+import { findRememberedStock, type SetupValues } from '@/services/planning/jobSetup';
 
 import { formatStock } from './formatStock';
 

@@ -2,9 +2,11 @@ import { IBMPlexSans_400Regular } from '@expo-google-fonts/ibm-plex-sans/400Regu
 import { IBMPlexSans_500Medium } from '@expo-google-fonts/ibm-plex-sans/500Medium';
 import { IBMPlexSans_600SemiBold } from '@expo-google-fonts/ibm-plex-sans/600SemiBold';
 import { useFonts } from 'expo-font';
+import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
@@ -27,6 +29,7 @@ export function AppShell({ children }: { children: ReactNode }): ReactElement | 
   const { statusStore, loadStores } = useStores();
   const loadStatus = useStore(statusStore, (state) => state.loadStatus);
   const [areFontsLoaded, fontError] = useFonts(FONTS);
+  const navigationTheme = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
   const isReady = loadStatus !== 'loading' && (areFontsLoaded || fontError !== null);
 
   useSaveFailureHandling();
@@ -47,7 +50,7 @@ export function AppShell({ children }: { children: ReactNode }): ReactElement | 
     <GestureHandlerRootView>
       <KeyboardProvider>
         <StatusBar style="auto" />
-        {children}
+        <ThemeProvider value={navigationTheme}>{children}</ThemeProvider>
         <ToastHost />
       </KeyboardProvider>
     </GestureHandlerRootView>

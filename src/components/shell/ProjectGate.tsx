@@ -4,7 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { LoadingState } from '@/components/ui/EmptyState';
 import { navigateHome } from '@/hooks/navigation';
 import { useLocalizer } from '@/hooks/useLocalizer';
-import { ProjectContext } from '@/hooks/useProject';
+import { ProjectIdContext } from '@/hooks/useProject';
 import { useProjectLoader } from '@/hooks/useProjectLoader';
 
 import { ErrorScreen } from './ErrorScreen';
@@ -18,7 +18,7 @@ interface ProjectGateProps {
 export function ProjectGate({ projectId, children }: ProjectGateProps): ReactElement {
   const { t } = useLocalizer();
   const { project, errorCode, retryLoad } = useProjectLoader(projectId);
-  if (project) return <ProjectContext value={project}>{children}</ProjectContext>;
+  if (project) return <ProjectIdContext value={projectId}>{children}</ProjectIdContext>;
   if (!errorCode) return <LoadingState />;
   return (
     <ErrorScreen

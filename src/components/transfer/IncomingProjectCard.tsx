@@ -5,14 +5,15 @@ import { Badge } from '@/components/ui/Badge';
 import { RowCard } from '@/components/ui/Card';
 import { RadioRow } from '@/components/ui/ChoiceRows';
 import { ListRow } from '@/components/ui/ListRow';
+import { useIsNarrow } from '@/components/ui/useIsNarrow';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { joinDetails, type Localizer } from '@/services/i18n/localizer';
 import type { Project } from '@/services/model/project';
+import { countLostCuts } from '@/services/planning/cutPieces';
 import { summarizeProject } from '@/services/planning/summarizeProject';
 import {
   CONFLICT_RESOLUTIONS,
   type ConflictResolution,
-  countCompletedCuts,
   type IncomingProject,
 } from '@/services/storage/fileMerge';
 
@@ -37,7 +38,7 @@ function describeResolutions(
   localProject: Project,
   localizer: Localizer,
 ): Partial<Record<ConflictResolution, string>> {
-  const losesProgress = countCompletedCuts(localProject) > countCompletedCuts(project);
+  const losesProgress = countLostCuts(localProject, project) > 0;
   return {
     REPLACE: losesProgress ? localizer.t('transfer.losesProgress') : undefined,
     SKIP: describeVersion(localProject, localizer),
@@ -50,13 +51,14 @@ export function IncomingProjectCard({
 }: IncomingProjectCardProps): ReactElement {
   const localizer = useLocalizer();
   const { t, formatProjectName } = localizer;
+  const isNarrow = useIsNarrow();
   const { project, status } = incoming;
   return (
     <RowCard>
       <ListRow
         title={formatProjectName(project.name)}
         subtitle={describeVersion(project, localizer)}
-        leading={<SectionTile type={summarizeProject(project).sectionType} />}
+        leading={!isNarrow && <SectionTile type={summarizeProject(project).sectionType} />}
         trailing={<Badge tone={STATUS_TONES[status]} label={t(`transfer.statuses.${status}`)} />}
       />
       {incoming.status === 'DIFFERENT' &&

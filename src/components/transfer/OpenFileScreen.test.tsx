@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { strToU8, zipSync } from 'fflate';
 
+import { resolveSystemPath } from '@/services/device/systemPath';
 import { serializeProjectFile } from '@/services/storage/kerfbarFile';
 import { serializeRecord } from '@/services/storage/record';
 
@@ -68,10 +69,8 @@ test('asks for an update when the file is from a newer version', async () => {
 
 test('passes a piece list from another app on to Import', async () => {
   const services = createMemoryServices();
-  services.filePicker.filesByUri.set(
-    'content://mail/42',
-    createInputFile('42', 'B1;1000;3;IPE200'),
-  );
-  await renderApp({ services, initialUrl: `/open?uri=${encodeURIComponent('content://mail/42')}` });
+  const uri = 'content://documents/primary%3AJobs%2Flist';
+  services.filePicker.filesByUri.set(uri, createInputFile('list', 'B1;1000;3;IPE200'));
+  await renderApp({ services, initialUrl: resolveSystemPath(uri) });
   expect(await screen.findByRole('button', { name: 'Add 3 pieces' })).toBeOnTheScreen();
 });

@@ -23,7 +23,8 @@ export function OpenFileScreen(): ReactElement {
   const header = <Header exit="close" title={t('settings.openFile')} />;
 
   if (uri && state.status === 'failed' && state.errorCode === 'NOT_KERFBAR') {
-    return <Redirect href={{ pathname: '/import', params: { uri } }} />;
+    // expo-router encodes a parameter once and decodes it twice.
+    return <Redirect href={{ pathname: '/import', params: { uri: encodeURIComponent(uri) } }} />;
   }
   if (state.status === 'reviewing') {
     const action = hasChanges(state.review)

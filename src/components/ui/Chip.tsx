@@ -1,7 +1,11 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { joinDetails } from '@/services/i18n/localizer';
+
 import { Row } from './Flex';
+import { Icon } from './Icon';
 import { Pressable } from './Pressable';
 import { Text } from './Text';
 import { type ColorName, RADII, SPACING, TOUCH_TARGET, useColors } from './theme';
@@ -11,21 +15,33 @@ interface ChipProps {
   onPress: () => void;
   isSelected?: boolean;
   role?: 'button' | 'tab';
+  /** Shows a warning sign, which screen readers announce with this text. */
+  warning?: string | null;
   renderIcon?: (color: ColorName) => ReactNode;
 }
 
 /** Looks 38 dp high, inside a full-height touch target. */
-export function Chip({ label, onPress, isSelected, role, renderIcon }: ChipProps): ReactElement {
+export function Chip(props: ChipProps): ReactElement {
+  const { label, onPress, isSelected, role, warning, renderIcon } = props;
   const colors = useColors();
   const color = isSelected ? 'surface' : 'text';
   const backgroundColor = isSelected ? colors.text : colors.surfaceMuted;
   return (
-    <Pressable role={role} aria-selected={isSelected} onPress={onPress} style={styles.target}>
+    <Pressable
+      role={role}
+      aria-label={joinDetails(label, warning)}
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={styles.target}
+    >
       <Row gap="sm" justify="center" style={[styles.chip, { backgroundColor }]}>
         {renderIcon?.(color)}
         <Text variant="label" color={color} numberOfLines={1} style={styles.label}>
           {label}
         </Text>
+        {Boolean(warning) && (
+          <Icon glyph={TriangleAlert} size={16} color={isSelected ? color : 'warning'} />
+        )}
       </Row>
     </Pressable>
   );

@@ -48,7 +48,11 @@ export function LoadingState(): ReactElement {
   const { t } = useLocalizer();
   return (
     <Column justify="center" style={useStyles().state}>
-      <ActivityIndicator aria-label={t('common.loading')} size="large" color={useColors().accent} />
+      <ActivityIndicator
+        accessibilityLabel={t('common.loading')}
+        size="large"
+        color={useColors().accent}
+      />
     </Column>
   );
 }

@@ -14,6 +14,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useLocalizer } from '@/hooks/useLocalizer';
 
 import { Column } from './Flex';
@@ -33,6 +34,8 @@ export interface FieldProps extends Omit<TextInputProps, 'style'> {
   trailing?: ReactNode;
   /** A unit, or another short text after the value. */
   suffix?: string;
+  /** Hides `suffix` and keeps its room. */
+  isSuffixHidden?: boolean;
   hint?: string;
   errorMessage?: string;
   /** For a field too narrow for its message, which the caller then shows in a `FieldError`. */
@@ -50,6 +53,7 @@ export function FieldLabel({ label }: { label: string }): ReactElement {
 }
 
 export function FieldError({ message }: { message: string | undefined }): ReactElement | null {
+  useAnnouncement(message);
   if (!message) return null;
   return (
     <Text role="alert" variant="caption" weight="medium" color="error">
@@ -64,6 +68,7 @@ export function Field({
   leading,
   trailing,
   suffix,
+  isSuffixHidden = false,
   hint,
   errorMessage,
   isErrorMessageHidden = false,
@@ -118,7 +123,11 @@ export function Field({
           {...inputProps}
         />
         {Boolean(suffix) && (
-          <Text variant="detail" color="textSecondary" style={{ paddingRight: inset }}>
+          <Text
+            variant="detail"
+            color="textSecondary"
+            style={{ paddingRight: inset, opacity: isSuffixHidden ? 0 : 1 }}
+          >
             {suffix}
           </Text>
         )}

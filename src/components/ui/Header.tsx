@@ -32,12 +32,12 @@ export function Header(props: HeaderProps): ReactElement {
         size="regular"
         onPress={onExit}
       />
-      <Column flex={1}>
+      <Column flex={1} style={!actions && styles.soleTitle}>
         <Text role="heading" variant="title" numberOfLines={1}>
           {title}
         </Text>
         {Boolean(subtitle) && (
-          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          <Text variant="caption" color="textSecondary" numberOfLines={2}>
             {subtitle}
           </Text>
         )}
@@ -49,4 +49,5 @@ export function Header(props: HeaderProps): ReactElement {
 
 const styles = StyleSheet.create({
   header: { minHeight: 56, paddingRight: SPACING.xs },
+  soleTitle: { paddingRight: SPACING.md },
 });

@@ -33,13 +33,22 @@ export function Notice({ tone, icon, title, message, action }: NoticeProps): Rea
           )}
         </Column>
       </Row>
-      {action && <Button variant="plain" size="small" color={text} {...action} />}
+      {action && (
+        <Button variant="plain" size="small" color={text} style={styles.action} {...action} />
+      )}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  notice: { paddingLeft: SPACING.lg, paddingRight: SPACING.xs, borderRadius: RADII.card },
-  body: { flexGrow: 1, maxWidth: '100%', paddingVertical: SPACING.md, paddingRight: SPACING.sm },
+  notice: {
+    paddingVertical: SPACING.md,
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.xs,
+    borderRadius: RADII.card,
+  },
+  body: { flexGrow: 1, maxWidth: '100%', paddingRight: SPACING.sm },
+  // Its touch target reaches into the padding.
+  action: { marginVertical: -SPACING.sm },
   text: { flexShrink: 1 },
 });

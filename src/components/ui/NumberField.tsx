@@ -26,9 +26,13 @@ export function getKeyboardType(kind: NumberKind, { unitSystem }: Localizer): Ke
   return needsSymbols ? 'numbers-and-punctuation' : 'decimal-pad';
 }
 
+export function hasImperialSign(text: string): boolean {
+  return /['"’”]/.test(text);
+}
+
 /** A price needs the project's currency, so its caller passes `suffix`. */
-export function getUnitSuffix(kind: NumberKind, text: string, { units }: Localizer): string {
-  if (isLengthKind(kind)) return /['"’”]/.test(text) ? '' : units.lengthSymbol;
+function getUnitSuffix(kind: NumberKind, { units }: Localizer): string {
+  if (isLengthKind(kind)) return units.lengthSymbol;
   if (kind === 'weightPerLength') return units.weightPerLength.symbol;
   return kind === 'angle' ? '°' : '';
 }
@@ -65,7 +69,9 @@ export function NumberField<Values extends FieldValues>({
           ref={field.ref}
           value={getText(field.value)}
           keyboardType={getKeyboardType(kind, localizer)}
-          suffix={getUnitSuffix(kind, getText(field.value), localizer)}
+          suffix={getUnitSuffix(kind, localizer)}
+          // Removing it would resize the input, and Android then selects the text typed so far.
+          isSuffixHidden={hasImperialSign(getText(field.value))}
           selectTextOnFocus
           errorMessage={fieldState.error?.message}
           onChangeText={(text) => {

@@ -4,13 +4,13 @@ import BottomSheet, {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
-import { useFocusEffect } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
-import { type ReactElement, type ReactNode, useCallback, useState } from 'react';
-import { BackHandler, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useBackButton } from '@/hooks/useBackButton';
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { useLocalizer } from '@/hooks/useLocalizer';
 
 import { IconButton } from './Button';
@@ -18,6 +18,7 @@ import { Column, Row } from './Flex';
 import { useSheetRegistration } from './SheetHost';
 import { Text } from './Text';
 import { CONTENT_COLUMN, createStyles, RADII, SPACING } from './theme';
+import { useFocusedFieldScroll } from './useFocusedFieldScroll';
 
 const ANIMATION = { duration: 220 };
 
@@ -30,6 +31,7 @@ export interface SheetProps {
   isPersistent?: boolean;
   /** Buttons that stay in view while the content scrolls. */
   footer?: ReactNode;
+  /** They pass through a portal one render late, so a field must keep its text among them. */
   children: ReactNode;
 }
 
@@ -85,16 +87,21 @@ function SheetBody(props: SheetProps & { bottomInset: number }): ReactElement {
   const { title, footer, bottomInset, children } = props;
   const styles = useStyles();
   const [footerHeight, setFooterHeight] = useState(0);
+  const { scrollRef, contentRef } = useFocusedFieldScroll();
   const paddingBottom = SPACING.lg + bottomInset;
   // The sheet takes the height of its scrolling content, so the footer lies over that padding.
   const contentPadding = { paddingBottom: footer ? footerHeight : paddingBottom };
   return (
     <Column role="dialog" aria-label={title} flex={1}>
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <Column gap="md" style={[styles.content, contentPadding]}>
+      <BottomSheetScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
+        <View
+          ref={contentRef}
+          collapsable={false}
+          style={[styles.content, styles.scrolling, contentPadding]}
+        >
           <SheetTitle {...props} />
           {children}
-        </Column>
+        </View>
       </BottomSheetScrollView>
       {footer && (
         <Column
@@ -114,18 +121,11 @@ export function Sheet(props: SheetProps): ReactElement {
   const { onClose, isPersistent = false } = props;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const frame = useSafeAreaFrame();
+  const keyboardHeight = useKeyboardHeight();
 
   useSheetRegistration();
-  useFocusEffect(
-    useCallback(() => {
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        onClose();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [onClose]),
-  );
+  useBackButton(onClose);
 
   return (
     <Portal>
@@ -135,7 +135,9 @@ export function Sheet(props: SheetProps): ReactElement {
         accessibilityRole={null}
         accessibilityLabel={null}
         animationConfigs={ANIMATION}
-        topInset={insets.top + SPACING.sm}
+        topInset={insets.top}
+        // After a resize the library ignores a move to the very top, so the sheet stops short of it.
+        maxDynamicContentSize={frame.height - insets.top - keyboardHeight - SPACING.sm}
         bottomInset={keyboardHeight}
         enablePanDownToClose={!isPersistent}
         backdropComponent={isPersistent ? PersistentBackdrop : Backdrop}
@@ -165,6 +167,7 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.border,
   },
   content: { ...CONTENT_COLUMN, paddingHorizontal: SPACING.lg },
+  scrolling: { gap: SPACING.md },
   footer: { paddingTop: SPACING.md, backgroundColor: colors.surface },
   closeButton: { marginRight: -SPACING.md },
 }));

@@ -2,6 +2,7 @@ import { PortalProvider } from '@gorhom/portal';
 import { createContext, type ReactElement, type ReactNode, useEffect, useReducer } from 'react';
 import { Keyboard } from 'react-native';
 
+import { hideToast } from '@/hooks/toast';
 import { useRequiredContext } from '@/hooks/useRequiredContext';
 
 import { Column } from './Flex';
@@ -25,11 +26,12 @@ export function SheetHost({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
-/** Counts a sheet as open while it is mounted, and ends any typing on the screen behind it. */
+/** Counts a sheet as open while it is mounted, and clears the keyboard and toast from over it. */
 export function useSheetRegistration(): void {
   const changeSheetCount = useRequiredContext(SheetCountContext, 'SheetHost');
   useEffect(() => {
     Keyboard.dismiss();
+    hideToast();
     changeSheetCount(1);
     return () => changeSheetCount(-1);
   }, [changeSheetCount]);

@@ -1,10 +1,10 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
+import { StyleSheet, View } from 'react-native';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
 import { hideToast, type ToastContent } from '@/hooks/toast';
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { useLocalizer } from '@/hooks/useLocalizer';
 
 import { Button } from './Button';
@@ -17,8 +17,6 @@ import { CONTENT_COLUMN, createStyles, RADII, SPACING } from './theme';
 function ToastMessage({ message, tone, onUndo }: ToastContent): ReactElement {
   const styles = useStyles();
   const { t } = useLocalizer();
-  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
-  const marginBottom = useFooterHeight() + keyboardHeight + SPACING.sm;
 
   function undo(): void {
     hideToast();
@@ -26,7 +24,7 @@ function ToastMessage({ message, tone, onUndo }: ToastContent): ReactElement {
   }
 
   return (
-    <View style={[styles.frame, { marginBottom }]}>
+    <View style={styles.frame}>
       <Row role="status" gap="sm" style={styles.toast}>
         {tone === 'error' && <Icon glyph={CircleAlert} color="inverseWarning" />}
         <Text variant="detail" weight="medium" color="inverseText" style={styles.message}>
@@ -52,8 +50,22 @@ const TOAST_CONFIG: ToastConfig = {
 
 /** Shows the toasts of `showToast`, above the focused screen's footer and the keyboard. */
 export function ToastHost(): ReactElement {
-  return <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={0} avoidKeyboard={false} />;
+  const bottom = useFooterHeight() + useKeyboardHeight();
+  return (
+    <View style={[hostStyles.host, { bottom }]}>
+      <Toast
+        config={TOAST_CONFIG}
+        position="bottom"
+        bottomOffset={SPACING.sm}
+        avoidKeyboard={false}
+      />
+    </View>
+  );
 }
+
+const hostStyles = StyleSheet.create({
+  host: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'box-none' },
+});
 
 const useStyles = createStyles((colors) => ({
   frame: { ...CONTENT_COLUMN, paddingHorizontal: SPACING.lg },

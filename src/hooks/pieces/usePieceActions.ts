@@ -6,11 +6,13 @@ import type { Material } from '@/services/model/material';
 import type { Piece } from '@/services/model/piece';
 import { changePieceMaterial } from '@/services/planning/materialEdits';
 import { removePieces, updatePieces } from '@/services/planning/pieceEdits';
+import { renameMaterial } from '@/services/planning/renameMaterial';
 
 export interface PieceActions {
   deletePieces: (pieces: readonly Piece[]) => void;
   setLocked: (pieces: readonly Piece[], isLocked: boolean) => void;
   changeMaterial: (pieces: readonly Piece[], changes: Partial<Material>) => void;
+  renameGroup: (source: Material, target: Material) => void;
 }
 
 function getIds(pieces: readonly Piece[]): string[] {
@@ -19,7 +21,7 @@ function getIds(pieces: readonly Piece[]): string[] {
 
 /** Returns the same object on every render, for memoised rows. Each action can be undone. */
 export function usePieceActions(): PieceActions {
-  const { t } = useLocalizer();
+  const { t, formatMaterial } = useLocalizer();
   const { editProject } = useProjectEditor();
   return useMemo(
     () => ({
@@ -40,7 +42,12 @@ export function usePieceActions(): PieceActions {
           (project) => changePieceMaterial(project, getIds(pieces), changes),
           t('pieces.changed', { count: pieces.length }),
         ),
+      renameGroup: (source, target) =>
+        editProject(
+          (project) => renameMaterial(project, source, target),
+          t('pieces.changeMaterial.renamed', { material: formatMaterial(target) }),
+        ),
     }),
-    [editProject, t],
+    [editProject, formatMaterial, t],
   );
 }

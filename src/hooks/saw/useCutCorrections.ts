@@ -1,25 +1,26 @@
-import { showToast } from '@/hooks/toast';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useProject, useProjectEditor } from '@/hooks/useProject';
 import { useProjectInventory } from '@/hooks/useProjectInventory';
+import { useProjectStore } from '@/hooks/useProjectStore';
 import { useSolverTask } from '@/hooks/useSolverTask';
-import { useProjectStore } from '@/hooks/useStores';
 import type { Plan } from '@/services/model/plan';
 import { addToPlan } from '@/services/planning/addToPlan';
 import {
+  acceptCut,
   type CompletedCut,
   findUndoableCut,
   rejectCut,
-  undoCut,
 } from '@/services/planning/cutCorrections';
+import type { CutReference } from '@/services/planning/cuttingProgress';
 import { listPlannedRemnantIds } from '@/services/planning/inventory';
 import { setPlanProgress, setPlans } from '@/services/planning/projectEdits';
 
 interface CutCorrections {
-  /** Returns the function that marks a program's last cut as not made, if that is possible. */
-  getCutUndo: (programIndex: number) => (() => void) | null;
+  /** Returns a program's last cut, if it can be marked as not made. */
+  findLastCut: (programIndex: number) => CutReference | null;
   /** Marks a cut as spoiled, and plans its piece again, in an offcut where one fits. */
   cutAgain: (cut: CompletedCut) => Promise<void>;
+  restoreCut: (cut: CompletedCut) => void;
 }
 
 export function useCutCorrections(plan: Plan): CutCorrections {
@@ -28,11 +29,14 @@ export function useCutCorrections(plan: Plan): CutCorrections {
   const { editProject } = useProjectEditor('cut');
   const { remnants } = useProjectInventory();
   const { runTask } = useSolverTask();
-  const summaries = useProjectStore((state) => state.summaries);
+  const { summaries } = useProjectStore();
 
-  function getCutUndo(programIndex: number): (() => void) | null {
-    const cut = findUndoableCut(plan, programIndex, listPlannedRemnantIds(summaries));
-    return cut && (() => editProject((current) => setPlanProgress(current, undoCut(plan, cut))));
+  function findLastCut(programIndex: number): CutReference | null {
+    return findUndoableCut(plan, programIndex, listPlannedRemnantIds(summaries));
+  }
+
+  function restoreCut({ reference }: CompletedCut): void {
+    editProject((current) => setPlans(current, [acceptCut(plan, reference)]));
   }
 
   async function cutAgain({ cutRun, reference }: CompletedCut): Promise<void> {
@@ -44,15 +48,14 @@ export function useCutCorrections(plan: Plan): CutCorrections {
       ),
     );
     if (!result) return;
-    editProject((current) => setPlans(current, [result.plan]));
 
     const mark = formatMark(cutRun.mark);
     const [placement] = result.placements;
     const message = placement
       ? t('saw.replanned', { mark, number: placement.programIndex + 1 })
       : t('saw.notReplanned', { mark });
-    showToast({ message });
+    editProject((current) => setPlans(current, [result.plan]), message);
   }
 
-  return { getCutUndo, cutAgain };
+  return { findLastCut, cutAgain, restoreCut };
 }

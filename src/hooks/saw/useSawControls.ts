@@ -4,6 +4,7 @@ import { useProjectEditor } from '@/hooks/useProject';
 import { useServices } from '@/hooks/useServices';
 import { useStores } from '@/hooks/useStores';
 import type { Plan } from '@/services/model/plan';
+import { undoSawStep } from '@/services/planning/cutCorrections';
 import { setPlanProgress } from '@/services/planning/projectEdits';
 
 import { useCutCorrections } from './useCutCorrections';
@@ -14,8 +15,8 @@ const DEBOUNCE_MS = 300;
 export interface SawControls {
   /** Stores the plan with its new progress. */
   recordProgress: (plan: Plan) => void;
-  /** `null` when there is nothing to undo. */
-  undoStep: (() => void) | null;
+  canUndo: boolean;
+  undoStep: () => void;
   /** While set, the controls are disabled. */
   isDebouncing: boolean;
 }
@@ -23,8 +24,8 @@ export interface SawControls {
 export function useSawControls(plan: Plan): SawControls {
   const { haptics } = useServices();
   const { projectStore } = useStores();
-  const { editProject, canUndo, undoChange } = useProjectEditor('cut');
-  const { getCutUndo } = useCutCorrections(plan);
+  const { editProject, canUndo: hasHistory, undoChange } = useProjectEditor('cut');
+  const { findLastCut } = useCutCorrections(plan);
   const [isDebouncing, setIsDebouncing] = useState(false);
 
   useEffect(() => {
@@ -47,8 +48,21 @@ export function useSawControls(plan: Plan): SawControls {
     setIsDebouncing(true);
   }
 
-  // The history takes back a whole tap. After a restart, Undo steps back one cut at a time.
   const sawIndex = plan.programs.findIndex(({ isAtSaw }) => isAtSaw);
-  const undoLastCut = sawIndex >= 0 ? getCutUndo(sawIndex) : null;
-  return { recordProgress, undoStep: canUndo ? undoChange : undoLastCut, isDebouncing };
+  const lastCut = sawIndex >= 0 ? findLastCut(sawIndex) : null;
+
+  /** The history takes back a whole tap. After a restart, Undo steps back one cut at a time. */
+  function undoStep(): void {
+    if (hasHistory) {
+      undoChange();
+    } else if (lastCut) {
+      editProject((project) => setPlanProgress(project, undoSawStep(plan, lastCut)));
+      // Otherwise the next Undo would take back this step, and make the cut again.
+      projectStore.setState({ history: null });
+    }
+    haptics.playFeedback('impact');
+    setIsDebouncing(true);
+  }
+
+  return { recordProgress, canUndo: hasHistory || lastCut !== null, undoStep, isDebouncing };
 }

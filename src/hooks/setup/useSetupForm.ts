@@ -4,7 +4,8 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useProjectEditor } from '@/hooks/useProject';
 import { getMaterialKey, type Material } from '@/services/model/material';
 import type { Project } from '@/services/model/project';
-import { isSameStock, type SetupValues, setupValuesSchema } from '@/services/planning/jobSetup';
+import { isSameStock } from '@/services/model/stock';
+import { type SetupValues, setupValuesSchema } from '@/services/planning/jobSetup';
 import { replaceInvalidValues } from '@/utils/replaceInvalidValues';
 
 import { useRememberStock } from './useRememberStock';

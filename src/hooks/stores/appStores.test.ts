@@ -1,7 +1,7 @@
 import { deleteProgram } from '@/services/planning/deleteBars';
 import { resolveMaterial } from '@/services/planning/materials';
 import { addPieces } from '@/services/planning/pieceEdits';
-import { setPlanProgress, setPlans } from '@/services/planning/projectEdits';
+import { setPlanProgress, setPlans, updateJobSettings } from '@/services/planning/projectEdits';
 import fc from 'fast-check';
 
 import { jobArbitrary } from '../../../dev/testing/projectArbitraries';
@@ -37,12 +37,10 @@ describe('saving', () => {
   test('lists the most recently updated project first after a restart', async () => {
     const app = await startStores();
     for (const year of ['2025', '2027', '2026']) {
-      app
-        .getProjects()
-        .putProject({
-          ...buildProject([], { name: year }),
-          updatedAt: `${year}-01-01T00:00:00.000Z`,
-        });
+      app.getProjects().putProject({
+        ...buildProject([], { name: year }),
+        updatedAt: `${year}-01-01T00:00:00.000Z`,
+      });
     }
     const { summaries } = (await app.restart()).getProjects();
     expect(summaries.map(({ name }) => name)).toEqual(['2027', '2026', '2025']);
@@ -108,6 +106,17 @@ describe('undo', () => {
     undoChange(id, 'edit');
     updateProject(id, 'edit', deleteFirstProgram);
     expect((await loadProject(id)).plans[0].revision).toBe(project.plans[0].revision + 2);
+  });
+
+  test('leaves settings that were typed after the change', async () => {
+    const { app, id } = await startWithProject();
+    const { updateProject, undoChange, loadProject } = app.getProjects();
+    updateProject(id, 'edit', (project) =>
+      updateJobSettings(deleteFirstProgram(project), { grade: 'S355' }),
+    );
+    updateProject(id, 'edit', (project) => updateJobSettings(project, { pricePerKg: 2 }));
+    undoChange(id, 'edit');
+    expect((await loadProject(id)).settings.pricePerKg).toBe(2);
   });
 
   test('of an edit never takes back a later cut', async () => {

@@ -54,6 +54,13 @@ describe('a reserved remnant', () => {
     ).toEqual([]);
   });
 
+  test('belongs to the more recent of two copies of its project', async () => {
+    const { app, id } = await startWithRemnant();
+    const project = await app.getProjects().loadProject(id);
+    app.getProjects().putProject({ ...project, id: 'copy', updatedAt: '2099-01-01T00:00:00.000Z' });
+    expect(listEntries(app)).toMatchObject([{ reservedBy: { id: 'copy' } }]);
+  });
+
   test('is released with its program', async () => {
     const { app, id } = await startWithRemnant();
     app
@@ -74,6 +81,12 @@ describe('a reserved remnant', () => {
 describe('cutting', () => {
   test('replaces the used remnant by the kept offcut', async () => {
     const { app } = await startWithRemnant(completeOnlyCut, keepOffcut);
+    expect(listLengths(await app.restart())).toEqual([1990]);
+  });
+
+  test('is not reversed in the rack when an uncut file replaces the project', async () => {
+    const { app, id } = await startWithRemnant(completeOnlyCut, keepOffcut);
+    app.getProjects().putProject({ ...buildProject([[1000]]), id });
     expect(listLengths(await app.restart())).toEqual([1990]);
   });
 

@@ -16,6 +16,11 @@ export interface ProjectHistory {
   steps: UndoStep[];
 }
 
+/** Keeps Undo from reverting settings that the user typed after the recorded steps. */
+function omitSettings(history: ProjectHistory): ProjectHistory {
+  return { ...history, steps: history.steps.map(({ pieces, plans }) => ({ pieces, plans })) };
+}
+
 /** Records a change of pieces or plans, with any settings that changed together with them. */
 export function recordChange(
   history: ProjectHistory | null,
@@ -24,7 +29,11 @@ export function recordChange(
   after: Project,
 ): ProjectHistory | null {
   const { id, pieces, plans, settings, materialSettings } = before;
-  if (pieces === after.pieces && plans === after.plans) return history;
+  if (pieces === after.pieces && plans === after.plans) {
+    const hasTypedSettings =
+      settings !== after.settings || materialSettings !== after.materialSettings;
+    return history && hasTypedSettings ? omitSettings(history) : history;
+  }
 
   const step: UndoStep = {
     pieces,

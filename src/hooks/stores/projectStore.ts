@@ -46,6 +46,12 @@ export interface ProjectState {
   deleteProject: (projectId: string) => () => void;
 }
 
+export function getLoadedProject({ loadedProjects }: ProjectState, projectId: string): Project {
+  const project = loadedProjects.get(projectId);
+  if (!project) throw new Error(`projectId ${projectId} is not loaded`);
+  return project;
+}
+
 function sortSummaries(summaries: ProjectSummary[]): ProjectSummary[] {
   return [...summaries].sort((left, right) => compareText(right.updatedAt, left.updatedAt));
 }
@@ -68,7 +74,7 @@ export function createProjectStore(options: ProjectStoreOptions): StoreApi<Proje
     loadSummaries,
     loadProject,
     startProject: holdProject,
-    putProject: (project) => commitProject(project, null),
+    putProject,
     updateProject,
     undoChange,
     deleteProject,
@@ -77,12 +83,6 @@ export function createProjectStore(options: ProjectStoreOptions): StoreApi<Proje
 
   function enqueueWrite(projectId: string, write: () => Promise<void>): void {
     saveQueue.enqueueTask({ key: `project ${projectId}`, subject: 'project', write });
-  }
-
-  function getLoadedProject(projectId: string): Project {
-    const project = getState().loadedProjects.get(projectId);
-    if (!project) throw new Error(`projectId ${projectId} is not loaded`);
-    return project;
   }
 
   /** Keeps a copy that is already in memory, because the user may have changed it. */
@@ -108,10 +108,10 @@ export function createProjectStore(options: ProjectStoreOptions): StoreApi<Proje
   }
 
   async function loadProject(projectId: string): Promise<Project> {
-    if (getState().loadedProjects.has(projectId)) return getLoadedProject(projectId);
+    if (getState().loadedProjects.has(projectId)) return getLoadedProject(getState(), projectId);
     await saveQueue.waitUntilIdle();
     holdProject(await repository.loadProject(projectId));
-    return getLoadedProject(projectId);
+    return getLoadedProject(getState(), projectId);
   }
 
   function updateProject(
@@ -119,7 +119,7 @@ export function createProjectStore(options: ProjectStoreOptions): StoreApi<Proje
     kind: ChangeKind,
     update: (project: Project) => Project,
   ): void {
-    const before = getLoadedProject(projectId);
+    const before = getLoadedProject(getState(), projectId);
     const after = { ...update(before), updatedAt: new Date().toISOString() };
     commitProject(
       applyRememberedStock(after, settingsStore.getState().value),
@@ -133,7 +133,7 @@ export function createProjectStore(options: ProjectStoreOptions): StoreApi<Proje
     if (!step) return;
     const updatedAt = new Date().toISOString();
     commitProject(
-      { ...getLoadedProject(projectId), ...step, updatedAt },
+      { ...getLoadedProject(getState(), projectId), ...step, updatedAt },
       { projectId, kind, steps },
     );
   }
@@ -145,6 +145,14 @@ export function createProjectStore(options: ProjectStoreOptions): StoreApi<Proje
     inventoryStore.setState({ value: after });
     return () =>
       inventoryStore.getState().updateValue((value) => (value === after ? before : value));
+  }
+
+  function putProject(project: Project): void {
+    const replaced = getState().summaries.find(({ id }) => id === project.id);
+    if (replaced && affectsInventory(replaced)) {
+      inventoryStore.getState().updateValue((inventory) => detachProject(inventory, replaced));
+    }
+    commitProject(project, null);
   }
 
   function deleteProject(projectId: string): () => void {

@@ -67,6 +67,10 @@ export const planSchema = materialSchema.extend({
   programs: z.array(programSchema),
   /** A proved bound on the cost of the planned pieces; see `getBarCost`. */
   lowerBoundMm: z.number().nonnegative(),
+  /** The bound holds only while the bars that were started at the calculation stay started. */
+  assumesStartedBars: z.boolean(),
+  /** The total length of the remnants that the plan could choose from, which the bound allows for. */
+  usableRemnantMm: z.number().nonnegative(),
   /** Bars that Greedy needs for the same pieces. `null` when the two are not comparable. */
   greedyBarCount: z.int().positive().nullable(),
   /** A slightly longer stock bar on which the same pieces take fewer bars. */

@@ -42,6 +42,8 @@ export const projectSchema = z.object({
   pieces: z.array(pieceSchema).max(MAX_ROW_COUNT),
   /** At most one per material, and none without programs. */
   plans: z.array(planSchema),
+  /** The material last worked on at the saw. */
+  sawMaterial: materialSchema.nullable(),
   /** The highest revision ever given to a plan. Undo keeps it, so no number is used twice. */
   lastRevision: z.int().nonnegative(),
 });

@@ -16,9 +16,15 @@ export const projectSummarySchema = projectSchema
     /** 0 for a draft, which has no plan. */
     barCount: z.int().nonnegative(),
     efficiencyPct: z.number(),
-    /** `null` until the first cut. `material` is the one to cut next, or `null` when all is cut. */
+    /** `null` until the first cut. */
     cuttingProgress: z
-      .object({ material: materialSchema.nullable(), completedBarCount: z.int().nonnegative() })
+      .object({
+        /** The one to cut next, or `null` when every planned bar is finished. */
+        material: materialSchema.nullable(),
+        completedBarCount: z.int().nonnegative(),
+        /** Every unlocked piece is cut, which takes more than finishing the planned bars. */
+        isComplete: z.boolean(),
+      })
       .nullable(),
     reservedRemnantIds: z.array(idSchema),
     consumedRemnantIds: z.array(idSchema),

@@ -37,3 +37,9 @@ export function getSawKey({ kerfMm, trimMm, clampMm, minRemnantMm }: SawSettings
 export function getLongestStockLength(stockItems: readonly StockItem[]): number {
   return Math.max(...stockItems.map(({ lengthMm }) => lengthMm));
 }
+
+export function isSameStock(left: readonly StockItem[], right: readonly StockItem[]): boolean {
+  const isInRight = ({ lengthMm, quantity }: StockItem): boolean =>
+    right.some((item) => item.lengthMm === lengthMm && item.quantity === quantity);
+  return left.length === right.length && left.every(isInRight);
+}

@@ -12,7 +12,7 @@ import { fillOffcuts } from './fillOffcuts';
 import { findPlan, getMaterialPieces } from './materials';
 import { getProgramKey, mergePrograms } from './mergePrograms';
 import { createPlanRun, type PlanSolver } from './planSolver';
-import { setLowerBound } from './proof';
+import { setLowerBound, setUsableRemnants } from './proof';
 import { solveDemands } from './solveDemands';
 import { listStockOptions } from './stockOptions';
 import { validatePlan } from './validatePlan';
@@ -90,14 +90,15 @@ export async function addToPlan(
   ];
   const programs = mergePrograms(additions.map(({ bars }) => bars));
 
-  // More pieces cannot cost less, unless they bring remnants that the earlier bound did not know.
-  const previousBound = solved.programs.some(isRemnantProgram)
-    ? 0
-    : scaleLength(previous.lowerBoundMm);
-  const plan = setLowerBound(
+  const extended = setUsableRemnants(
     { ...previous, programs, greedyBarCount: null, nearMiss: null },
-    previous.programs.length === 0 ? solved.lowerBound : previousBound,
+    remnants,
   );
+  // More pieces cannot cost less, unless there are remnants that the earlier bound did not know.
+  const hasNewRemnants = extended.usableRemnantMm > previous.usableRemnantMm;
+  const previousBound = hasNewRemnants ? 0 : scaleLength(previous.lowerBoundMm);
+  const isWholeProblemSolved = previous.programs.length === 0 && (usesOffcuts || !hasNewRemnants);
+  const plan = setLowerBound(extended, isWholeProblemSolved ? solved.lowerBound : previousBound);
   validatePlan(plan, pieces);
   return { plan, placements: listPlacements(additions, programs) };
 }

@@ -66,3 +66,12 @@ export function isTooLong(
 ): boolean {
   return !fitsAlone(lengthMm, getLongestStockLength(stockItems), saw);
 }
+
+/** Whether the cut fits the longest stock only without its allowances, if at all. */
+export function needsOwnBar(
+  cut: CutGeometry,
+  stockItems: readonly StockItem[],
+  saw: SawSettings,
+): boolean {
+  return getCutSize(cut, saw) > getBarCapacity(getLongestStockLength(stockItems), saw);
+}

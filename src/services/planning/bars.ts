@@ -1,5 +1,6 @@
-import type { BarGroup, Program } from '@/services/model/plan';
+import type { BarGroup, Plan, Program } from '@/services/model/plan';
 import { sumBy } from '@/utils/collections';
+import { memoizeByIdentity } from '@/utils/memoize';
 
 import { countCuts } from './cutRuns';
 
@@ -71,4 +72,12 @@ export function splitByBarGroup(programs: readonly Program[]): Program[] {
 
 export function listRemnantIds(barGroups: readonly BarGroup[]): string[] {
   return barGroups.flatMap(({ remnantId }) => remnantId ?? []);
+}
+
+export const listBarGroups = memoizeByIdentity((plan: Plan): BarGroup[] =>
+  plan.programs.flatMap(({ barGroups }) => barGroups),
+);
+
+export function hasCuttingStarted(plan: Plan): boolean {
+  return listBarGroups(plan).some(isStarted);
 }

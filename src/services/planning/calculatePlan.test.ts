@@ -183,6 +183,23 @@ describe('several stock items', () => {
     expect(plans[0].programs[0].barGroups[0].remnantId).toBe('short');
   });
 
+  test('allows in its bound for remnants that a heuristic passed over', async () => {
+    const stockItems = [6000, 4000].map((lengthMm) => ({ lengthMm, quantity: null }));
+    const remnants = [createRemnant('long', 9000), createRemnant('short', 2000)];
+    const project = buildProject([[3950], [1700]], { stockItems, kerfMm: 0 });
+    const { plans } = await calculateProject(project, { remnants, algorithm: 'HYBRID' });
+    expect(plans[0].lowerBoundMm).toBeLessThanOrEqual(9000 / 2);
+  });
+
+  test('does not call a piece available when the remaining stock lacks room for the clamp', async () => {
+    const stockItems = [
+      { lengthMm: 12000, quantity: 1 },
+      { lengthMm: 6000, quantity: null },
+    ];
+    const project = await buildPlannedProject([[5950, 3]], { stockItems, clampMm: 100 });
+    expect(listUnplanned(project)).toEqual([[5950, 2, 'STOCK_EXHAUSTED']]);
+  });
+
   test('ignores a remnant of another grade', async () => {
     const remnants = [{ ...createRemnant('other', 1200), grade: 'S355' }];
     const { plans } = await calculateProject(buildProject([[1000]]), { remnants });

@@ -9,11 +9,10 @@ import { sumBy } from '@/utils/collections';
 import { isTooLong } from './barFit';
 import { getRepeatCount } from './bars';
 import { createCutRun } from './cutRuns';
+import { extendPlan } from './extendPlan';
 import { findPlan, getMaterialPieces, resolveMaterial } from './materials';
-import { mergePrograms } from './mergePrograms';
 import { findNearMiss } from './nearMiss';
 import { createComparisonRun, createPlanRun, type PlanSolver } from './planSolver';
-import { getProgramsCost, setLowerBound } from './proof';
 import { getPieceQuantities } from './quantities';
 import { retainStartedBars } from './retainStartedBars';
 import { solveDemands } from './solveDemands';
@@ -45,6 +44,8 @@ export function createEmptyPlan(
     stockItems: resolveMaterial(project, material).stockItems,
     programs: [],
     lowerBoundMm: 0,
+    assumesStartedBars: false,
+    usableRemnantMm: 0,
     greedyBarCount: null,
     nearMiss: null,
   };
@@ -83,18 +84,13 @@ export async function calculatePlan(
   const basePlan = retainStartedBars(createEmptyPlan(project, request), previousPrograms, pieces);
 
   const demands = listDemands(basePlan, pieces);
-  const options = listStockOptions(basePlan, remnants);
   const solve = createPlanRun(solver, { algorithm, goal, seed: 1 }, CALCULATION_TIMEOUT_MS);
-  const solved = await solveDemands(demands, options, basePlan, solve);
-
-  const plan = setLowerBound(
-    { ...basePlan, programs: mergePrograms([...basePlan.programs, ...solved.programs]) },
-    getProgramsCost(basePlan.programs) + solved.lowerBound,
-  );
+  const { plan, isComplete } = await extendPlan(basePlan, demands, remnants, solve);
   validatePlan(plan, pieces);
 
-  const isWholeJob = solved.isComplete && demands.length > 0 && basePlan.programs.length === 0;
-  const areBarCountsComparable = isWholeJob && options.length === 1;
+  const isWholeJob = isComplete && demands.length > 0 && !plan.assumesStartedBars;
+  const areBarCountsComparable =
+    isWholeJob && plan.stockItems.length === 1 && plan.usableRemnantMm === 0;
   if (!areBarCountsComparable) return plan;
   return {
     ...plan,

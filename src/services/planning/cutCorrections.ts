@@ -8,6 +8,7 @@ import { joinCutRuns, sliceCuts } from './cutRuns';
 import { type CutReference, setBarProgress } from './cuttingProgress';
 import { replacePrograms } from './mergePrograms';
 import { getCutLayout, getProgramLayout } from './programLayout';
+import { setLowerBound } from './proof';
 
 export interface CompletedCut {
   cutRun: CutRun;
@@ -37,17 +38,35 @@ export function findUndoableCut(
 
 /** Marks the cut that `findUndoableCut` returned as not made. A kept offcut leaves the rack. */
 export function undoCut(plan: Plan, reference: CutReference): Plan {
-  return setBarProgress(plan, reference, reference.cutIndex);
+  const undonePlan = setBarProgress(plan, reference, reference.cutIndex);
+  const freesAssumedBar = plan.assumesStartedBars && reference.cutIndex === 0;
+  return freesAssumedBar
+    ? setLowerBound({ ...undonePlan, assumesStartedBars: false }, 0)
+    : undonePlan;
 }
 
-/** Lists, for each piece that a program has yielded, the latest cut of it. */
-export function listCompletedCuts(plan: Plan, programIndex: number): CompletedCut[] {
+/** Like `undoCut`, except that it first takes back a choice to keep or scrap the bar's offcut. */
+export function undoSawStep(plan: Plan, reference: CutReference): Plan {
+  const program = plan.programs[reference.programIndex];
+  const { offcutDisposal, completedCutCount } = getBarGroup(program, reference.barIndex);
+  const hasDecision = offcutDisposal !== null && getProgramLayout(program).isOffcutReusable;
+  return hasDecision
+    ? setBarProgress(plan, reference, completedCutCount)
+    : undoCut(plan, reference);
+}
+
+/** Lists, for each piece, a program's latest completed cut whose rejection is `rejection`. */
+export function listCompletedCuts(
+  plan: Plan,
+  programIndex: number,
+  rejection: CutRun['rejection'] = null,
+): CompletedCut[] {
   const program = plan.programs[programIndex];
   const completedCuts = getProgramLayout(program).cutRuns.flatMap((cutRun) => {
     const groups = program.barGroups.filter(
       (group) => group.completedCutCount >= cutRun.firstOrder,
     );
-    if (cutRun.rejection || groups.length === 0) return [];
+    if (cutRun.rejection !== rejection || groups.length === 0) return [];
     const barIndex = countBars(groups) - 1;
     const { completedCutCount } = getBarGroup(program, barIndex);
     const cutIndex = Math.min(completedCutCount, cutRun.lastOrder) - 1;
@@ -56,17 +75,27 @@ export function listCompletedCuts(plan: Plan, programIndex: number): CompletedCu
   return dedupeBy(completedCuts, ({ cutRun }) => cutRun.pieceId);
 }
 
-/** Marks a completed cut as spoiled. It stays on its bar as waste, and its piece is available. */
-export function rejectCut(plan: Plan, { programIndex, barIndex, cutIndex }: CutReference): Plan {
+function setRejection(plan: Plan, reference: CutReference, rejection: CutRun['rejection']): Plan {
+  const { programIndex, barIndex, cutIndex } = reference;
   const { bar, others } = splitBar(plan.programs[programIndex], barIndex);
   const [cut] = sliceCuts(bar.cutRuns, cutIndex, cutIndex + 1);
   const cutRuns = joinCutRuns([
     ...sliceCuts(bar.cutRuns, 0, cutIndex),
-    { ...cut, rejection: 'SPOILED' },
+    { ...cut, rejection },
     ...sliceCuts(bar.cutRuns, cutIndex + 1),
   ]);
   const programs = replacePrograms(plan.programs, {
     [programIndex]: [{ ...bar, cutRuns }, others],
   });
   return { ...plan, programs, greedyBarCount: null, nearMiss: null };
+}
+
+/** Marks a completed cut as spoiled. It stays on its bar as waste, and its piece is available. */
+export function rejectCut(plan: Plan, reference: CutReference): Plan {
+  return setRejection(plan, reference, 'SPOILED');
+}
+
+/** Makes a cut that was marked as spoiled count again. Its replacement is then a surplus. */
+export function acceptCut(plan: Plan, reference: CutReference): Plan {
+  return setRejection(plan, reference, null);
 }

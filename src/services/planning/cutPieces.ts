@@ -2,8 +2,9 @@ import { areAnglesEqual } from '@/services/model/angles';
 import { isSameMaterial } from '@/services/model/material';
 import type { Piece } from '@/services/model/piece';
 import type { Project } from '@/services/model/project';
-import { sumBy } from '@/utils/collections';
+import { indexById, sumBy } from '@/utils/collections';
 
+import { hasCuttingStarted } from './bars';
 import { findPlan } from './materials';
 import { getPieceQuantities } from './quantities';
 
@@ -35,4 +36,21 @@ export function countSurplusCuts(
 ): number {
   if (quantity === undefined) return 0;
   return sumBy(pieces, (piece) => Math.max(0, countCompletedCuts(project, piece) - quantity));
+}
+
+/** Counts the completed cuts that count towards a piece in `before` and no longer do in `after`. */
+export function countLostCuts(before: Project, after: Project): number {
+  if (!before.plans.some(hasCuttingStarted)) return 0;
+  const piecesById = indexById(after.pieces);
+  return sumBy(before.pieces, (piece) => {
+    const laterPiece = piecesById.get(piece.id);
+    const laterCount = laterPiece ? countCompletedCuts(after, laterPiece) : 0;
+    return Math.max(0, countCompletedCuts(before, piece) - laterCount);
+  });
+}
+
+export function isProjectCut(project: Project): boolean {
+  return project.pieces.every(
+    (piece) => piece.isLocked || countCompletedCuts(project, piece) >= piece.quantity,
+  );
 }

@@ -1,5 +1,5 @@
 import { areAnglesEqual } from '@/services/model/angles';
-import type { Piece } from '@/services/model/piece';
+import type { NewPiece, Piece } from '@/services/model/piece';
 import type { CutRun } from '@/services/model/plan';
 import { sumBy } from '@/utils/collections';
 import { compareNaturally, compareText } from '@/utils/compareText';
@@ -14,7 +14,7 @@ export function countCuts(cutRuns: readonly CutRun[]): number {
 }
 
 /** Whether cutting `cutRun` yields `piece` as it is today. */
-export function hasSameGeometry(cutRun: CutRun, piece: Piece): boolean {
+export function hasSameGeometry(cutRun: CutRun, piece: NewPiece): boolean {
   return cutRun.lengthMm === piece.lengthMm && areAnglesEqual(cutRun.angles, piece.angles);
 }
 

@@ -1,7 +1,16 @@
+import { isSameMaterial } from '@/services/model/material';
 import type { BarGroup, Plan, Program } from '@/services/model/plan';
+import type { Project } from '@/services/model/project';
 import { createId } from '@/utils/id';
 
-import { type BarReference, countBars, getBarGroup, getBarStatus, splitBar } from './bars';
+import {
+  type BarReference,
+  countBars,
+  getBarGroup,
+  getBarStatus,
+  hasCuttingStarted,
+  splitBar,
+} from './bars';
 import { countCuts } from './cutRuns';
 import { mergeBarGroups } from './mergePrograms';
 import { type CutRunLayout, getBarUsage, getCutLayout } from './programLayout';
@@ -124,4 +133,12 @@ export function findFollowingCut(plan: Plan, position: CutReference): CutRunLayo
     laterPlan = scrapOffcuts(laterPlan, next.programIndex);
   }
   return null;
+}
+
+/** Returns the unfinished plan to cut next: the one last worked on, a started one, or the first. */
+export function findPlanToCut({ plans, sawMaterial }: Project): Plan | null {
+  const unfinishedPlans = plans.filter((plan) => getSawPosition(plan) !== null);
+  const startedPlans = unfinishedPlans.filter(hasCuttingStarted);
+  const lastPlan = startedPlans.find((plan) => sawMaterial && isSameMaterial(plan, sawMaterial));
+  return lastPlan ?? startedPlans[0] ?? unfinishedPlans[0] ?? null;
 }

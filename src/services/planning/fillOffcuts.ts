@@ -44,7 +44,7 @@ function placeDemand(groups: FilledBars[], demand: CutRun, saw: SawSettings): nu
     const filledCount = Math.min(getRepeatCount(group.bars), Math.floor(remainingCount / count));
     const unchangedCount = getRepeatCount(group.bars) - filledCount;
     const cutRun = { ...demand, count };
-    const bars = addCuts(setBarCount(group.bars, filledCount), cutRun, saw);
+    const bars = addCuts(setBarCount(group.bars, filledCount), [cutRun], saw);
 
     groups[index] = {
       bars,

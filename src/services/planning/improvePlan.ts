@@ -1,14 +1,11 @@
 import type { Remnant } from '@/services/model/inventory';
 import { isOptimizedAlgorithm, type Plan } from '@/services/model/plan';
-import { scaleLength } from '@/utils/units';
 
 import { getRepeatCount, isStarted, splitByBarGroup } from './bars';
 import { sortCutRuns } from './cutRuns';
-import { mergePrograms } from './mergePrograms';
+import { extendPlan } from './extendPlan';
 import { createPlanRun, type PlanSolver } from './planSolver';
-import { getProgramsCost, setLowerBound } from './proof';
-import { solveDemands } from './solveDemands';
-import { listStockOptions } from './stockOptions';
+import { getProgramsCost } from './proof';
 
 /** The user ends the search sooner with "Use this plan". */
 const IMPROVEMENT_TIMEOUT_MS = 10 * 60_000;
@@ -35,17 +32,17 @@ export async function improvePlan(
   );
 
   const algorithm = isOptimizedAlgorithm(plan.algorithm) ? plan.algorithm : 'OPTIMIZED_PLUS';
-  const solved = await solveDemands(
+  const { plan: candidate, isComplete } = await extendPlan(
+    { ...plan, algorithm, programs: startedBars, nearMiss: null },
     demands,
-    listStockOptions({ ...plan, programs: startedBars }, remnants),
-    plan,
+    remnants,
     createPlanRun(solver, { algorithm, goal: plan.goal, seed }, IMPROVEMENT_TIMEOUT_MS),
   );
-  const lowerBound = getProgramsCost(startedBars) + solved.lowerBound;
+  if (!isComplete) return plan;
+  if (getProgramsCost(candidate.programs) < getProgramsCost(plan.programs)) return candidate;
 
-  if (!solved.isComplete || getProgramsCost(solved.programs) >= getProgramsCost(unstartedBars)) {
-    return setLowerBound(plan, Math.max(lowerBound, scaleLength(plan.lowerBoundMm)));
-  }
-  const programs = mergePrograms([...startedBars, ...solved.programs]);
-  return setLowerBound({ ...plan, algorithm, programs, nearMiss: null }, lowerBound);
+  const { lowerBoundMm, assumesStartedBars, usableRemnantMm } = candidate;
+  return lowerBoundMm > plan.lowerBoundMm
+    ? { ...plan, lowerBoundMm, assumesStartedBars, usableRemnantMm }
+    : plan;
 }

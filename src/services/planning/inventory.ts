@@ -1,9 +1,14 @@
 // The rack is derived. Plans record which remnants they reserve, use up and leave, in the same
 // write as the cut, so an interrupted save or an undo cannot make the rack and a plan disagree.
 import type { Inventory, Remnant } from '@/services/model/inventory';
+import { getMaterial } from '@/services/model/material';
+import type { Plan } from '@/services/model/plan';
 import type { Project } from '@/services/model/project';
 import type { ProjectSummary } from '@/services/model/projectSummary';
 import { dedupeBy } from '@/utils/collections';
+import { compareText } from '@/utils/compareText';
+
+import { isRemnantProgram, isStarted, listRemnantIds } from './bars';
 
 export interface InventoryEntry {
   remnant: Remnant;
@@ -15,9 +20,9 @@ export interface InventoryEntry {
 export interface ProjectInventory {
   /** What a calculation may use: remnants that are free or that this project reserves. */
   remnants: Remnant[];
-  /** Remnants known to be gone, or closed to this project. An id from another phone is in neither. */
-  unavailableIds: ReadonlySet<string>;
 }
+
+export const NO_INVENTORY: ProjectInventory = { remnants: [] };
 
 /** Returns the ids of the remnants that the plans of `summaries` reserve or have used. */
 export function listPlannedRemnantIds(summaries: readonly ProjectSummary[]): string[] {
@@ -25,6 +30,23 @@ export function listPlannedRemnantIds(summaries: readonly ProjectSummary[]): str
     ...summary.reservedRemnantIds,
     ...summary.consumedRemnantIds,
   ]);
+}
+
+function getAbsentIds(
+  { removedIds }: Inventory,
+  summaries: readonly ProjectSummary[],
+): Set<string> {
+  return new Set([...removedIds, ...summaries.flatMap((summary) => summary.consumedRemnantIds)]);
+}
+
+/** Two copies of a project reserve the same remnants. The more recently updated one has them. */
+function getReservations(summaries: readonly ProjectSummary[]): Map<string, ProjectSummary> {
+  const oldestFirst = [...summaries].sort((left, right) =>
+    compareText(left.updatedAt, right.updatedAt),
+  );
+  return new Map(
+    oldestFirst.flatMap((summary) => summary.reservedRemnantIds.map((id) => [id, summary])),
+  );
 }
 
 export function listInventoryEntries(
@@ -37,16 +59,26 @@ export function listInventoryEntries(
   const storedRemnants = inventory.remnants.filter(
     ({ id, sourceProjectId }) => sourceProjectId === null || keptIds.has(id),
   );
-  const absentIds = new Set([
-    ...inventory.removedIds,
-    ...summaries.flatMap((summary) => summary.consumedRemnantIds),
-  ]);
-  const reservations = new Map(
-    summaries.flatMap((summary) => summary.reservedRemnantIds.map((id) => [id, summary] as const)),
-  );
+  const absentIds = getAbsentIds(inventory, summaries);
+  const reservations = getReservations(summaries);
   return dedupeBy([...storedRemnants, ...keptRemnants], ({ id }) => id)
     .filter(({ id }) => !absentIds.has(id))
     .map((remnant) => ({ remnant, reservedBy: reservations.get(remnant.id) ?? null }));
+}
+
+/** Lists the remnants that a plan counts on and has not started, as the plan knows them. */
+export function listReservedRemnants(plan: Plan): Remnant[] {
+  return plan.programs
+    .filter(isRemnantProgram)
+    .flatMap(({ barGroups, stockLengthMm: lengthMm }) => {
+      const remnantIds = listRemnantIds(barGroups.filter((group) => !isStarted(group)));
+      return remnantIds.map((id) => ({
+        ...getMaterial(plan),
+        id,
+        lengthMm,
+        sourceProjectId: null,
+      }));
+    });
 }
 
 export function getProjectInventory(
@@ -54,17 +86,22 @@ export function getProjectInventory(
   inventory: Inventory,
   summaries: readonly ProjectSummary[],
 ): ProjectInventory {
-  const allRemnants = listInventoryEntries(inventory, summaries).map(({ remnant }) => remnant);
-  // A project that does not use the inventory still reuses its own offcuts.
-  const excludedRemnants = project.settings.usesInventory
-    ? []
-    : allRemnants.filter(({ sourceProjectId }) => sourceProjectId !== project.id);
-  const unavailableIds = new Set([
-    ...inventory.removedIds,
-    ...listPlannedRemnantIds(summaries.filter(({ id }) => id !== project.id)),
-    ...excludedRemnants.map(({ id }) => id),
-  ]);
-  return { remnants: allRemnants.filter(({ id }) => !unavailableIds.has(id)), unavailableIds };
+  const listedRemnants = listInventoryEntries(inventory, summaries).map(({ remnant }) => remnant);
+  // A plan made on another phone counts on remnants that this phone has no record of.
+  const allRemnants = dedupeBy(
+    [...listedRemnants, ...project.plans.flatMap(listReservedRemnants)],
+    ({ id }) => id,
+  );
+  const absentIds = getAbsentIds(inventory, summaries);
+  const reservations = getReservations(summaries);
+
+  const remnants = allRemnants.filter(({ id, sourceProjectId }) => {
+    const isHeldByOther = (reservations.get(id) ?? project).id !== project.id;
+    // A project that does not use the inventory still reuses its own offcuts.
+    const isAllowed = project.settings.usesInventory || sourceProjectId === project.id;
+    return isAllowed && !isHeldByOther && !absentIds.has(id);
+  });
+  return { remnants };
 }
 
 /** Adds remnants, replaces those with the same ids, and restores removed ones. */

@@ -4,6 +4,7 @@ import type { AppSettings } from '@/services/model/appSettings';
 import { isSameMaterial, type Material } from '@/services/model/material';
 import type { MaterialSettings, Project } from '@/services/model/project';
 import {
+  isSameStock,
   type SawSettings,
   sawSettingsSchema,
   type StockItem,
@@ -64,12 +65,6 @@ export const setupValuesSchema: z.ZodType<SetupValues> = sawSettingsSchema
       context.addIssue({ code: 'custom', message, path: ['stockItems'] });
     }
   });
-
-export function isSameStock(left: readonly StockItem[], right: readonly StockItem[]): boolean {
-  const isInRight = ({ lengthMm, quantity }: StockItem): boolean =>
-    right.some((item) => item.lengthMm === lengthMm && item.quantity === quantity);
-  return left.length === right.length && left.every(isInRight);
-}
 
 /** Returns the imported or calculated weight, which applies while none is typed. */
 export function getAutomaticWeight(project: Project, material: Material): number | null {

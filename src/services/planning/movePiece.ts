@@ -40,7 +40,7 @@ function takeCut(program: Program, pieceId: string): (SplitProgram & { cut: CutR
 function putCut(plan: Plan, program: Program, cut: CutRun): SplitProgram | null {
   if (program.barGroups.length === 0 || countFittingCuts(program, cut, plan.saw) === 0) return null;
   const { bar, others } = splitLastBar(program);
-  return bar.barGroups[0].offcutDisposal ? null : { bar: addCuts(bar, cut, plan.saw), others };
+  return bar.barGroups[0].offcutDisposal ? null : { bar: addCuts(bar, [cut], plan.saw), others };
 }
 
 /** Lists the programs with a bar that can take one of the piece; none if it is already cut. */

@@ -10,6 +10,7 @@ import { getFreeSize } from './pendingCuts';
 import { createComparisonRun, type PlanSolver } from './planSolver';
 import { getSingleStockLength } from './proof';
 import { solveDemands } from './solveDemands';
+import { listStockOptions } from './stockOptions';
 
 /** Delivered bars are often up to this much longer than their nominal length. */
 const MAX_EXTRA_LENGTH_MM = 25;
@@ -33,11 +34,13 @@ async function findSaving(
   if (totalSize > (plannedBarCount - 1) * capacity) return null;
 
   const algorithm = isOptimizedAlgorithm(plan.algorithm) ? 'OPTIMIZED' : plan.algorithm;
+  const emptyPlan = { ...plan, stockItems: [{ lengthMm, quantity: null }], programs: [] };
+  const solve = createComparisonRun(solver, { algorithm, goal, seed: 1 });
   const { programs } = await solveDemands(
     demands,
-    [{ lengthMm, availableCount: Infinity, remnantIds: null }],
-    { saw, stockItems: [{ lengthMm, quantity: null }] },
-    createComparisonRun(solver, { algorithm, goal, seed: 1 }),
+    listStockOptions(emptyPlan, []),
+    emptyPlan,
+    solve,
   );
   const barCount = sumBy(programs, getRepeatCount);
   if (barCount >= plannedBarCount) return null;

@@ -40,8 +40,8 @@ export function getFreeSize(program: Program, planSaw: SawSettings): number {
   return getBarCapacity(program.stockLengthMm, saw) - usedSize;
 }
 
-/** Adds `cutRun` to every bar of `program`. The caller has checked `countFittingCuts`. */
-export function addCuts(program: Program, cutRun: CutRun, planSaw: SawSettings): Program {
+/** Adds `cutRuns` to every bar of `program`. The caller has checked that they fit. */
+export function addCuts(program: Program, cutRuns: CutRun[], planSaw: SawSettings): Program {
   const saw = getSawForMoreCuts(program, planSaw);
-  return setPendingCuts({ ...program, saw }, [...getPendingCuts(program), cutRun]);
+  return setPendingCuts({ ...program, saw }, [...getPendingCuts(program), ...cutRuns]);
 }

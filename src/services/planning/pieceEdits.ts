@@ -1,19 +1,47 @@
 import { MAX_ROW_COUNT } from '@/services/model/limits';
-import { getMaterialKey } from '@/services/model/material';
+import {
+  getMaterial,
+  getMaterialKey,
+  isSameMaterial,
+  type Material,
+} from '@/services/model/material';
 import type { NewPiece, Piece } from '@/services/model/piece';
 import { PIECE_COLORS } from '@/services/model/pieceColors';
-import type { Plan, Program } from '@/services/model/plan';
+import type { CutRun, Plan, Program } from '@/services/model/plan';
 import type { Project } from '@/services/model/project';
 import { findSection } from '@/services/sections/findSection';
+import { dedupeBy } from '@/utils/collections';
 import { createId } from '@/utils/id';
 
+import { hasSameGeometry } from './cutRuns';
 import { getMaterialPieces } from './materials';
 import { mergePrograms } from './mergePrograms';
 import { getPendingCuts, setPendingCuts } from './pendingCuts';
 import { setPlans } from './projectEdits';
+import { tallyCutsByPiece } from './quantities';
 
 export function getRemainingRowCount(project: Project): number {
   return MAX_ROW_COUNT - project.pieces.length;
+}
+
+/** Lists, once for each deleted piece that a plan still holds, its cut and its material. */
+function listOrphanCuts({ pieces, plans }: Project): (CutRun & Material)[] {
+  if (plans.length === 0) return [];
+  const pieceIds = new Set(pieces.map(({ id }) => id));
+  const orphanCuts = plans.flatMap((plan) =>
+    [...tallyCutsByPiece(plan.programs)]
+      .filter(([pieceId]) => !pieceIds.has(pieceId))
+      .map(([, [{ cutRun }]]) => ({ ...cutRun, ...getMaterial(plan) })),
+  );
+  return dedupeBy(orphanCuts, ({ pieceId }) => pieceId);
+}
+
+/** A row that was deleted and comes back unchanged gets its id back, and with it what was cut. */
+function takePieceId(orphanCuts: (CutRun & Material)[], piece: NewPiece): string {
+  const index = orphanCuts.findIndex(
+    (cut) => cut.mark === piece.mark && isSameMaterial(cut, piece) && hasSameGeometry(cut, piece),
+  );
+  return index < 0 ? createId() : orphanCuts.splice(index, 1)[0].pieceId;
 }
 
 /** Appends rows. A known mark keeps its colour; a new one takes the next colour of its material. */
@@ -22,6 +50,7 @@ export function addPieces(project: Project, newPieces: readonly NewPiece[]): Pro
     throw new RangeError(`${newPieces.length} more rows exceed MAX_ROW_COUNT ${MAX_ROW_COUNT}`);
   }
   const colorIndexByMark = new Map(project.pieces.map((piece) => [piece.mark, piece.colorIndex]));
+  const orphanCuts = listOrphanCuts(project);
   const rowCountByMaterial = new Map<string, number>();
   const pieces = newPieces.map((newPiece): Piece => {
     const key = getMaterialKey(newPiece);
@@ -30,7 +59,7 @@ export function addPieces(project: Project, newPieces: readonly NewPiece[]): Pro
     const colorIndex = knownColorIndex ?? rowIndex % PIECE_COLORS.length;
     rowCountByMaterial.set(key, rowIndex + 1);
     colorIndexByMark.set(newPiece.mark, colorIndex);
-    return { ...newPiece, id: createId(), colorIndex };
+    return { ...newPiece, id: takePieceId(orphanCuts, newPiece), colorIndex };
   });
   return { ...project, pieces: [...project.pieces, ...pieces] };
 }

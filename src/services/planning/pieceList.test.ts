@@ -13,7 +13,7 @@ const GROUPS = listPieceGroups(
 );
 
 test('totals leave out the rows that are locked or too long', () => {
-  expect(sumGroupTotals(GROUPS)).toEqual({ pieceCount: 5, lengthMm: 8000.3 });
+  expect(sumGroupTotals(GROUPS)).toEqual({ pieceCount: 5, lengthMm: 8000.3, tooLongCount: 1 });
 });
 
 test.each([

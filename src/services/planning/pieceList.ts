@@ -29,6 +29,7 @@ export interface PieceGroup {
 export interface PieceTotals {
   pieceCount: number;
   lengthMm: number;
+  tooLongCount: number;
 }
 
 export function listPieceGroups(project: Project): PieceGroup[] {
@@ -45,13 +46,16 @@ export function listPieceGroups(project: Project): PieceGroup[] {
 /** Leaves out the rows that are locked or too long, as a calculation does. */
 export const getGroupTotals = memoizeByIdentity(
   ({ material, saw, pieces }: PieceGroup): PieceTotals => {
-    const plannablePieces = pieces.filter(
-      ({ isLocked, lengthMm }) => !isLocked && !isTooLong(lengthMm, material.stockItems, saw),
+    const unlockedPieces = pieces.filter(({ isLocked }) => !isLocked);
+    const plannablePieces = unlockedPieces.filter(
+      ({ lengthMm }) => !isTooLong(lengthMm, material.stockItems, saw),
     );
+    const pieceCount = sumBy(plannablePieces, ({ quantity }) => quantity);
     const scaledLength = sumBy(plannablePieces, (row) => scaleLength(row.lengthMm) * row.quantity);
     return {
-      pieceCount: sumBy(plannablePieces, ({ quantity }) => quantity),
+      pieceCount,
       lengthMm: unscaleLength(scaledLength),
+      tooLongCount: sumBy(unlockedPieces, ({ quantity }) => quantity) - pieceCount,
     };
   },
 );
@@ -61,6 +65,7 @@ export function sumGroupTotals(groups: readonly PieceGroup[]): PieceTotals {
   return {
     pieceCount: sumBy(totals, ({ pieceCount }) => pieceCount),
     lengthMm: sumDecimals(totals, ({ lengthMm }) => lengthMm).toNumber(),
+    tooLongCount: sumBy(totals, ({ tooLongCount }) => tooLongCount),
   };
 }
 

@@ -1,5 +1,5 @@
 import type { AppSettings } from '@/services/model/appSettings';
-import { getMaterialKey } from '@/services/model/material';
+import { getMaterial, getMaterialKey } from '@/services/model/material';
 import type { Plan } from '@/services/model/plan';
 import type { JobSettings, Project } from '@/services/model/project';
 import { createId } from '@/utils/id';
@@ -34,6 +34,7 @@ export function createProject(appSettings: AppSettings, name = ''): Project {
     pieceDraft: null,
     pieces: [],
     plans: [],
+    sawMaterial: null,
     lastRevision: 0,
   };
 }
@@ -62,5 +63,5 @@ export function setPlans(project: Project, plans: readonly Plan[]): Project {
 
 /** Stores a plan of which only the progress changed, so that printed pages keep their revision. */
 export function setPlanProgress(project: Project, plan: Plan): Project {
-  return replacePlans(project, [plan]);
+  return replacePlans({ ...project, sawMaterial: getMaterial(plan) }, [plan]);
 }

@@ -1,11 +1,13 @@
+import type { Remnant } from '@/services/model/inventory';
+import { MAX_LENGTH_MM } from '@/services/model/limits';
 import type { Plan, Program } from '@/services/model/plan';
 import { sumBy } from '@/utils/collections';
 import { scaleLength, unscaleLength } from '@/utils/units';
 
-import { getBarCapacity } from './barFit';
+import { fitsAlone, getBarCapacity } from './barFit';
 import { getRepeatCount, isRemnantProgram } from './bars';
 import { getFreeSize } from './pendingCuts';
-import { getBarCost } from './stockOptions';
+import { getBarCost, listStockOptions } from './stockOptions';
 
 /**
  * How far a plan can be from the best one. With one length of new bars that is a bar count.
@@ -17,11 +19,7 @@ export type PlanProof =
 
 /** Returns the cost as a scaled length; see `getBarCost`. */
 export function getProgramsCost(programs: readonly Program[]): number {
-  return sumBy(
-    programs,
-    (program) =>
-      getRepeatCount(program) * getBarCost(program.stockLengthMm, isRemnantProgram(program)),
-  );
+  return sumBy(programs, (program) => getRepeatCount(program) * getBarCost(program));
 }
 
 /** Returns the plan's only bar length, or `null` when it has several or uses remnants. */
@@ -38,26 +36,27 @@ export function getPlanProof(plan: Plan): PlanProof {
   const isOptimal = unscaleLength(cost) <= plan.lowerBoundMm;
   const excessCost = isOptimal ? 0 : cost - scaleLength(plan.lowerBoundMm);
   const stockLengthMm = getSingleStockLength(plan);
-  if (stockLengthMm === null) {
+  // Where an unused remnant could lower the cost, the bound is no whole number of bars.
+  if (stockLengthMm === null || excessCost % scaleLength(stockLengthMm) !== 0) {
     return { measure: 'LENGTH', isOptimal, excessMm: unscaleLength(excessCost) };
   }
-  const excessBarCount = Math.ceil(excessCost / scaleLength(stockLengthMm));
+  const excessBarCount = excessCost / scaleLength(stockLengthMm);
   return { measure: 'BARS', isOptimal, excessBarCount };
 }
 
 /** Bounds the cost of the plan's cuts from their total length alone. */
 function getContinuousBound(plan: Plan): number {
-  const { programs, saw } = plan;
+  const { programs, saw, usableRemnantMm } = plan;
   const stockLengthMm = getSingleStockLength(plan);
-  if (stockLengthMm === null) {
+  if (stockLengthMm === null || usableRemnantMm > 0) {
     const cutLength = sumBy(
       programs,
       (program) =>
         getRepeatCount(program) *
         sumBy(program.cutRuns, ({ count, lengthMm }) => count * scaleLength(lengthMm)),
     );
-    // A remnant saves exactly what it costs: half its length.
-    return Math.max(0, cutLength - getProgramsCost(programs.filter(isRemnantProgram)));
+    // What lies on a remnant costs half its length.
+    return cutLength - Math.min(cutLength, scaleLength(usableRemnantMm)) / 2;
   }
   const capacity = getBarCapacity(stockLengthMm, saw);
   if (capacity <= 0) return getProgramsCost(programs);
@@ -66,6 +65,21 @@ function getContinuousBound(plan: Plan): number {
     (program) => getRepeatCount(program) * Math.max(0, getFreeSize(program, saw)),
   );
   return getProgramsCost(programs) - Math.floor(freeSize / capacity) * scaleLength(stockLengthMm);
+}
+
+/** Records the remnants that the plan uses, and those of `remnants` that hold one of its cuts. */
+export function setUsableRemnants(plan: Plan, remnants: readonly Remnant[]): Plan {
+  const shortestMm = plan.programs
+    .flatMap(({ cutRuns }) => cutRuns)
+    .reduce((shortest, { lengthMm }) => Math.min(shortest, lengthMm), MAX_LENGTH_MM);
+  const freeBars = listStockOptions(plan, remnants)
+    .map(({ bars }) => bars)
+    .filter(({ stockLengthMm }) => fitsAlone(shortestMm, stockLengthMm, plan.saw));
+  const usableLength = sumBy(
+    [...plan.programs, ...freeBars].filter(isRemnantProgram),
+    (bars) => getRepeatCount(bars) * scaleLength(bars.stockLengthMm),
+  );
+  return { ...plan, usableRemnantMm: unscaleLength(usableLength) };
 }
 
 /** Stores the better of `provedBound`, a scaled length, and the continuous bound. */

@@ -5,7 +5,7 @@ import type { Project } from '@/services/model/project';
 import { groupBy, sumBy } from '@/utils/collections';
 import { memoizeByIdentity } from '@/utils/memoize';
 
-import { fitsAlone, isTooLong } from './barFit';
+import { fitsAlone, getBarCapacity, getCutSize, isTooLong, needsOwnBar } from './barFit';
 import { getRepeatCount } from './bars';
 import { hasSameGeometry } from './cutRuns';
 import { findPlan, getMaterialPieces, resolveMaterial } from './materials';
@@ -71,12 +71,17 @@ export function listUnplannedPieces(project: Project, material: Material): Unpla
   const plan = findPlan(project, material);
   const { saw } = project.settings;
   const { stockItems } = resolveMaterial(project, material);
-  const remainingStock = plan ? listStockOptions({ ...plan, stockItems }, []) : stockItems;
+  const remainingLengthsMm = plan
+    ? listStockOptions({ ...plan, stockItems }, []).map(({ bars }) => bars.stockLengthMm)
+    : stockItems.map(({ lengthMm }) => lengthMm);
+  const longestMm = Math.max(0, ...remainingLengthsMm);
 
-  function getReason({ isLocked, lengthMm }: Piece): UnplannedReason {
-    if (isLocked) return 'LOCKED';
-    if (isTooLong(lengthMm, stockItems, saw)) return 'TOO_LONG';
-    const hasStock = remainingStock.some((stock) => fitsAlone(lengthMm, stock.lengthMm, saw));
+  function getReason(piece: Piece): UnplannedReason {
+    if (piece.isLocked) return 'LOCKED';
+    if (isTooLong(piece.lengthMm, stockItems, saw)) return 'TOO_LONG';
+    const hasStock = needsOwnBar(piece, stockItems, saw)
+      ? fitsAlone(piece.lengthMm, longestMm, saw)
+      : getCutSize(piece, saw) <= getBarCapacity(longestMm, saw);
     return hasStock ? 'AVAILABLE' : 'STOCK_EXHAUSTED';
   }
 

@@ -52,7 +52,7 @@ export function retainStartedBars(
       countFittingCuts(bars, cutRun, emptyPlan.saw),
     );
     missingCounts.set(cutRun.pieceId, missingCount - count * getRepeatCount(bars));
-    return count > 0 ? addCuts(bars, { ...cutRun, count }, emptyPlan.saw) : bars;
+    return count > 0 ? addCuts(bars, [{ ...cutRun, count }], emptyPlan.saw) : bars;
   }
 
   const programs = startedBars.map((bars, index) =>

@@ -1,28 +1,29 @@
 // Turns required cuts into the solver's integers, and its patterns into programs.
 import type { CutRun, Plan, Program } from '@/services/model/plan';
-import { getLongestStockLength, type SawSettings } from '@/services/model/stock';
+import type { SawSettings } from '@/services/model/stock';
 import type { Problem, Solution } from '@/services/solver/types';
 import { groupBy, sumBy } from '@/utils/collections';
 
-import { fitsAlone, getBarCapacity, getCutSize } from './barFit';
-import { getRepeatCount } from './bars';
+import { fitsAlone, getCutSize, needsOwnBar } from './barFit';
 import { countCuts, sortCutRuns } from './cutRuns';
-import { getProgramsCost } from './proof';
-import { getBarCost, type StockOption, takeBars } from './stockOptions';
+import { addCuts } from './pendingCuts';
+import { listOffcutOptions, type StockOption, takeBars, takeRemainingBars } from './stockOptions';
 
 /** `costUnit` is the scaled length that one unit of the problem's costs stands for. */
 export type SolveProblem = (problem: Problem, costUnit: number) => Promise<Solution>;
 
+interface Assignment {
+  programs: Program[];
+  cutCount: number;
+  /** A proved bound on what the cuts add to the cost, as a scaled length. `null` if none is known. */
+  lowerBound: number | null;
+}
+
 export interface SolvedDemands {
   programs: Program[];
-  /** A proved bound on the cost of the cuts in `programs`, as a scaled length. */
   lowerBound: number;
   /** False when the stock ran out. */
   isComplete: boolean;
-}
-
-function getOptionCost({ lengthMm, remnantIds }: StockOption): number {
-  return getBarCost(lengthMm, remnantIds !== null);
 }
 
 /** Euclid's algorithm, which is exact for the half-integer cost of a remnant too. */
@@ -30,41 +31,30 @@ function getCommonDivisor(left: number, right: number): number {
   return right === 0 ? left : getCommonDivisor(right, left % right);
 }
 
-function createProgram(
-  option: StockOption,
-  barCount: number,
-  cutRuns: CutRun[],
-  saw: SawSettings,
-): Program {
-  return {
-    stockLengthMm: option.lengthMm,
-    saw,
-    cutRuns: sortCutRuns(cutRuns),
-    barGroups: takeBars(option, barCount),
-    isAtSaw: false,
-  };
-}
-
-function countProgramCuts(programs: Program[]): number {
-  return sumBy(programs, (program) => getRepeatCount(program) * countCuts(program.cutRuns));
-}
-
-/** Gives each cut the cheapest bar that holds it without allowances. */
-function assignOwnBars(demands: CutRun[], options: StockOption[], saw: SawSettings): Program[] {
-  const optionsByCost = [...options].sort(
-    (left, right) => getOptionCost(left) - getOptionCost(right),
-  );
+/** Gives each cut the cheapest empty bar that holds it without allowances. */
+function assignOwnBars(demands: CutRun[], options: StockOption[], saw: SawSettings): Assignment {
+  const emptyOptions = options
+    .filter(({ bars }) => bars.cutRuns.length === 0)
+    .sort((left, right) => left.cost - right.cost);
   const programs: Program[] = [];
+  let cutCount = 0;
+  let cost = 0;
+  let takesLimitedStock = false;
   for (const demand of sortCutRuns(demands)) {
     let remainingCount = demand.count;
-    for (const option of optionsByCost) {
+    for (const option of emptyOptions) {
       const barCount = Math.min(remainingCount, option.availableCount);
-      if (barCount === 0 || !fitsAlone(demand.lengthMm, option.lengthMm, saw)) continue;
-      programs.push(createProgram(option, barCount, [{ ...demand, count: 1 }], saw));
+      if (barCount === 0 || !fitsAlone(demand.lengthMm, option.bars.stockLengthMm, saw)) continue;
+      programs.push(addCuts(takeBars(option, barCount), [{ ...demand, count: 1 }], saw));
       remainingCount -= barCount;
+      cutCount += barCount;
+      cost += barCount * option.cost;
+      takesLimitedStock ||= option.availableCount < Infinity;
     }
   }
-  return programs;
+  // Where there is a choice, a limited bar may have been of more use to other cuts.
+  const isOptimal = !takesLimitedStock || emptyOptions.length === 1;
+  return { programs, cutCount, lowerBound: isOptimal ? cost : null };
 }
 
 async function assignSharedBars(
@@ -72,63 +62,64 @@ async function assignSharedBars(
   allOptions: StockOption[],
   saw: SawSettings,
   solve: SolveProblem,
-): Promise<Omit<SolvedDemands, 'isComplete'>> {
+): Promise<Assignment> {
   const demandsBySize = [...groupBy(demands, (demand) => getCutSize(demand, saw))];
   const smallestSize = demandsBySize.reduce((least, [size]) => Math.min(least, size), Infinity);
   const options = allOptions.filter(
-    (option) => option.availableCount > 0 && getBarCapacity(option.lengthMm, saw) >= smallestSize,
+    ({ availableCount, capacity }) => availableCount > 0 && capacity >= smallestSize,
   );
-  if (options.length === 0) return { programs: [], lowerBound: 0 };
+  if (options.length === 0) return { programs: [], cutCount: 0, lowerBound: 0 };
 
-  const costUnit = options.map(getOptionCost).reduce(getCommonDivisor);
+  const costUnit = options.map(({ cost }) => cost).reduce(getCommonDivisor) || 1;
   const problem: Problem = {
     items: demandsBySize.map(([size, marks]) => ({
       size,
       markDemands: marks.map(({ count }) => count),
     })),
-    stockItems: options.map((option) => ({
-      capacity: getBarCapacity(option.lengthMm, saw),
-      cost: getOptionCost(option) / costUnit,
-      availableCount: option.availableCount === Infinity ? null : option.availableCount,
+    stockItems: options.map(({ capacity, cost, availableCount }) => ({
+      capacity,
+      cost: cost / costUnit,
+      availableCount: availableCount === Infinity ? null : availableCount,
     })),
   };
-  const solution = await solve(problem, costUnit);
+  const { patterns, lowerBound } = await solve(problem, costUnit);
 
-  const programs = solution.patterns.map(({ stockIndex, repeatCount, itemCounts }) => {
+  const programs = patterns.map(({ stockIndex, repeatCount, itemCounts }) => {
     const cutRuns = itemCounts.map(({ itemIndex, markIndex, count }) => {
       const [, marks] = demandsBySize[itemIndex];
       return { ...marks[markIndex], count };
     });
-    return createProgram(options[stockIndex], repeatCount, cutRuns, saw);
+    return addCuts(takeBars(options[stockIndex], repeatCount), cutRuns, saw);
   });
-  const lowerBound = solution.isOptimal
-    ? getProgramsCost(programs)
-    : solution.lowerBound * costUnit;
-  return { programs, lowerBound };
+  const cutCount = sumBy(
+    patterns,
+    ({ repeatCount, itemCounts }) => repeatCount * sumBy(itemCounts, ({ count }) => count),
+  );
+  return { programs, cutCount, lowerBound: lowerBound * costUnit };
 }
 
 /** Plans `demands`, one run for each piece, on bars that it takes out of `options`. */
 export async function solveDemands(
   demands: readonly CutRun[],
   options: StockOption[],
-  { saw, stockItems }: Pick<Plan, 'saw' | 'stockItems'>,
+  { saw, stockItems }: Plan,
   solve: SolveProblem,
 ): Promise<SolvedDemands> {
-  const longestCapacity = getBarCapacity(getLongestStockLength(stockItems), saw);
-  const needsOwnBar = (demand: CutRun): boolean => getCutSize(demand, saw) > longestCapacity;
-  const sharedDemands = demands.filter((demand) => !needsOwnBar(demand));
+  const demandsByNeed = groupBy(demands, (demand) => needsOwnBar(demand, stockItems, saw));
+  const own = assignOwnBars(demandsByNeed.get(true) ?? [], options, saw);
+  // A remnant that is longer than the stock can have room after such a cut.
+  const offcutOptions = listOffcutOptions(own.programs, saw);
+  const shared = await assignSharedBars(
+    demandsByNeed.get(false) ?? [],
+    [...offcutOptions, ...options],
+    saw,
+    solve,
+  );
 
-  const ownPrograms = assignOwnBars(demands.filter(needsOwnBar), options, saw);
-  const shared = await assignSharedBars(sharedDemands, options, saw, solve);
-  const programs = [...ownPrograms, ...shared.programs];
-
-  const isComplete = countProgramCuts(programs) === countCuts(demands);
-  // With a choice of limited stock, the bars given to single pieces may be better used elsewhere.
-  const areOwnBarsOptimal =
-    ownPrograms.length === 0 ||
-    options.length === 1 ||
-    options.every(({ availableCount }) => availableCount === Infinity);
-  const isBoundValid = isComplete && areOwnBarsOptimal;
-  const lowerBound = isBoundValid ? getProgramsCost(ownPrograms) + shared.lowerBound : 0;
-  return { programs, lowerBound, isComplete };
+  const programs = [...takeRemainingBars(offcutOptions), ...shared.programs];
+  const isComplete = own.cutCount + shared.cutCount === countCuts(demands);
+  if (!isComplete || own.lowerBound === null || shared.lowerBound === null) {
+    return { programs, lowerBound: 0, isComplete };
+  }
+  return { programs, lowerBound: own.lowerBound + shared.lowerBound, isComplete };
 }

@@ -7,12 +7,12 @@ import {
   calculateProject,
   IPE200,
 } from '../../../dev/testing/projects';
+import { getProjectInventory, NO_INVENTORY } from './inventory';
 import { updateMaterialSettings } from './materials';
 import { addPieces, removePieces, updatePieces } from './pieceEdits';
 import { updateJobSettings } from './projectEdits';
 import { listStaleReasons } from './staleness';
 
-const NO_INVENTORY = { remnants: [], unavailableIds: new Set() };
 const REMNANT = { ...IPE200, id: 'remnant', lengthMm: 1500, sourceProjectId: null };
 
 function changePiece(changes) {
@@ -55,14 +55,15 @@ test.each([
 });
 
 test.each([
-  ['is gone', { remnants: [], unavailableIds: new Set([REMNANT.id]) }, ['REMNANT_UNAVAILABLE']],
+  ['was deleted', { remnants: [], removedIds: [REMNANT.id] }, ['REMNANT_UNAVAILABLE']],
   [
     'has another length',
-    { ...NO_INVENTORY, remnants: [{ ...REMNANT, lengthMm: 900 }] },
+    { remnants: [{ ...REMNANT, lengthMm: 900 }], removedIds: [] },
     ['REMNANT_UNAVAILABLE'],
   ],
-  ['is listed on another phone', NO_INVENTORY, []],
-])('judges a plan whose remnant %s', async (_, inventory, expectedReasons) => {
+  ['is listed only on another phone', { remnants: [], removedIds: [] }, []],
+])('judges a plan whose remnant %s', async (_, storedInventory, expectedReasons) => {
   const project = await calculateProject(buildProject([[1000]]), { remnants: [REMNANT] });
+  const inventory = getProjectInventory(project, storedInventory, []);
   expect(listStaleReasons(project, project.plans[0], inventory)).toEqual(expectedReasons);
 });

@@ -2,13 +2,12 @@ import { isSameMaterial } from '@/services/model/material';
 import type { Piece } from '@/services/model/piece';
 import type { Plan } from '@/services/model/plan';
 import type { Project } from '@/services/model/project';
-import { getSawKey, type StockItem } from '@/services/model/stock';
+import { getSawKey, isSameStock } from '@/services/model/stock';
 import { indexById } from '@/utils/collections';
 import { memoizeByIdentity } from '@/utils/memoize';
 
-import { isRemnantProgram, isStarted, listRemnantIds } from './bars';
 import { hasSameGeometry } from './cutRuns';
-import type { ProjectInventory } from './inventory';
+import { listReservedRemnants, type ProjectInventory } from './inventory';
 import { resolveMaterial } from './materials';
 import { type CutTally, getPieceQuantities, tallyCutsByPiece } from './quantities';
 import { findStockViolation } from './validatePlan';
@@ -41,20 +40,12 @@ function findPieceReason(
   return plannedQuantity > piece.quantity ? 'QUANTITY_REDUCED' : null;
 }
 
-function getStockKey(stockItems: readonly StockItem[]): string {
-  const itemKeys = stockItems.map(({ lengthMm, quantity }) => `${lengthMm} ${quantity}`);
-  return itemKeys.sort().join();
-}
-
-function lacksRemnant(plan: Plan, { remnants, unavailableIds }: ProjectInventory): boolean {
+function lacksRemnant(plan: Plan, { remnants }: ProjectInventory): boolean {
   const remnantsById = indexById(remnants);
-  return plan.programs.filter(isRemnantProgram).some(({ barGroups, stockLengthMm }) =>
-    listRemnantIds(barGroups.filter((group) => !isStarted(group))).some((id) => {
-      const remnant = remnantsById.get(id);
-      if (!remnant) return unavailableIds.has(id);
-      return remnant.lengthMm !== stockLengthMm || !isSameMaterial(remnant, plan);
-    }),
-  );
+  return listReservedRemnants(plan).some(({ id, lengthMm }) => {
+    const remnant = remnantsById.get(id);
+    return remnant?.lengthMm !== lengthMm || !isSameMaterial(remnant, plan);
+  });
 }
 
 /** Compares the inputs that `plan` was made from with today's. No reason means up to date. */
@@ -72,7 +63,7 @@ export function listStaleReasons(
   if (getSawKey(plan.saw) !== getSawKey(project.settings.saw)) reasons.add('SAW_CHANGED');
 
   const { stockItems } = resolveMaterial(project, plan);
-  if (getStockKey(plan.stockItems) !== getStockKey(stockItems) || findStockViolation(plan)) {
+  if (!isSameStock(plan.stockItems, stockItems) || findStockViolation(plan)) {
     reasons.add('STOCK_CHANGED');
   }
   if (lacksRemnant(plan, inventory)) reasons.add('REMNANT_UNAVAILABLE');

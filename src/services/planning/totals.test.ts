@@ -1,6 +1,17 @@
-import { buildPlannedProject, buildProject, IPE200 } from '../../../dev/testing/projects';
+import {
+  buildPieces,
+  buildPlannedProject,
+  buildProject,
+  calculateProject,
+  completeCuts,
+  IPE200,
+} from '../../../dev/testing/projects';
+import { keepOffcuts } from './cuttingProgress';
 import { resolveMaterial, updateMaterialSettings } from './materials';
+import { addPieces } from './pieceEdits';
 import { getProgramLayout } from './programLayout';
+import { setPlanProgress } from './projectEdits';
+import { summarizeProject } from './summarizeProject';
 import { getTotals } from './totals';
 import { sumValuations, valuePrograms } from './valuation';
 
@@ -31,6 +42,17 @@ describe('weight and cost', () => {
     const project = await buildPlannedProject([[1000]], { pricePerKg: 1.15 });
     const valuation = valuePrograms(project.plans[0].programs, resolveMaterial(project, IPE200));
     expect(valuation).toMatchObject({ weightKg: 134.4, cost: 154.56 });
+  });
+
+  test('pays once for an offcut that the same plan reuses', async () => {
+    const planned = await buildPlannedProject([[4000]], { pricePerKg: 1 });
+    const cut = setPlanProgress(planned, keepOffcuts(completeCuts(planned.plans[0], 1), 0, 1997));
+    const remnants = summarizeProject(cut).keptRemnants;
+    const project = await calculateProject(addPieces(cut, buildPieces([[1900]])), { remnants });
+    expect(getTotals(project.plans[0].programs)).toMatchObject({ stockMm: 6000, keepMm: 0 });
+    expect(valuePrograms(project.plans[0].programs, resolveMaterial(project, IPE200)).cost).toBe(
+      134.4,
+    );
   });
 
   test('prefers an imported weight to the section table', () => {

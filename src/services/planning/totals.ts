@@ -68,12 +68,32 @@ const getProgramSums = memoizeByIdentity((program: Program) => {
   };
 });
 
+/** Returns the scaled length that is both an offcut of `programs` and, later, one of their bars. */
+function getReusedLength(programs: readonly Program[]): number {
+  const lengthByRemnantId = new Map(
+    programs
+      .filter(isRemnantProgram)
+      .flatMap(({ barGroups, stockLengthMm }) =>
+        barGroups.map(({ remnantId }) => [remnantId, stockLengthMm]),
+      ),
+  );
+  if (lengthByRemnantId.size === 0) return 0;
+  return sumBy(programs, (program) =>
+    sumBy(program.barGroups, ({ offcutDisposal }) => {
+      if (offcutDisposal?.type !== 'KEEP') return 0;
+      const lengthMm = lengthByRemnantId.get(offcutDisposal.remnantId) ?? 0;
+      return scaleLength(Math.min(lengthMm, getBarUsage(program).offcutMm));
+    }),
+  );
+}
+
 /** Totals a plan's programs, a range of them, or those of several plans. */
 export const getTotals = memoizeByIdentity((programs: readonly Program[]): Totals => {
   const programSums = programs.map(getProgramSums);
   const getSum = (key: keyof (typeof programSums)[number]): number =>
     sumBy(programSums, (sums) => sums[key]);
-  const stock = getSum('stock');
+  const reusedLength = getReusedLength(programs);
+  const stock = getSum('stock') - reusedLength;
   const pieces = getSum('pieces');
   return {
     barCount: getSum('barCount'),
@@ -86,7 +106,7 @@ export const getTotals = memoizeByIdentity((programs: readonly Program[]): Total
     rejectedMm: unscaleLength(getSum('rejected')),
     kerfMm: unscaleLength(getSum('kerf')),
     trimMm: unscaleLength(getSum('trim')),
-    keepMm: unscaleLength(getSum('keep')),
+    keepMm: unscaleLength(getSum('keep') - reusedLength),
     scrapMm: unscaleLength(getSum('scrap')),
     wasteMm: unscaleLength(stock - pieces),
     efficiencyPct:

@@ -5,7 +5,7 @@ import { sumDecimals } from '@/utils/decimal';
 import { MM_PER_UNIT } from '@/utils/units';
 
 import type { ResolvedMaterial } from './materials';
-import { listStockUsage, type StockUsage } from './totals';
+import { getTotals, listStockUsage, type StockUsage } from './totals';
 
 /** The weight and cost of some steel. A value is `null` when its inputs are missing. */
 export interface Valuation {
@@ -50,7 +50,13 @@ export function sumValuations(valuations: readonly Valuation[]): ValuationSum {
   };
 }
 
-/** Values the whole bars of `programs`, remnants included. */
+/** Values the whole bars of `programs`, remnants included. An offcut that they reuse counts once. */
 export function valuePrograms(programs: readonly Program[], material: ResolvedMaterial): Valuation {
-  return sumValuations(listStockUsage(programs).map((usage) => valueStockUsage(usage, material)));
+  const newLengths = listStockUsage(programs)
+    .filter(({ isRemnant }) => !isRemnant)
+    .map(({ lengthMm, barCount }) => Decimal.mul(lengthMm, barCount));
+  const remnantLength = Decimal.sub(getTotals(programs).stockMm, Decimal.sum(0, ...newLengths));
+  return sumValuations(
+    [...newLengths, remnantLength].map((length) => valueLength(length, material)),
+  );
 }

@@ -1,7 +1,6 @@
 // How the content of a .kerfbar file joins what is already on the phone.
 import type { Inventory } from '@/services/model/inventory';
 import { type Project, projectSchema } from '@/services/model/project';
-import { sumBy } from '@/utils/collections';
 import { createId } from '@/utils/id';
 
 export const CONFLICT_RESOLUTIONS = ['KEEP_BOTH', 'REPLACE', 'SKIP'] as const;
@@ -18,7 +17,7 @@ export type IncomingProject =
 
 /** Parsing puts the keys in the schema's order. */
 function serializeContent(project: Project): string {
-  return JSON.stringify(projectSchema.omit({ updatedAt: true }).parse(project));
+  return JSON.stringify(projectSchema.omit({ updatedAt: true, lastRevision: true }).parse(project));
 }
 
 /** A conflict starts with the resolution that loses nothing. */
@@ -35,14 +34,8 @@ export function resolveProject(incoming: IncomingProject, copyName: string): Pro
   const { project } = incoming;
   if (incoming.status !== 'DIFFERENT') return incoming.status === 'NEW' ? project : null;
   if (incoming.resolution === 'KEEP_BOTH') return { ...project, id: createId(), name: copyName };
-  return incoming.resolution === 'REPLACE' ? project : null;
-}
-
-export function countCompletedCuts({ plans }: Project): number {
-  const barGroups = plans
-    .flatMap(({ programs }) => programs)
-    .flatMap((program) => program.barGroups);
-  return sumBy(barGroups, ({ barCount, completedCutCount }) => barCount * completedCutCount);
+  const lastRevision = Math.max(project.lastRevision, incoming.localProject.lastRevision);
+  return incoming.resolution === 'REPLACE' ? { ...project, lastRevision } : null;
 }
 
 /** Adds what the phone has no record of. Where both know a remnant, the phone's record stands. */

@@ -92,6 +92,8 @@ export const common = {
     title: 'Something went wrong',
     message: 'Your projects and changes are safe.',
   },
+  cutsLost_one: '{{count}} piece already cut now counts as waste',
+  cutsLost_other: '{{count}} pieces already cut now count as waste',
   calculationFailed: 'The calculation failed. Nothing was changed.',
   storageUnavailable: 'The phone could not read your projects. Nothing was changed.',
   notFound: 'This screen does not exist',

@@ -73,6 +73,9 @@ export const pieces = {
   },
   changeMaterial: {
     title: 'Change profile or grade',
+    sameSteel: 'Same steel, another name',
+    sameSteelHint: 'Keeps what is cut, the stock and the price',
+    renamed: 'Renamed to {{material}}',
     mixed: 'Leave as is',
   },
 

@@ -1,5 +1,6 @@
 export const results = {
   profiles: 'Profiles',
+  incomplete: 'Some pieces are not in the plan',
   orderList: 'Order list',
   print: 'Print',
   export: 'Export',

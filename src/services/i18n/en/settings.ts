@@ -1,7 +1,6 @@
 export const settings = {
   title: 'Settings',
   language: 'Language',
-  display: 'Units and drawings',
   units: 'Units',
   unitSystems: {
     MILLIMETRES: 'Millimetres',

@@ -95,6 +95,8 @@ export const common: Catalogue['common'] = {
     title: 'Algo ha fallado',
     message: 'Sus proyectos y cambios están a salvo.',
   },
+  cutsLost_one: '{{count}} pieza ya cortada pasa a ser merma',
+  cutsLost_other: '{{count}} piezas ya cortadas pasan a ser merma',
   calculationFailed: 'El cálculo ha fallado. No se ha cambiado nada.',
   storageUnavailable: 'El teléfono no ha podido leer sus proyectos. No se ha cambiado nada.',
   notFound: 'Esta pantalla no existe',

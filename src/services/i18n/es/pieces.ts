@@ -75,6 +75,9 @@ export const pieces: Catalogue['pieces'] = {
   },
   changeMaterial: {
     title: 'Cambiar el perfil o la calidad',
+    sameSteel: 'El mismo acero, con otro nombre',
+    sameSteelHint: 'Conserva lo cortado, las existencias y el precio',
+    renamed: 'Nombre cambiado a {{material}}',
     mixed: 'Sin cambios',
   },
 

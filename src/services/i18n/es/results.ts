@@ -2,6 +2,7 @@ import type { Catalogue } from '../en';
 
 export const results: Catalogue['results'] = {
   profiles: 'Perfiles',
+  incomplete: 'Hay piezas fuera del plan',
   orderList: 'Lista de pedido',
   print: 'Imprimir',
   export: 'Exportar',

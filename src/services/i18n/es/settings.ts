@@ -3,7 +3,6 @@ import type { Catalogue } from '../en';
 export const settings: Catalogue['settings'] = {
   title: 'Ajustes',
   language: 'Idioma',
-  display: 'Unidades y planos',
   units: 'Unidades',
   unitSystems: {
     MILLIMETRES: 'Milímetros',

@@ -96,6 +96,8 @@ export const common: Catalogue['common'] = {
     title: 'Une erreur est survenue',
     message: 'Vos projets et vos modifications sont intacts.',
   },
+  cutsLost_one: '{{count}} pièce déjà débitée compte en perte',
+  cutsLost_other: '{{count}} pièces déjà débitées comptent en perte',
   calculationFailed: 'Le calcul a échoué. Rien n’a été modifié.',
   storageUnavailable: 'Le téléphone n’a pas pu lire vos projets. Rien n’a été modifié.',
   notFound: 'Cet écran n’existe pas',

@@ -76,6 +76,9 @@ export const pieces: Catalogue['pieces'] = {
   },
   changeMaterial: {
     title: 'Changer de profilé ou de nuance',
+    sameSteel: 'Même acier, autre désignation',
+    sameSteelHint: 'Conserve ce qui est débité, le stock et le prix',
+    renamed: 'Renommé en {{material}}',
     mixed: 'Inchangé',
   },
 

@@ -2,6 +2,7 @@ import type { Catalogue } from '../en';
 
 export const results: Catalogue['results'] = {
   profiles: 'Profilés',
+  incomplete: 'Des pièces ne sont pas dans le plan',
   orderList: 'Liste de commande',
   print: 'Imprimer',
   export: 'Exporter',

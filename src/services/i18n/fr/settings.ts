@@ -3,7 +3,6 @@ import type { Catalogue } from '../en';
 export const settings: Catalogue['settings'] = {
   title: 'Paramètres',
   language: 'Langue',
-  display: 'Unités et dessins',
   units: 'Unités',
   unitSystems: {
     MILLIMETRES: 'Millimètres',

@@ -96,6 +96,8 @@ export const common: Catalogue['common'] = {
     title: 'Ocorreu um erro',
     message: 'Os seus projetos e alterações estão a salvo.',
   },
+  cutsLost_one: '{{count}} peça já cortada passa a desperdício',
+  cutsLost_other: '{{count}} peças já cortadas passam a desperdício',
   calculationFailed: 'O cálculo falhou. Nada foi alterado.',
   storageUnavailable: 'O telemóvel não conseguiu ler os seus projetos. Nada foi alterado.',
   notFound: 'Este ecrã não existe',

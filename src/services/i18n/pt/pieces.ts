@@ -76,6 +76,9 @@ export const pieces: Catalogue['pieces'] = {
   },
   changeMaterial: {
     title: 'Mudar o perfil ou a qualidade',
+    sameSteel: 'O mesmo aço, com outro nome',
+    sameSteelHint: 'Mantém o que está cortado, o stock e o preço',
+    renamed: 'Nome alterado para {{material}}',
     mixed: 'Manter',
   },
 

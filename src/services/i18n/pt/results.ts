@@ -2,6 +2,7 @@ import type { Catalogue } from '../en';
 
 export const results: Catalogue['results'] = {
   profiles: 'Perfis',
+  incomplete: 'Há peças fora do plano',
   orderList: 'Lista de encomenda',
   print: 'Imprimir',
   export: 'Exportar',

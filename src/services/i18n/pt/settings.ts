@@ -3,7 +3,6 @@ import type { Catalogue } from '../en';
 export const settings: Catalogue['settings'] = {
   title: 'Definições',
   language: 'Idioma',
-  display: 'Unidades e desenhos',
   units: 'Unidades',
   unitSystems: {
     MILLIMETRES: 'Milímetros',

@@ -2,11 +2,13 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import { type ReactElement, useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
-import { Row } from '@/components/ui/Flex';
-import { Sheet, type SheetProps } from '@/components/ui/Sheet';
-import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useLocalizer } from '@/hooks/useLocalizer';
+
+import { Button } from './Button';
+import { Row } from './Flex';
+import { Sheet, type SheetProps } from './Sheet';
+import { Text } from './Text';
 
 interface FormSheetProps extends SheetProps {
   hasChanges: boolean;
@@ -27,6 +29,8 @@ export function FormSheet(props: FormSheetProps): ReactElement {
 
   // The iOS back swipe reaches the screen under the sheet.
   usePreventRemove(hasChanges, askToSave);
+
+  useAnnouncement(isAsking ? t('pieces.edit.unsaved') : undefined);
 
   const requestClose = hasChanges ? askToSave : onClose;
   const footer = (
