@@ -48,6 +48,10 @@ export function renderFact(label: string, text: string): Block[] {
   );
 }
 
+export function renderNote(text: string): Block {
+  return renderRow([{}], [text], { textSize: 'small', spacing: 6, className: 'strong' });
+}
+
 export function renderWarning(text: string): Block[] {
   const style = { textSize: 'body', spacing: 12, className: 'warning' } as const;
   return [renderRow([{}], [text], style), createGap(8)];

@@ -28,6 +28,12 @@ test('a group longer than a page is split under its continuation', () => {
   expect(listPages(buildSection(['a', 'bbbbbbbbbbbb']))).toEqual(['HHabbbbbbb', 'h+bbbbb']);
 });
 
+test('a split group leaves space for its note on every page but its last', () => {
+  const [splitNote] = buildBlocks('>');
+  const groups = [{ blocks: buildBlocks('a'.repeat(16)), splitNote }];
+  expect(listPages(buildSection([], { groups }))).toEqual(['HHaaaaaaa>', 'haaaaaaaaa']);
+});
+
 test('an opening stays with its first group', () => {
   expect(listPages(buildSection(['aaaaa']), buildSection(['bb']))).toEqual(['HHaaaaa', 'HHbb']);
 });

@@ -17,6 +17,8 @@ export interface BlockGroup {
   blocks: Block[];
   /** Returns what precedes the rest of a split group on each later page. */
   renderContinuation?: () => Block[];
+  /** Ends each page that a split group goes on from. */
+  splitNote?: Block;
 }
 
 export interface Section {
@@ -58,11 +60,21 @@ export function paginate(sections: Section[], pageHeight: number): Block[][] {
     freeHeight = pageHeight - sumHeights(headings);
   }
 
-  function appendGroup({ blocks, renderContinuation }: BlockGroup, headings: Block[]): void {
+  function appendBlock(block: Block): void {
+    pages[pages.length - 1].push(block);
+    freeHeight -= block.height;
+  }
+
+  function appendGroup(group: BlockGroup, headings: Block[]): void {
+    const { blocks, renderContinuation, splitNote } = group;
+    let remainingHeight = sumHeights(blocks);
     for (const block of blocks) {
-      if (block.height > freeHeight) startPage([...headings, ...(renderContinuation?.() ?? [])]);
-      pages[pages.length - 1].push(block);
-      freeHeight -= block.height;
+      if (remainingHeight > freeHeight && block.height + (splitNote?.height ?? 0) > freeHeight) {
+        if (splitNote) appendBlock(splitNote);
+        startPage([...headings, ...(renderContinuation?.() ?? [])]);
+      }
+      appendBlock(block);
+      remainingHeight -= block.height;
     }
   }
 

@@ -122,6 +122,11 @@ describe.each(['report', 'compact'])('the %s PDF', (format) => {
     expect(pages.join('').match(/×1 P\d+/g)).toHaveLength(60);
   });
 
+  test('says under the last cut of a page that its program continues', async () => {
+    const pages = listPages(await buildCrowdedBarProject(60));
+    expect(pages.map((page) => page.includes('continues on the next page'))).toEqual([true, false]);
+  });
+
   test('does not grow with quantities', async () => {
     const fewBarsHtml = exportPlan(await buildPlannedProject([[4000, 9]]), format);
     const manyBarsHtml = exportPlan(await buildPlannedProject([[4000, 9999]]), format);

@@ -3,7 +3,7 @@ import { joinDetails, type Localizer } from '@/services/i18n/localizer';
 import type { Project } from '@/services/model/project';
 
 import type { ExportContext } from '../document';
-import { renderHeading, renderWarning } from '../print/blocks';
+import { renderHeading, renderNote, renderWarning } from '../print/blocks';
 import { createGap, type Section } from '../print/paginate';
 import { renderPagedDocument } from '../print/renderPagedDocument';
 import { describeScope, type ExportSelection, type SelectedPlan } from '../selection';
@@ -30,10 +30,15 @@ function createPlanSection(
     ...(isOutOfDate ? renderWarning(t('report.outOfDate')) : []),
   ];
   const summary = renderPlanSummary(project, selectedPlan, localizer);
+  // Without it, the last row of a page would pass for the last cut of the bar.
+  const splitNote = renderNote(t('report.programContinues'));
   return {
     opening: [...heading, ...summary, createGap(6), ...header],
     continuation: [...heading, ...header],
-    groups: programs.map((program, index) => renderProgram(program, firstNumber + index)),
+    groups: programs.map((program, index) => ({
+      ...renderProgram(program, firstNumber + index),
+      splitNote,
+    })),
     // The pages of one material can then go to the saw by themselves.
     startsPage: layout === 'drawings',
   };

@@ -3,11 +3,9 @@ import type { Program } from '@/services/model/plan';
 import { getBarStatus } from '@/services/planning/bars';
 import { countCompletedBars } from '@/services/planning/totals';
 
+import { renderNote } from '../print/blocks';
 import type { Block } from '../print/paginate';
-import { renderRow, type RowStyle } from '../print/table';
 import { formatRange } from '../wording';
-
-const PROGRESS_ROW: RowStyle = { textSize: 'small', spacing: 6, className: 'strong' };
 
 function listProgressPhrases(program: Program, { t }: Localizer): string[] {
   const describeBars = (firstNumber: number, count: number): string =>
@@ -29,5 +27,5 @@ function listProgressPhrases(program: Program, { t }: Localizer): string[] {
 export function renderProgress(program: Program, localizer: Localizer): Block[] {
   const bars = joinDetails(...listProgressPhrases(program, localizer));
   if (bars === '') return [];
-  return [renderRow([{}], [localizer.t('report.alreadyCut', { bars })], PROGRESS_ROW)];
+  return [renderNote(localizer.t('report.alreadyCut', { bars }))];
 }

@@ -9,6 +9,7 @@ export const report = {
   page: 'Page {{number}} of {{total}}',
   revision: 'Revision {{number}}',
   continued: '{{title}}, continued',
+  programContinues: 'This program continues on the next page.',
   allPrograms: 'All programs',
   programRange_one: 'Program {{range}} of {{total}}',
   programRange_other: 'Programs {{range}} of {{total}}',

@@ -11,6 +11,7 @@ export const report: Catalogue['report'] = {
   page: 'Página {{number}} de {{total}}',
   revision: 'Revisión {{number}}',
   continued: '{{title}}, continuación',
+  programContinues: 'Este programa continúa en la página siguiente.',
   allPrograms: 'Todos los programas',
   programRange_one: 'Programa {{range}} de {{total}}',
   programRange_other: 'Programas {{range}} de {{total}}',

@@ -11,6 +11,7 @@ export const report: Catalogue['report'] = {
   page: 'Page {{number}} sur {{total}}',
   revision: 'Révision {{number}}',
   continued: '{{title}}, suite',
+  programContinues: 'Ce programme continue à la page suivante.',
   allPrograms: 'Tous les programmes',
   programRange_one: 'Programme {{range}} sur {{total}}',
   programRange_other: 'Programmes {{range}} sur {{total}}',

@@ -11,6 +11,7 @@ export const report: Catalogue['report'] = {
   page: 'Página {{number}} de {{total}}',
   revision: 'Revisão {{number}}',
   continued: '{{title}}, continuação',
+  programContinues: 'Este programa continua na página seguinte.',
   allPrograms: 'Todos os programas',
   programRange_one: 'Programa {{range}} de {{total}}',
   programRange_other: 'Programas {{range}} de {{total}}',
