@@ -1,5 +1,5 @@
 import { readPrintFonts } from '../dev/commands/printFonts';
-import { exportPlan, exportPurchaseList } from '../dev/testing/exportContent';
+import { exportPlan, exportPurchaseList, exportSheets } from '../dev/testing/exportContent';
 import {
   buildCrowdedBarProject,
   buildProgramsProject,
@@ -43,7 +43,9 @@ test.describe('the example job', () => {
 /** Runs in the page. Lists the text of whatever reaches past its box or into the footer. */
 function listOverflows() {
   const boxes = [
-    ...document.querySelectorAll('.page, .row, .row span, .figures, .label, .position'),
+    ...document.querySelectorAll(
+      '.page, .row, .row span, .figures, .label, .position, .notes p, .line span',
+    ),
   ];
   const crowdedBoxes = boxes.filter(
     (box) =>
@@ -96,6 +98,7 @@ test.describe('no page overflows', () => {
         exportPlan(project, 'compact', options),
         exportPlan(project, 'labels', { ...options, scope: firstPrograms }),
         exportPurchaseList(project, 'pdf', options),
+        exportSheets({ ...project, pieces: project.pieces.slice(0, 3) }, options),
       ];
 
       for (const html of documents) {

@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
 
-import { importFiles, pressButtons } from './support/actions';
+import { sumBy } from '../src/utils/collections';
+import { getField, importFiles, pressButtons } from './support/actions';
 import { captureDownload } from './support/files';
 import { expect, test } from './support/test';
 
@@ -24,15 +25,11 @@ const MATERIALS = Object.keys(KG_PER_METRE)
       { mark: `B${index}`, lengthMm: 3400, quantity: 2 * setCount },
     ];
     const barCount = Math.ceil(
-      sum(pieces.map(({ lengthMm, quantity }) => lengthMm * quantity)) / BAR_MM,
+      sumBy(pieces, ({ lengthMm, quantity }) => lengthMm * quantity) / BAR_MM,
     );
     const weightKg = (barCount * BAR_MM * KG_PER_METRE[profile]) / 1000;
     return { profile, grade, pieces, barCount, weightKg };
   });
-
-function sum(values) {
-  return values.reduce((total, value) => total + value, 0);
-}
 
 async function importJob(page) {
   const rows = MATERIALS.flatMap(({ profile, grade, pieces }) =>
@@ -57,12 +54,12 @@ test('14 profiles in two grades are calculated in one run and ordered from one l
   page,
 }) => {
   await importJob(page);
-  await page.getByRole('textbox', { name: 'Stock bar length' }).fill(String(BAR_MM));
-  await page.getByRole('textbox', { name: 'Price' }).fill(String(PRICE_PER_KG));
+  await getField(page, /^Stock bar length/).fill(String(BAR_MM));
+  await getField(page, /^Price/).fill(String(PRICE_PER_KG));
   await pressButtons(page, 'Continue', 'Calculate', /^All profiles/, 'Run', 'Order list');
 
-  const barCount = sum(MATERIALS.map((material) => material.barCount));
-  const weightKg = sum(MATERIALS.map((material) => material.weightKg));
+  const barCount = sumBy(MATERIALS, (material) => material.barCount);
+  const weightKg = sumBy(MATERIALS, (material) => material.weightKg);
   const cost = (weightKg * PRICE_PER_KG).toLocaleString('en-GB', {
     style: 'currency',
     currency: 'EUR',

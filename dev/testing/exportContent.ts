@@ -1,6 +1,7 @@
 import { PLAN_DOCUMENTS } from '@/services/export/planDocuments';
 import { createPurchaseDocument } from '@/services/export/purchaseList/purchaseDocuments';
 import { selectScope } from '@/services/export/selection';
+import { buildSheetsHtml } from '@/services/export/sheets/buildSheetsHtml';
 import { createLocalizer } from '@/services/i18n/localizer';
 import { NO_INVENTORY } from '@/services/planning/inventory';
 
@@ -11,6 +12,7 @@ const DEFAULT_OPTIONS = {
   unitSystem: 'MILLIMETRES',
   scope: { type: 'project' },
   includesPrices: true,
+  projection: 'EU',
   fonts: { regular: '', medium: '', semibold: '' },
 };
 
@@ -37,6 +39,18 @@ export function exportPurchaseList(project, format, options = {}) {
       createPurchaseDocument(project, NO_INVENTORY, { format, includesPrices }, context),
     options,
   );
+}
+
+export function exportSheets(project, options = {}) {
+  const { language, unitSystem, fonts, projection } = { ...DEFAULT_OPTIONS, ...options };
+  return buildSheetsHtml({
+    project,
+    pieces: project.pieces,
+    inventory: NO_INVENTORY,
+    localizer: createLocalizer(language, unitSystem),
+    projection,
+    fonts,
+  });
 }
 
 /** Returns the text of each page, without drawings and with one space between elements. */

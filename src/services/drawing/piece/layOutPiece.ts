@@ -27,7 +27,7 @@ import { createLengthAxis, findStretches } from './lengthAxis';
 import { countLabels } from './limitLabels';
 import type { PlacedView } from './placedView';
 import { FONT_SIZE, PROFILE_CAPTION_HEIGHT, TEXT_STYLES } from './styles';
-import { listViewLabels, type ViewLabels } from './viewLabels';
+import { listViewLabels } from './viewLabels';
 
 const MAX_PROFILE_WIDTH_FRACTION = 0.16;
 const MAX_EXTRA_VIEW_GAP = 24;

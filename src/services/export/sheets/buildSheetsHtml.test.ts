@@ -1,23 +1,7 @@
-import { NO_INVENTORY } from '@/services/planning/inventory';
-
 import { buildHole, buildTextMarking, ENGLISH } from '../../../../dev/testing/drawings';
-import { listPageTexts } from '../../../../dev/testing/exportContent';
+import { exportSheets, listPageTexts } from '../../../../dev/testing/exportContent';
 import { buildPlannedProject, buildProject } from '../../../../dev/testing/projects';
-import { buildSheetsHtml, countSheetPages } from './buildSheetsHtml';
-
-const FONTS = { regular: '', medium: '', semibold: '' };
-
-function buildHtml(project, options = {}) {
-  return buildSheetsHtml({
-    project,
-    pieces: project.pieces,
-    projection: 'EU',
-    localizer: ENGLISH,
-    fonts: FONTS,
-    inventory: NO_INVENTORY,
-    ...options,
-  });
-}
+import { countSheetPages } from './buildSheetsHtml';
 
 const readText = (html) => listPageTexts(html).join('');
 const countPages = (html) => listPageTexts(html).length;
@@ -30,7 +14,7 @@ function buildDrilledProject(holeCount) {
 }
 
 test('each mark has one sheet, whatever its quantity', () => {
-  const html = buildHtml(
+  const html = exportSheets(
     buildProject([
       [2000, 5],
       [1000, 3],
@@ -40,7 +24,7 @@ test('each mark has one sheet, whatever its quantity', () => {
 });
 
 test('a sheet is A4 landscape', () => {
-  expect(buildHtml(buildProject([[2000]]))).toContain('size: A4 landscape');
+  expect(exportSheets(buildProject([[2000]]))).toContain('size: A4 landscape');
 });
 
 test.each([
@@ -57,22 +41,22 @@ test.each([
   'Page 1 / 1',
 ])('the title block says "%s"', async (expected) => {
   const project = await buildPlannedProject([[2500, 3, { grade: 'S275' }]]);
-  expect(readText(buildHtml(project, { projection: 'US' }))).toContain(expected);
+  expect(readText(exportSheets(project, { projection: 'US' }))).toContain(expected);
 });
 
 test('a piece on no bar says so', () => {
-  expect(readText(buildHtml(buildProject([[2000]])))).toContain('Programs Not in a plan');
+  expect(readText(exportSheets(buildProject([[2000]])))).toContain('Programs Not in a plan');
 });
 
 test('a sheet says when its plan is out of date', async () => {
   const project = await buildPlannedProject([[2000]]);
   const pieces = [{ ...project.pieces[0], lengthMm: 2100 }];
-  expect(buildHtml(project)).not.toContain('out of date');
-  expect(buildHtml({ ...project, pieces })).toContain('The cutting plan is out of date.');
+  expect(exportSheets(project)).not.toContain('out of date');
+  expect(exportSheets({ ...project, pieces })).toContain('The cutting plan is out of date.');
 });
 
 test('a sheet carries the warnings of its drawing', () => {
-  expect(buildHtml(buildProject([[2000, 1, { profile: 'ZED' }]]))).toContain(
+  expect(exportSheets(buildProject([[2000, 1, { profile: 'ZED' }]]))).toContain(
     'Section size unknown',
   );
 });
@@ -83,24 +67,24 @@ test('the hole table lists every x along each y', () => {
     buildHole('FRONT', 50, 140),
     buildHole('FRONT', 50, 60),
   ];
-  expect(readText(buildHtml(buildProject([[1000, 1, { machining }]])))).toContain(
+  expect(readText(exportSheets(buildProject([[1000, 1, { machining }]])))).toContain(
     '3 holes Ø18 Web 60 50 · 950 140 50',
   );
 });
 
 test('holes that fit one column are not split', () => {
-  expect(readText(buildHtml(buildDrilledProject(9))).match(/9 holes/g)).toHaveLength(1);
+  expect(readText(exportSheets(buildDrilledProject(9))).match(/9 holes/g)).toHaveLength(1);
 });
 
 test('holes that go on in the next column do not read as more holes', () => {
-  expect(readText(buildHtml(buildDrilledProject(20)))).toMatch(
+  expect(readText(exportSheets(buildDrilledProject(20)))).toMatch(
     /20 holes Ø18 Web.*20 holes Ø18, continued Web/,
   );
 });
 
 test('a table that runs over several pages loses no hole', () => {
   const project = buildDrilledProject(300);
-  const words = new Set(readText(buildHtml(project)).split(' '));
+  const words = new Set(readText(exportSheets(project)).split(' '));
   expect(project.pieces[0].machining.filter(({ xMm }) => !words.has(String(xMm)))).toEqual([]);
 });
 
@@ -112,13 +96,13 @@ test.each([
 ])('%d scattered holes are counted and printed as %d pages', (holeCount, expected) => {
   const project = buildDrilledProject(holeCount);
   expect(countSheetPages(project.pieces, ENGLISH)).toBe(expected);
-  expect(countPages(buildHtml(project))).toBe(expected);
+  expect(countPages(exportSheets(project))).toBe(expected);
 });
 
 test('markup in names and markings stays text', () => {
   const text = '<img src=x>';
   const machining = [buildTextMarking('FRONT', 100, 100, text)];
-  const html = buildHtml(buildProject([[1000, 1, { mark: text, machining }]], { name: text }));
+  const html = exportSheets(buildProject([[1000, 1, { mark: text, machining }]], { name: text }));
   expect(html).not.toContain('<img');
   expect(html).toContain('&lt;img src=x&gt;');
 });
