@@ -109,7 +109,7 @@ export const drawing = {
     page: 'Page',
     face: 'Face',
     metricUnit: 'Dimensions in mm.',
-    datum: 'X and Y run from the lines marked 0 to the centres of holes and slots.',
+    datum: 'X and Y run from the lines marked 0. Holes and slots are located by their centres.',
     continued: 'Positions continue on the next page.',
   },
 };

@@ -111,7 +111,8 @@ export const drawing: Catalogue['drawing'] = {
     page: 'Página',
     face: 'Cara',
     metricUnit: 'Cotas en mm.',
-    datum: 'X e Y se miden desde las líneas marcadas con 0 hasta el centro de taladros y colisos.',
+    datum:
+      'X e Y se miden desde las líneas marcadas con 0. Taladros y colisos se acotan al centro.',
     continued: 'Las posiciones continúan en la página siguiente.',
   },
 };

@@ -112,7 +112,7 @@ export const drawing: Catalogue['drawing'] = {
     face: 'Face',
     metricUnit: 'Cotas em mm.',
     datum:
-      'X e Y medem-se a partir das linhas marcadas com 0 até ao centro dos furos, redondos ou ovalizados.',
+      'X e Y medem-se a partir das linhas marcadas com 0. Os furos, redondos ou ovalizados, são cotados ao centro.',
     continued: 'As posições continuam na página seguinte.',
   },
 };
