@@ -5,9 +5,17 @@ import { getColumnRole, HEADER_SCORES, scoreHeader } from './header';
 import { EXCLUDED_WORD_PATTERN, QUALIFIER_PATTERN } from './headerNames';
 import type { TableRow } from './types';
 
+/** In rows below a header; leaves room for headings. */
+const MAX_DATA_OFFSET = 5;
+
 /** Whether the cell only completes another label, as `Total`, `Each` and `(mm)` do. */
 function isQualifier(cell: string): boolean {
   return QUALIFIER_PATTERN.test(normalizeLabel(cell)) || parseUnitName(cell) !== null;
+}
+
+/** Spares the rows of a long text, which is no table, the search for labels. */
+function isAboveData(rows: readonly TableRow[], rowIndex: number): boolean {
+  return rows.slice(rowIndex + 1, rowIndex + 1 + MAX_DATA_OFFSET).some(hasNumberCell);
 }
 
 function isHeaderPair(upper: TableRow, lower: TableRow): boolean {
@@ -41,9 +49,9 @@ function joinLabels(upper: TableRow, lower: TableRow, columnIndex: number): stri
 /** Turns each header of two rows, such as `Length` above `Unit` and `Total`, into one row. */
 export function joinHeaderRows(rows: readonly TableRow[]): TableRow[] {
   const joinedRows: TableRow[] = [];
-  for (const row of rows) {
+  for (const [rowIndex, row] of rows.entries()) {
     const upper = joinedRows.at(-1);
-    if (upper && isHeaderPair(upper, row)) {
+    if (upper && isAboveData(rows, rowIndex) && isHeaderPair(upper, row)) {
       const length = countColumns([upper, row]);
       const cells = Array.from({ length }, (_, index) => joinLabels(upper, row, index));
       joinedRows[joinedRows.length - 1] = { line: upper.line, cells };
