@@ -2,6 +2,7 @@ import { joinDetails, type Localizer } from '@/services/i18n/localizer';
 import type { Piece } from '@/services/model/piece';
 import type { Plan, Program } from '@/services/model/plan';
 import type { Project } from '@/services/model/project';
+import { hasCuttingStarted } from '@/services/planning/bars';
 import type { ProjectInventory } from '@/services/planning/inventory';
 import { getMaterialPieces, listMaterials } from '@/services/planning/materials';
 import {
@@ -16,7 +17,6 @@ import {
   type UnplannedPiece,
 } from '@/services/planning/quantities';
 import { listStaleReasons } from '@/services/planning/staleness';
-import { hasCuttingStarted } from '@/services/planning/summarizeProject';
 
 import { formatRange } from './wording';
 
