@@ -8,7 +8,9 @@ import { IconButton } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
 import { createStyles, SPACING } from '@/components/ui/theme';
+import { useLandscape } from '@/hooks/drawing/useLandscape';
 import type { PieceBrowser } from '@/hooks/drawing/usePieceBrowser';
+import { useBackButton } from '@/hooks/useBackButton';
 import { useLocalizer } from '@/hooks/useLocalizer';
 
 import { DrawingViewer, type DrawingViewerProps } from './DrawingViewer';
@@ -24,6 +26,8 @@ export function FullScreenDrawing({
   onExit,
   ...viewerProps
 }: FullScreenDrawingProps): ReactElement {
+  useLandscape();
+  useBackButton(onExit);
   const styles = useStyles();
   const { t, formatMark } = useLocalizer();
   const { top, right, bottom, left } = useSafeAreaInsets();

@@ -1,5 +1,5 @@
 import Maximize from 'lucide-react-native/icons/maximize';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { IconButton } from '@/components/ui/Button';
@@ -9,7 +9,6 @@ import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { SPACING, TOUCH_TARGET } from '@/components/ui/theme';
-import { useFullScreen } from '@/hooks/drawing/useFullScreen';
 import type { PieceBrowser } from '@/hooks/drawing/usePieceBrowser';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { buildPieceGeometry } from '@/services/drawing/geometry/buildPieceGeometry';
@@ -25,7 +24,8 @@ export function PieceDrawingScreen({ browser }: { browser: PieceBrowser }): Reac
   const { piece } = browser;
   const { t, formatMark, formatMaterial, formatLengthWithUnit } = useLocalizer();
   const geometry = useMemo(() => buildPieceGeometry(piece), [piece]);
-  const [isFullScreen, setIsFullScreen] = useFullScreen();
+  const [isFullScreen, setIsFullScreen] = useState(false);
+  const exitFullScreen = useCallback(() => setIsFullScreen(false), []);
   const [isTrueScale, setIsTrueScale] = useState(false);
   const [highlightedGroupId, setHighlightedGroupId] = useState<string | null>(null);
   const viewerProps = {
@@ -37,9 +37,7 @@ export function PieceDrawingScreen({ browser }: { browser: PieceBrowser }): Reac
   };
 
   if (isFullScreen) {
-    return (
-      <FullScreenDrawing {...viewerProps} browser={browser} onExit={() => setIsFullScreen(false)} />
-    );
+    return <FullScreenDrawing {...viewerProps} browser={browser} onExit={exitFullScreen} />;
   }
 
   const header = (
