@@ -1,3 +1,5 @@
+import { SQUARE_ENDS } from '@/services/model/angles';
+
 import { exportPlan, listPageTexts } from '../../../dev/testing/exportContent';
 import { rejectFirstCut } from '../../../dev/testing/exportProjects';
 import { buildPlannedProject } from '../../../dev/testing/projects';
@@ -23,6 +25,15 @@ test('each piece has a label, in cutting order', async () => {
       'P1 2000 mm IPE200 Test job Program 1 · Bar 2 · Cut 2 Rev. 1',
     ],
   ]);
+});
+
+test.each([
+  [{ webEndDeg: -15 }, '0° / 15° web · Long at top'],
+  [{ webEndDeg: 15 }, '0° / 15° web · Long at bottom'],
+  [{ webStartDeg: 30, flangeStartDeg: 10, webEndDeg: 15 }, '30° web, 10° flange / 15° web'],
+])('the label of a piece with %j reads "%s"', async (angles, expected) => {
+  const project = await buildPlannedProject([[1000, 1, { angles: { ...SQUARE_ENDS, ...angles } }]]);
+  expect(listSheets(project)).toEqual([[expect.stringContaining(expected)]]);
 });
 
 test('a sheet holds 21 labels', async () => {

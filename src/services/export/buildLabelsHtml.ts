@@ -1,8 +1,8 @@
 import type { PrintFonts } from '@/services/device/types';
 import { joinDetails, type Localizer } from '@/services/i18n/localizer';
-import { hasAngledEnd } from '@/services/model/angles';
+import { type EndAngles, hasAngledEnd } from '@/services/model/angles';
 import { getPieceColor } from '@/services/model/pieceColors';
-import { listEndSlopes, type PieceEnd } from '@/services/planning/endCuts';
+import { type EndSlope, listEndSlopes } from '@/services/planning/endCuts';
 import { groupBy, splitIntoChunks } from '@/utils/collections';
 
 import type { ExportContext } from './document';
@@ -28,6 +28,7 @@ const PADDING_MM = 3.5;
 const TEXT_WIDTH = (GRID.widthMm - 2 * PADDING_MM) * PX_PER_MM;
 const CAPTION_WIDTH = 560;
 const MIN_FONT_SIZE = 9;
+const MAX_LONG_POINT_COUNT = 2;
 
 export const LABELS_PER_SHEET = GRID.columnCount * GRID.rowCount;
 export const MAX_LABEL_COUNT = 500 * LABELS_PER_SHEET;
@@ -63,22 +64,30 @@ function renderFittedText(
   return html`<span class="${className}" style="font-size:${fontSize}px">${content}</span>`;
 }
 
+/** `0° / 15° web · Long at top`. The long points tell mirrored pieces apart, where they fit. */
+function describeEnds(angles: EndAngles, localizer: Localizer): string {
+  const { t, formatAngle } = localizer;
+  const ends = [listEndSlopes(angles, 'start'), listEndSlopes(angles, 'end')];
+  const hasLongPoints = ends.flat().length <= MAX_LONG_POINT_COUNT;
+  const describeCut = (slope: EndSlope): string =>
+    joinDetails(
+      describeSlope(slope, localizer),
+      hasLongPoints && t(`saw.longPoints.${slope.longPoint}`),
+    );
+  return ends.map((slopes) => slopes.map(describeCut).join(', ') || formatAngle(0)).join(' / ');
+}
+
 /** Renders what all the labels of one cut run have in common. */
 function renderPiece(cut: PhysicalCut, projectName: string, localizer: Localizer): Markup {
-  const { t, formatAngle, formatMark, formatLengthWithUnit, formatMaterial } = localizer;
+  const { t, formatMark, formatLengthWithUnit, formatMaterial } = localizer;
   const { mark, lengthMm, angles, colorIndex } = cut.cutRun;
   const { plan, isOutOfDate } = cut.selectedPlan;
-  const describeEnd = (end: PieceEnd): string =>
-    listEndSlopes(angles, end)
-      .map((slope) => describeSlope(slope, localizer))
-      .join(' ') || formatAngle(0);
   const origin = joinDetails(isOutOfDate && t('exporting.outOfDate'), projectName);
   return html`${[
     renderFittedText(formatMark(mark), 'strong', 27, 3),
     renderFittedText(formatLengthWithUnit(lengthMm), 'strong', 19),
     renderFittedText(formatMaterial(plan), '', 12),
-    hasAngledEnd(angles) &&
-      renderFittedText(`${describeEnd('start')} / ${describeEnd('end')}`, '', 11),
+    hasAngledEnd(angles) && renderFittedText(describeEnds(angles, localizer), '', 11, 2),
     html`<hr style="background:${getPieceColor(colorIndex)}" />`,
     renderFittedText(origin, isOutOfDate ? 'strong' : '', 10),
   ]}`;
