@@ -6,4 +6,5 @@ export default defineConfig(baseConfig, {
   testDir: '.',
   testMatch: 'recordDemo.ts',
   timeout: 300_000,
+  workers: 1,
 });

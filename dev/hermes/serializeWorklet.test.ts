@@ -33,6 +33,10 @@ describeOnHermes('the solver on Hermes (skipped on Linux other than x86-64: no V
     );
   });
 
+  it('has no `let` declaration, which Hermes would not scope to its block', () => {
+    expect(solverSource).not.toMatch(/\blet\b/);
+  });
+
   it.each(ALL_VARIANTS)(
     'gives the solutions of a direct call for %s, %s',
     async (algorithm, goal) => {

@@ -5,7 +5,7 @@ import { SQUARE_ENDS } from '@/services/model/angles';
 import { IPE200 } from './projects';
 
 /** Half of the lengths come from a short list, so that marks share lengths and bars fill exactly. */
-export const lengthArbitrary = fc.oneof(
+const lengthArbitrary = fc.oneof(
   fc.constantFrom(997, 1497, 1998, 2997, 5990),
   fc.integer({ min: 3000, max: 62_000 }).map((tenths) => tenths / 10),
 );
@@ -34,14 +34,12 @@ export const jobArbitrary = fc.record({
       selector: ({ lengthMm }) => lengthMm,
     }),
   }),
-  remnants: fc
-    .array(fc.constantFrom(800, 2500, 2500, 6100), { maxLength: 2 })
-    .map((lengthsMm) =>
-      lengthsMm.map((lengthMm, index) => ({
-        ...IPE200,
-        id: `remnant${index}`,
-        lengthMm,
-        sourceProjectId: null,
-      })),
-    ),
+  remnants: fc.array(fc.constantFrom(800, 2500, 2500, 6100), { maxLength: 2 }).map((lengthsMm) =>
+    lengthsMm.map((lengthMm, index) => ({
+      ...IPE200,
+      id: `remnant${index}`,
+      lengthMm,
+      sourceProjectId: null,
+    })),
+  ),
 });

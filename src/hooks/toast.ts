@@ -13,7 +13,7 @@ export interface ToastContent {
 
 export function showToast(content: ToastContent): void {
   const visibilityTime = content.onUndo ? ACTION_DURATION_MS : MESSAGE_DURATION_MS;
-  Toast.show({ type: 'message', props: content, visibilityTime });
+  Toast.show({ props: content, visibilityTime });
   AccessibilityInfo.announceForAccessibility(content.message);
 }
 

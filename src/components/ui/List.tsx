@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, Ref } from 'react';
+import { type ReactElement, type Ref, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from './theme';
@@ -8,6 +8,9 @@ import { SPACING } from './theme';
 export function List<Item>(
   props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
 ): ReactElement {
+  // The screen's transition starts at once, and the rows render while it runs.
+  const isMounted = useDeferredValue(true, false);
+  if (!isMounted) return <View style={styles.placeholder} />;
   return (
     <FlashList
       keyboardShouldPersistTaps="handled"
@@ -26,5 +29,6 @@ export function ListGap(): ReactElement {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.lg },
+  placeholder: { flex: 1 },
   gap: { height: SPACING.md },
 });

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Column } from './Flex';
 import { Icon } from './Icon';
 import { Pressable, type PressableProps } from './Pressable';
+import { Subtitle } from './Subtitle';
 import { Text } from './Text';
 import { type ColorName, SPACING } from './theme';
 
@@ -36,11 +37,7 @@ export function ListRow({
         <Text variant="strong" color={titleColor} numberOfLines={2}>
           {title}
         </Text>
-        {Boolean(subtitle) && (
-          <Text variant="detail" color="textSecondary">
-            {subtitle}
-          </Text>
-        )}
+        <Subtitle text={subtitle} />
       </Column>
       {trailing}
       {hasChevron && <Icon glyph={ChevronRight} color="textSecondary" />}

@@ -16,6 +16,7 @@ import { useLocalizer } from '@/hooks/useLocalizer';
 import { IconButton } from './Button';
 import { Column, Row } from './Flex';
 import { useSheetRegistration } from './SheetHost';
+import { Subtitle } from './Subtitle';
 import { Text } from './Text';
 import { CONTENT_COLUMN, createStyles, RADII, SPACING } from './theme';
 import { useFocusedFieldScroll } from './useFocusedFieldScroll';
@@ -64,11 +65,7 @@ function SheetTitle({ title, subtitle, onClose, isPersistent }: SheetProps): Rea
         <Text role="heading" variant="heading" numberOfLines={3}>
           {title}
         </Text>
-        {Boolean(subtitle) && (
-          <Text variant="detail" color="textSecondary">
-            {subtitle}
-          </Text>
-        )}
+        <Subtitle text={subtitle} />
       </Column>
       {!isPersistent && (
         <IconButton

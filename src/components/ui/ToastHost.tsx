@@ -55,6 +55,7 @@ export function ToastHost(): ReactElement {
     <View style={[hostStyles.host, { bottom }]}>
       <Toast
         config={TOAST_CONFIG}
+        type="message"
         position="bottom"
         bottomOffset={SPACING.sm}
         avoidKeyboard={false}

@@ -79,7 +79,6 @@ export const planSchema = materialSchema.extend({
 
 /** Consecutive cuts of one piece, with the values that the piece had when it was planned. */
 export type CutRun = z.infer<typeof cutRunSchema>;
-export type OffcutDisposal = z.infer<typeof offcutDisposalSchema>;
 
 /** Physical bars of one program that are in the same state. */
 export type BarGroup = z.infer<typeof barGroupSchema>;

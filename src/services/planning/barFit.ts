@@ -75,3 +75,14 @@ export function needsOwnBar(
 ): boolean {
   return getCutSize(cut, saw) > getBarCapacity(getLongestStockLength(stockItems), saw);
 }
+
+/** Leaves out the pieces that are locked or too long. */
+export function listPlannablePieces(
+  pieces: readonly Piece[],
+  stockItems: readonly StockItem[],
+  saw: SawSettings,
+): Piece[] {
+  return pieces.filter(
+    ({ isLocked, lengthMm }) => !isLocked && !isTooLong(lengthMm, stockItems, saw),
+  );
+}

@@ -6,7 +6,7 @@ import type { Project } from '@/services/model/project';
 import type { Algorithm, Goal } from '@/services/solver/types';
 import { sumBy } from '@/utils/collections';
 
-import { isTooLong } from './barFit';
+import { listPlannablePieces } from './barFit';
 import { getRepeatCount } from './bars';
 import { createCutRun } from './cutRuns';
 import { extendPlan } from './extendPlan';
@@ -53,8 +53,7 @@ export function createEmptyPlan(
 
 /** Lists the cuts of `pieces` that `plan` lacks, leaving out locked and too long pieces. */
 export function listDemands(plan: Plan, pieces: readonly Piece[]): CutRun[] {
-  return pieces
-    .filter((piece) => !piece.isLocked && !isTooLong(piece.lengthMm, plan.stockItems, plan.saw))
+  return listPlannablePieces(pieces, plan.stockItems, plan.saw)
     .map((piece) => createCutRun(piece, getPieceQuantities(piece, plan).unplannedQuantity))
     .filter(({ count }) => count > 0);
 }

@@ -9,7 +9,7 @@ import { sumDecimals } from '@/utils/decimal';
 import { memoizeByIdentity } from '@/utils/memoize';
 import { scaleLength, unscaleLength } from '@/utils/units';
 
-import { isTooLong } from './barFit';
+import { listPlannablePieces } from './barFit';
 import {
   findPlan,
   getMaterialPieces,
@@ -47,9 +47,7 @@ export function listPieceGroups(project: Project): PieceGroup[] {
 export const getGroupTotals = memoizeByIdentity(
   ({ material, saw, pieces }: PieceGroup): PieceTotals => {
     const unlockedPieces = pieces.filter(({ isLocked }) => !isLocked);
-    const plannablePieces = unlockedPieces.filter(
-      ({ lengthMm }) => !isTooLong(lengthMm, material.stockItems, saw),
-    );
+    const plannablePieces = listPlannablePieces(pieces, material.stockItems, saw);
     const pieceCount = sumBy(plannablePieces, ({ quantity }) => quantity);
     const scaledLength = sumBy(plannablePieces, (row) => scaleLength(row.lengthMm) * row.quantity);
     return {

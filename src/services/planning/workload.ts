@@ -5,7 +5,7 @@ import type { Project } from '@/services/model/project';
 import type { Goal } from '@/services/solver/types';
 import { sumBy } from '@/utils/collections';
 
-import { isTooLong } from './barFit';
+import { listPlannablePieces } from './barFit';
 import type { CalculationRequest } from './calculatePlan';
 import {
   findPlan,
@@ -27,9 +27,10 @@ export type PlanRequest = Omit<CalculationRequest, 'remnants'>;
 
 export function getWorkload(project: Project, material: Material): Workload {
   const resolved = resolveMaterial(project, material);
-  const pieces = getMaterialPieces(project, material).filter(
-    ({ isLocked, lengthMm }) =>
-      !isLocked && !isTooLong(lengthMm, resolved.stockItems, project.settings.saw),
+  const pieces = listPlannablePieces(
+    getMaterialPieces(project, material),
+    resolved.stockItems,
+    project.settings.saw,
   );
   return {
     material: resolved,

@@ -2,7 +2,7 @@ import { z, type ZodType } from 'zod';
 
 import type { KeyValueStore } from './keyValueStore';
 
-export const SCHEMA_VERSION = 1;
+const SCHEMA_VERSION = 1;
 
 export type RecordErrorCode = 'MISSING' | 'READ_FAILED' | 'DAMAGED' | 'NEWER_VERSION';
 

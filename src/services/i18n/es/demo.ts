@@ -3,7 +3,7 @@ import type { Catalogue } from '../en';
 export const demo: Catalogue['demo'] = {
   watch: 'Ver la demostración',
   title: 'Kerfbar en 45 segundos',
-  subtitle: 'Con subtítulos en inglés',
+  subtitle: 'De la lista de piezas a la sierra',
   noConnection: 'Sin conexión',
   failed: 'No se ha podido reproducir la demostración',
   failedHint: '«Abrir ejemplo», en el inicio, muestra el mismo trabajo.',
