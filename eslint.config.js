@@ -1,5 +1,5 @@
-const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
 
 const LAYERS = ['app', 'components', 'hooks', 'services', 'utils'];
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'e2e/**', 'dev/testing/**'];
@@ -22,6 +22,15 @@ module.exports = defineConfig([
   {
     rules: {
       eqeqeq: 'error',
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
+          pathGroups: [{ pattern: '@/**', group: 'internal' }],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+          'newlines-between': 'always',
+        },
+      ],
       // tsc checks these without parsing every dependency a second time.
       'import/named': 'off',
       'import/namespace': 'off',

@@ -1,6 +1,5 @@
-import { createStore, del, get, keys, set } from 'idb-keyval';
-
 import type { KeyValueStore } from '@/services/storage/keyValueStore';
+import { createStore, del, get, keys, set } from 'idb-keyval';
 
 export function createIndexedDbStore(databaseName: string): KeyValueStore {
   const objectStore = createStore(databaseName, 'values');

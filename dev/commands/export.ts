@@ -13,15 +13,15 @@ import { createDefaultSettings } from '@/services/model/appSettings';
 import type { NewPiece } from '@/services/model/piece';
 import type { Plan } from '@/services/model/plan';
 import type { Project } from '@/services/model/project';
-import { calculatePlan } from '@/services/planning/calculatePlan';
+import { calculatePlan } from '@/services/planning/calculation/calculatePlan';
 import { NO_INVENTORY } from '@/services/planning/inventory';
-import { listMaterials } from '@/services/planning/materials';
-import { addPieces } from '@/services/planning/pieceEdits';
-import { createProject, setPlans } from '@/services/planning/projectEdits';
+import { listMaterials } from '@/services/planning/project/materials';
+import { addPieces } from '@/services/planning/project/pieceEdits';
+import { createProject, setPlans } from '@/services/planning/project/projectEdits';
 
-import { solveInThread } from '../benchmarks/generateProject';
 import { importPath } from './importPath';
 import { readPrintFonts } from './printFonts';
+import { solveInThread } from '../benchmarks/generateProject';
 
 const FORMATS = ['csv', 'xml', 'kiss', 'report', 'compact', 'sheets'] as const;
 const USAGE = `Usage: npm run -s export -- FILE... --format ${FORMATS.join('|')}`;

@@ -2,12 +2,11 @@
 // Records assets/demo/LANGUAGE.mp4, a captioned walk through the preview. Needs ffmpeg on PATH.
 import path from 'node:path';
 
-import { test } from '@playwright/test';
-
 import { LOCALES } from '@/services/i18n/locales';
 import { createLocalizer } from '@/services/i18n/localizer';
 import type { Translate } from '@/services/i18n/translation';
 import { LANGUAGES } from '@/services/model/appSettings';
+import { test } from '@playwright/test';
 
 import { CAPTIONS, type Captions } from './captions';
 import { createPresenter, type Presenter } from './presenter';

@@ -5,8 +5,6 @@ import { buildSheetsHtml } from '@/services/export/sheets/buildSheetsHtml';
 import { createLocalizer } from '@/services/i18n/localizer';
 import { NO_INVENTORY } from '@/services/planning/inventory';
 
-export { NO_INVENTORY };
-
 const DEFAULT_OPTIONS = {
   language: 'en',
   unitSystem: 'MILLIMETRES',

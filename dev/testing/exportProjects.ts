@@ -1,9 +1,9 @@
 // Projects that put the documents under strain.
 import { SQUARE_ENDS } from '@/services/model/angles';
-import { rejectCut } from '@/services/planning/cutCorrections';
-import { completeBar, completeCut } from '@/services/planning/cuttingProgress';
-import { addPieces, updatePieces } from '@/services/planning/pieceEdits';
-import { setPlanProgress, updateJobSettings } from '@/services/planning/projectEdits';
+import { rejectCut } from '@/services/planning/cutting/cutCorrections';
+import { completeBar, completeCut } from '@/services/planning/cutting/cuttingProgress';
+import { addPieces, updatePieces } from '@/services/planning/project/pieceEdits';
+import { setPlanProgress, updateJobSettings } from '@/services/planning/project/projectEdits';
 
 import { buildPieces, buildProject, calculateProject, completeCuts, IPE200 } from './projects';
 

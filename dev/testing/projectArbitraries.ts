@@ -1,6 +1,5 @@
-import fc from 'fast-check';
-
 import { SQUARE_ENDS } from '@/services/model/angles';
+import fc from 'fast-check';
 
 import { IPE200 } from './projects';
 

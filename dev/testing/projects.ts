@@ -1,13 +1,17 @@
 import { createDefaultSettings } from '@/services/model/appSettings';
 import { createNewPiece } from '@/services/model/piece';
-import { getRepeatCount } from '@/services/planning/bars';
-import { calculatePlan } from '@/services/planning/calculatePlan';
-import { completeCut, getSawPosition } from '@/services/planning/cuttingProgress';
-import { createExampleProject } from '@/services/planning/exampleProject';
-import { listMaterials } from '@/services/planning/materials';
-import { addPieces } from '@/services/planning/pieceEdits';
-import { getBarUsage } from '@/services/planning/programLayout';
-import { createProject, setPlans, updateJobSettings } from '@/services/planning/projectEdits';
+import { calculatePlan } from '@/services/planning/calculation/calculatePlan';
+import { completeCut, getSawPosition } from '@/services/planning/cutting/cuttingProgress';
+import { getRepeatCount } from '@/services/planning/programs/bars';
+import { getBarUsage } from '@/services/planning/programs/programLayout';
+import { createExampleProject } from '@/services/planning/project/exampleProject';
+import { listMaterials } from '@/services/planning/project/materials';
+import { addPieces } from '@/services/planning/project/pieceEdits';
+import {
+  createProject,
+  setPlans,
+  updateJobSettings,
+} from '@/services/planning/project/projectEdits';
 import { solveProblem } from '@/services/solver/solveProblem';
 
 const MAX_ITERATION_COUNT = 300;

@@ -1,16 +1,12 @@
 // Applies random user actions to a project, and counts beside it the pieces that physically left
 // the saw, as a model to compare the plan with.
-import fc from 'fast-check';
 
-import { addToPlan } from '@/services/planning/addToPlan';
-import { getRepeatCount } from '@/services/planning/bars';
 import {
   findUndoableCut,
   listCompletedCuts,
   rejectCut,
   undoCut,
-} from '@/services/planning/cutCorrections';
-import { sliceCuts } from '@/services/planning/cutRuns';
+} from '@/services/planning/cutting/cutCorrections';
 import {
   completeCut,
   completeProgram,
@@ -18,15 +14,19 @@ import {
   keepOffcuts,
   scrapOffcuts,
   selectProgram,
-} from '@/services/planning/cuttingProgress';
-import { deleteBar, deleteProgram } from '@/services/planning/deleteBars';
+} from '@/services/planning/cutting/cuttingProgress';
+import { addToPlan } from '@/services/planning/editing/addToPlan';
+import { deleteBar, deleteProgram } from '@/services/planning/editing/deleteBars';
+import { listMoveTargets, movePiece } from '@/services/planning/editing/movePiece';
 import { getProjectInventory, listPlannedRemnantIds } from '@/services/planning/inventory';
-import { listMoveTargets, movePiece } from '@/services/planning/movePiece';
-import { addPieces, updatePieces } from '@/services/planning/pieceEdits';
-import { getBarUsage, getCutLayout } from '@/services/planning/programLayout';
-import { setPlans, updateJobSettings } from '@/services/planning/projectEdits';
+import { getRepeatCount } from '@/services/planning/programs/bars';
+import { sliceCuts } from '@/services/planning/programs/cutRuns';
+import { getBarUsage, getCutLayout } from '@/services/planning/programs/programLayout';
+import { addPieces, updatePieces } from '@/services/planning/project/pieceEdits';
+import { setPlans, updateJobSettings } from '@/services/planning/project/projectEdits';
+import { summarizeProject } from '@/services/planning/project/summarizeProject';
 import { listStaleReasons } from '@/services/planning/staleness';
-import { summarizeProject } from '@/services/planning/summarizeProject';
+import fc from 'fast-check';
 
 import { rowArbitrary } from './projectArbitraries';
 import { buildPieces, buildProject, calculateProject, IPE200, solveDirectly } from './projects';

@@ -1,4 +1,4 @@
-import { setPlanProgress } from '@/services/planning/projectEdits';
+import { setPlanProgress } from '@/services/planning/project/projectEdits';
 import { serializeKerfbarFile } from '@/services/storage/kerfbarFile';
 import { serializeRecord } from '@/services/storage/record';
 

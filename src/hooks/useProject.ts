@@ -2,7 +2,7 @@ import { createContext, useCallback } from 'react';
 
 import { joinDetails } from '@/services/i18n/localizer';
 import type { Project } from '@/services/model/project';
-import { countLostCuts } from '@/services/planning/cutPieces';
+import { countLostCuts } from '@/services/planning/cutting/cutPieces';
 
 import { type ChangeKind, getUndoSteps } from './stores/projectHistory';
 import { getLoadedProject } from './stores/projectStore';

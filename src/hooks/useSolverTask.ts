@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 
 import type { SolverRun } from '@/services/device/types';
-import type { PlanSolver } from '@/services/planning/planSolver';
+import type { PlanSolver } from '@/services/planning/calculation/planSolver';
 import type { SolverProgress, SolverRequest } from '@/services/solver/types';
 
 import { showToast } from './toast';

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { addPieces } from '@/services/planning/pieceEdits';
-import { updateJobSettings } from '@/services/planning/projectEdits';
+import { addPieces } from '@/services/planning/project/pieceEdits';
+import { updateJobSettings } from '@/services/planning/project/projectEdits';
 
 import { buildPieces, buildPlannedProject } from '../../../dev/testing/projects';
 import { renderApp } from '../../../dev/testing/renderApp';

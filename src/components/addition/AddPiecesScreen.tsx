@@ -12,7 +12,7 @@ import { useAddition } from '@/hooks/results/useAddition';
 import { useAdditionPool } from '@/hooks/results/useAdditionPool';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import type { Material } from '@/services/model/material';
-import type { AdditionMode } from '@/services/planning/addToPlan';
+import type { AdditionMode } from '@/services/planning/editing/addToPlan';
 import { sumBy } from '@/utils/collections';
 
 import { PlacementsScreen } from './PlacementsScreen';

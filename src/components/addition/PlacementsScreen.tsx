@@ -15,14 +15,14 @@ import { List, ListGap } from '@/components/ui/List';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { SPACING } from '@/components/ui/theme';
-import { useProjectNavigation } from '@/hooks/calculation/useProjectNavigation';
 import type { AdditionResult } from '@/hooks/results/useAddition';
 import { useLocalizer } from '@/hooks/useLocalizer';
+import { useProjectNavigation } from '@/hooks/useProjectNavigation';
 import type { Plan } from '@/services/model/plan';
-import type { Placement } from '@/services/planning/addToPlan';
-import { countCuts } from '@/services/planning/cutRuns';
-import { getLongestBarLength } from '@/services/planning/programStatus';
-import type { UnplannedPiece } from '@/services/planning/quantities';
+import type { Placement } from '@/services/planning/editing/addToPlan';
+import { countCuts } from '@/services/planning/programs/cutRuns';
+import { getLongestBarLength } from '@/services/planning/programs/programStatus';
+import type { UnplannedPiece } from '@/services/planning/totals/quantities';
 import { groupBy, sumBy } from '@/utils/collections';
 
 /** A program, and the pieces that it received. */

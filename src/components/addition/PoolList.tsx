@@ -14,8 +14,8 @@ import { useLocalizer } from '@/hooks/useLocalizer';
 import { useProject, useProjectEditor } from '@/hooks/useProject';
 import { getMaterialKey, isSameMaterial, type Material } from '@/services/model/material';
 import type { Plan } from '@/services/model/plan';
-import { getAdditionDraft } from '@/services/planning/additionPool';
-import { getRemainingRowCount } from '@/services/planning/pieceEdits';
+import { getAdditionDraft } from '@/services/planning/editing/additionPool';
+import { getRemainingRowCount } from '@/services/planning/project/pieceEdits';
 
 import { PoolRow } from './PoolRow';
 

@@ -8,7 +8,7 @@ import { Row } from '@/components/ui/Flex';
 import { Pressable } from '@/components/ui/Pressable';
 import { SPACING, TOUCH_TARGET } from '@/components/ui/theme';
 import { useLocalizer } from '@/hooks/useLocalizer';
-import type { PoolEntry } from '@/services/planning/additionPool';
+import type { PoolEntry } from '@/services/planning/editing/additionPool';
 
 interface PoolRowProps {
   entry: PoolEntry;

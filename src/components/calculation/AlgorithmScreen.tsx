@@ -7,11 +7,11 @@ import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { useCalculation } from '@/hooks/calculation/useCalculation';
-import { useProjectNavigation } from '@/hooks/calculation/useProjectNavigation';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useProject } from '@/hooks/useProject';
+import { useProjectNavigation } from '@/hooks/useProjectNavigation';
 import { ALGORITHMS, hasGoal } from '@/services/model/plan';
-import { getInitialGoal, type Workload } from '@/services/planning/workload';
+import { getInitialGoal, type Workload } from '@/services/planning/calculation/workload';
 
 import { AlgorithmOption, RECOMMENDED_ALGORITHM } from './AlgorithmOption';
 import { GoalControl } from './GoalControl';

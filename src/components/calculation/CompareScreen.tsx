@@ -1,6 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import { type ReactElement, useState } from 'react';
 
+import { MaterialTabs } from '@/components/materials/MaterialTabs';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { RowCard } from '@/components/ui/Card';
@@ -10,20 +11,19 @@ import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { useStorePlans } from '@/hooks/calculation/useCalculation';
 import { useComparison } from '@/hooks/calculation/useComparison';
-import { useProjectNavigation } from '@/hooks/calculation/useProjectNavigation';
 import { useWorkloads } from '@/hooks/calculation/useWorkloads';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useProject } from '@/hooks/useProject';
+import { useProjectNavigation } from '@/hooks/useProjectNavigation';
 import { joinDetails } from '@/services/i18n/localizer';
 import { ALGORITHMS } from '@/services/model/plan';
-import { listMetrics, scorePlan } from '@/services/planning/comparePlans';
-import { getTotals } from '@/services/planning/totals';
-import { getInitialGoal, type Workload } from '@/services/planning/workload';
+import { listMetrics, scorePlan } from '@/services/planning/calculation/comparePlans';
+import { getInitialGoal, type Workload } from '@/services/planning/calculation/workload';
+import { getTotals } from '@/services/planning/totals/totals';
 
 import { RECOMMENDED_ALGORITHM } from './AlgorithmOption';
 import { ComparisonHeader, ComparisonRow } from './ComparisonRow';
 import { GoalControl } from './GoalControl';
-import { MaterialTabs } from './MaterialTabs';
 
 export function CompareScreen({ workload }: { workload: Workload }): ReactElement {
   const { material, pieceCount } = workload;

@@ -11,7 +11,7 @@ import { createStyles, SPACING, useColors } from '@/components/ui/theme';
 import { useIsNarrow } from '@/components/ui/useIsNarrow';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import type { Localizer } from '@/services/i18n/localizer';
-import type { Metric, Score } from '@/services/planning/comparePlans';
+import type { Metric, Score } from '@/services/planning/calculation/comparePlans';
 import type { Algorithm } from '@/services/solver/types';
 
 const COLUMN_FLEX: Record<Metric, number> = {

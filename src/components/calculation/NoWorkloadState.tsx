@@ -6,8 +6,8 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
-import { useProjectNavigation } from '@/hooks/calculation/useProjectNavigation';
 import { useLocalizer } from '@/hooks/useLocalizer';
+import { useProjectNavigation } from '@/hooks/useProjectNavigation';
 
 export function NoWorkloadState(): ReactElement {
   const { t } = useLocalizer();

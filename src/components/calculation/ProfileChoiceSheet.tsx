@@ -4,11 +4,11 @@ import type { ReactElement } from 'react';
 import { RowCard } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
-import { useProjectNavigation } from '@/hooks/calculation/useProjectNavigation';
 import { useWorkloads } from '@/hooks/calculation/useWorkloads';
 import { navigateBack } from '@/hooks/navigation';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useProject } from '@/hooks/useProject';
+import { useProjectNavigation } from '@/hooks/useProjectNavigation';
 import { getMaterialKey } from '@/services/model/material';
 
 import { AllWorkloadsRow, WorkloadRow } from './WorkloadRow';

@@ -8,7 +8,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { createStyles, RADII } from '@/components/ui/theme';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { joinDetails } from '@/services/i18n/localizer';
-import type { Workload } from '@/services/planning/workload';
+import type { Workload } from '@/services/planning/calculation/workload';
 import { sumBy } from '@/utils/collections';
 
 interface WorkloadRowProps {

@@ -7,7 +7,7 @@ import { useLocalizer } from '@/hooks/useLocalizer';
 import { describeScope, type ExportScope } from '@/services/export/selection';
 import { formatRange } from '@/services/export/wording';
 import type { Plan } from '@/services/model/plan';
-import type { ProgramRange } from '@/services/planning/programSearch';
+import type { ProgramRange } from '@/services/planning/programs/programSearch';
 
 import { DocumentButtons } from './DocumentButtons';
 import { CutLimitNotice, ExportNotices } from './ExportNotices';

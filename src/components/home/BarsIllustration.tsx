@@ -6,7 +6,7 @@ import { Column } from '@/components/ui/Flex';
 import { SPACING } from '@/components/ui/theme';
 import { SQUARE_ENDS } from '@/services/model/angles';
 import type { Program } from '@/services/model/plan';
-import { createBarGroup } from '@/services/planning/bars';
+import { createBarGroup } from '@/services/planning/programs/bars';
 
 const STOCK_LENGTH_MM = 6000;
 

@@ -3,8 +3,8 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createDefaultSettings } from '@/services/model/appSettings';
 import { MAX_IMPORT_FILE_COUNT } from '@/services/model/limits';
 import { createNewPiece } from '@/services/model/piece';
-import { addPieces } from '@/services/planning/pieceEdits';
-import { createProject } from '@/services/planning/projectEdits';
+import { addPieces } from '@/services/planning/project/pieceEdits';
+import { createProject } from '@/services/planning/project/projectEdits';
 import { createProjectRepository } from '@/services/storage/projectRepository';
 
 import {

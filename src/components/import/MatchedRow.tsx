@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { MarkBadge } from '@/components/materials/MarkBadge';
+import { AlreadyCutNotice } from '@/components/pieces/AlreadyCutNotice';
 import { Column, Row } from '@/components/ui/Flex';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
@@ -44,6 +45,7 @@ export function MatchedRow({ row, onChoose }: MatchedRowProps): ReactElement {
           </Text>
         ))}
       </Column>
+      {action === 'REPLACE' && <AlreadyCutNotice pieces={[existingPiece]} changes={piece} />}
       <SegmentedControl
         label={t('importing.actionFor', { mark })}
         options={ACTIONS[status]}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
-import { MaterialFields } from '@/components/setup/MaterialFields';
+import { MaterialFields } from '@/components/materials/MaterialFields';
 import { Row } from '@/components/ui/Flex';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { NumberField } from '@/components/ui/NumberField';
@@ -10,7 +10,7 @@ import type { SheetProps } from '@/components/ui/Sheet';
 import type { RemnantFields } from '@/hooks/useInventory';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { getMaterial, type Material } from '@/services/model/material';
-import { normalizeMaterial } from '@/services/planning/materialEdits';
+import { normalizeMaterial } from '@/services/planning/project/materialEdits';
 
 interface RemnantSheetProps extends Omit<SheetProps, 'children'> {
   initialMaterial: Material;

@@ -5,7 +5,7 @@ import { Notice } from '@/components/ui/Notice';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useProject } from '@/hooks/useProject';
 import type { Piece } from '@/services/model/piece';
-import { countInvalidatedCuts, countSurplusCuts } from '@/services/planning/cutPieces';
+import { countInvalidatedCuts, countSurplusCuts } from '@/services/planning/cutting/cutPieces';
 
 interface AlreadyCutNoticeProps {
   pieces: readonly Piece[];

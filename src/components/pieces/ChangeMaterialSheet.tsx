@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { UncontrolledMaterialFields } from '@/components/setup/MaterialFields';
+import { UncontrolledMaterialFields } from '@/components/materials/MaterialFields';
 import { RowCard } from '@/components/ui/Card';
 import { CheckRow } from '@/components/ui/ChoiceRows';
 import { FormSheet } from '@/components/ui/FormSheet';
@@ -9,8 +9,8 @@ import { useLocalizer } from '@/hooks/useLocalizer';
 import { useProject } from '@/hooks/useProject';
 import { getMaterial, isSameMaterial } from '@/services/model/material';
 import type { Piece } from '@/services/model/piece';
-import { getMaterialChanges, getSharedMaterial } from '@/services/planning/materialEdits';
-import { findPlan, getMaterialPieces } from '@/services/planning/materials';
+import { getMaterialChanges, getSharedMaterial } from '@/services/planning/project/materialEdits';
+import { findPlan, getMaterialPieces } from '@/services/planning/project/materials';
 
 import { AlreadyCutNotice } from './AlreadyCutNotice';
 

@@ -2,18 +2,18 @@ import TriangleRight from 'lucide-react-native/icons/triangle-right';
 import { type ReactElement, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 
+import { UncontrolledMaterialFields } from '@/components/materials/MaterialFields';
 import { SectionIcon } from '@/components/materials/SectionIcon';
-import { ChipRow } from '@/components/setup/ChipRow';
-import { UncontrolledMaterialFields } from '@/components/setup/MaterialFields';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
+import { ChipRow } from '@/components/ui/ChipRow';
 import { Icon } from '@/components/ui/Icon';
 import { Sheet } from '@/components/ui/Sheet';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { hasAngledEnd } from '@/services/model/angles';
 import { getMaterial, type Material } from '@/services/model/material';
 import type { PieceDraft } from '@/services/model/project';
-import { normalizeMaterial } from '@/services/planning/materialEdits';
+import { normalizeMaterial } from '@/services/planning/project/materialEdits';
 import { findSection } from '@/services/sections/findSection';
 
 import { AngleFields, readAngles } from './AngleFields';

@@ -10,9 +10,9 @@ import { useProject, useProjectEditor } from '@/hooks/useProject';
 import { MAX_ROW_COUNT } from '@/services/model/limits';
 import { getMaterialKey } from '@/services/model/material';
 import type { NewPiece } from '@/services/model/piece';
-import { resumePieceDraft } from '@/services/planning/pieceDraft';
-import { addPieces, getRemainingRowCount } from '@/services/planning/pieceEdits';
-import type { PieceGroup } from '@/services/planning/pieceList';
+import { resumePieceDraft } from '@/services/planning/project/pieceDraft';
+import { addPieces, getRemainingRowCount } from '@/services/planning/project/pieceEdits';
+import type { PieceGroup } from '@/services/planning/project/pieceList';
 
 import { PieceEntryForm } from './PieceEntryForm';
 import { TotalsBar } from './TotalsBar';

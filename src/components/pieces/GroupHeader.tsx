@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { SPACING, TOUCH_TARGET } from '@/components/ui/theme';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { joinDetails } from '@/services/i18n/localizer';
-import { getGroupTotals, type PieceGroup } from '@/services/planning/pieceList';
+import { getGroupTotals, type PieceGroup } from '@/services/planning/project/pieceList';
 
 interface GroupHeaderProps {
   group: PieceGroup;

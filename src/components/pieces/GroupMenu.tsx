@@ -12,7 +12,7 @@ import { useProject } from '@/hooks/useProject';
 import { joinDetails } from '@/services/i18n/localizer';
 import { getMaterialKey } from '@/services/model/material';
 import type { Piece } from '@/services/model/piece';
-import type { PieceGroup } from '@/services/planning/pieceList';
+import type { PieceGroup } from '@/services/planning/project/pieceList';
 
 interface GroupMenuProps {
   group: PieceGroup;

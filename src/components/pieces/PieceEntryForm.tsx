@@ -9,7 +9,7 @@ import { MAX_TEXT_LENGTH } from '@/components/ui/TextField';
 import { type PieceEntryOptions, usePieceEntry } from '@/hooks/pieces/usePieceEntry';
 import { useNextKey } from '@/hooks/setup/useNextKey';
 import { useLocalizer } from '@/hooks/useLocalizer';
-import { DEFAULT_QUANTITY_TEXT } from '@/services/planning/pieceDraft';
+import { DEFAULT_QUANTITY_TEXT } from '@/services/planning/project/pieceDraft';
 
 import { DraftOptions } from './DraftOptions';
 import { pieceFieldStyles } from './pieceFieldStyles';

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 
-import { Disclosure } from '@/components/setup/Disclosure';
-import { MaterialFields } from '@/components/setup/MaterialFields';
+import { MaterialFields } from '@/components/materials/MaterialFields';
 import { RowCard } from '@/components/ui/Card';
 import { CheckRow } from '@/components/ui/ChoiceRows';
+import { Disclosure } from '@/components/ui/Disclosure';
 import { FieldError } from '@/components/ui/Field';
 import { Column, Row } from '@/components/ui/Flex';
 import { NumberField } from '@/components/ui/NumberField';

@@ -9,7 +9,7 @@ import type { PieceSelection } from '@/hooks/pieces/usePieceSelection';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { getMaterialKey } from '@/services/model/material';
 import type { Piece } from '@/services/model/piece';
-import type { PieceGroup } from '@/services/planning/pieceList';
+import type { PieceGroup } from '@/services/planning/project/pieceList';
 
 import { describePiece } from './describePiece';
 import { GroupHeader } from './GroupHeader';

@@ -13,9 +13,9 @@ import { useLocalizer } from '@/hooks/useLocalizer';
 import { useProject, useProjectEditor } from '@/hooks/useProject';
 import { getMaterial } from '@/services/model/material';
 import type { NewPiece, Piece } from '@/services/model/piece';
-import { countInvalidatedCuts } from '@/services/planning/cutPieces';
-import { normalizeMaterial } from '@/services/planning/materialEdits';
-import { updatePieces } from '@/services/planning/pieceEdits';
+import { countInvalidatedCuts } from '@/services/planning/cutting/cutPieces';
+import { normalizeMaterial } from '@/services/planning/project/materialEdits';
+import { updatePieces } from '@/services/planning/project/pieceEdits';
 
 import { AlreadyCutNotice } from './AlreadyCutNotice';
 import { readAngles } from './AngleFields';

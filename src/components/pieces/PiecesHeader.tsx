@@ -10,9 +10,9 @@ import { Row } from '@/components/ui/Flex';
 import { Header } from '@/components/ui/Header';
 import { SearchField } from '@/components/ui/SearchField';
 import { SPACING } from '@/components/ui/theme';
-import { useBackButton } from '@/hooks/useBackButton';
 import type { PieceSearch } from '@/hooks/pieces/usePieceSearch';
 import type { PieceSelection } from '@/hooks/pieces/usePieceSelection';
+import { useBackButton } from '@/hooks/useBackButton';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useProject } from '@/hooks/useProject';
 

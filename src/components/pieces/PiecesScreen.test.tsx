@@ -2,8 +2,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { MAX_ROW_COUNT } from '@/services/model/limits';
 import { getMaterialKey } from '@/services/model/material';
-import { completeProgram } from '@/services/planning/cuttingProgress';
-import { setPlanProgress } from '@/services/planning/projectEdits';
+import { completeProgram } from '@/services/planning/cutting/cuttingProgress';
+import { setPlanProgress } from '@/services/planning/project/projectEdits';
 
 import { buildPlannedProject, buildProject } from '../../../dev/testing/projects';
 import { renderApp } from '../../../dev/testing/renderApp';

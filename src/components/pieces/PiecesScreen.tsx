@@ -6,14 +6,14 @@ import { usePieceGroups } from '@/hooks/pieces/usePieceGroups';
 import { usePieceSearch } from '@/hooks/pieces/usePieceSearch';
 import { usePieceSelection } from '@/hooks/pieces/usePieceSelection';
 import type { Piece } from '@/services/model/piece';
-import type { PieceGroup } from '@/services/planning/pieceList';
+import type { PieceGroup } from '@/services/planning/project/pieceList';
 
 import { ChangeMaterialSheet } from './ChangeMaterialSheet';
 import { EntryFooter } from './EntryFooter';
 import { GroupMenu } from './GroupMenu';
 import { PieceList } from './PieceList';
-import { PieceSheet } from './PieceSheet';
 import { PiecesHeader } from './PiecesHeader';
+import { PieceSheet } from './PieceSheet';
 import { SelectionFooter } from './SelectionFooter';
 
 export function PiecesScreen(): ReactElement {

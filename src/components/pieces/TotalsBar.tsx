@@ -6,12 +6,12 @@ import { Keyboard } from 'react-native';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
-import { useProjectNavigation } from '@/hooks/calculation/useProjectNavigation';
 import { showToast } from '@/hooks/toast';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useProject, useProjectEditor } from '@/hooks/useProject';
-import { type PieceGroup, sumGroupTotals } from '@/services/planning/pieceList';
-import { listWorkloads } from '@/services/planning/workload';
+import { useProjectNavigation } from '@/hooks/useProjectNavigation';
+import { listWorkloads } from '@/services/planning/calculation/workload';
+import { type PieceGroup, sumGroupTotals } from '@/services/planning/project/pieceList';
 
 /** The totals of the whole list, Undo and Calculate. */
 export function TotalsBar({ groups }: { groups: PieceGroup[] }): ReactElement {

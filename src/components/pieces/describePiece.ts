@@ -2,9 +2,9 @@ import { joinDetails, type Localizer } from '@/services/i18n/localizer';
 import { hasAngledEnd } from '@/services/model/angles';
 import type { Piece } from '@/services/model/piece';
 import { getLongestStockLength } from '@/services/model/stock';
-import { isTooLong } from '@/services/planning/barFit';
-import type { PieceGroup } from '@/services/planning/pieceList';
-import { getPieceQuantities, type PieceQuantities } from '@/services/planning/quantities';
+import { isTooLong } from '@/services/planning/programs/barFit';
+import type { PieceGroup } from '@/services/planning/project/pieceList';
+import { getPieceQuantities, type PieceQuantities } from '@/services/planning/totals/quantities';
 
 import { formatEndAngles } from './formatEndAngles';
 

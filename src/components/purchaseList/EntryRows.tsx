@@ -8,17 +8,17 @@ import { type Glyph, Icon } from '@/components/ui/Icon';
 import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import { type ColorName, SPACING, TOUCH_TARGET } from '@/components/ui/theme';
-import { useProjectNavigation } from '@/hooks/calculation/useProjectNavigation';
 import type { ProjectScreen } from '@/hooks/navigation';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useProject } from '@/hooks/useProject';
+import { useProjectNavigation } from '@/hooks/useProjectNavigation';
 import {
   describeShortfall,
   describeValuation,
   formatShortfallMarks,
 } from '@/services/export/purchaseList/purchaseWording';
 import type { Material } from '@/services/model/material';
-import type { PurchaseLine, Shortfall } from '@/services/planning/purchaseList';
+import type { PurchaseLine, Shortfall } from '@/services/planning/totals/purchaseList';
 
 /** Where the user resolves each kind of shortfall. */
 const SHORTFALL_SCREENS: Record<Shortfall['reason'], ProjectScreen> = {

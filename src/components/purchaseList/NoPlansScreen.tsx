@@ -6,10 +6,10 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
-import { useProjectNavigation } from '@/hooks/calculation/useProjectNavigation';
 import { useWorkloads } from '@/hooks/calculation/useWorkloads';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useProject } from '@/hooks/useProject';
+import { useProjectNavigation } from '@/hooks/useProjectNavigation';
 
 /** The order list of a project that has no plan. */
 export function NoPlansScreen(): ReactElement {

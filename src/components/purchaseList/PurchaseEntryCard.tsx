@@ -8,12 +8,12 @@ import { StalePlanNotice } from '@/components/results/StalePlanNotice';
 import { RowCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { SPACING } from '@/components/ui/theme';
-import { useProjectNavigation } from '@/hooks/calculation/useProjectNavigation';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useProject } from '@/hooks/useProject';
+import { useProjectNavigation } from '@/hooks/useProjectNavigation';
 import { formatStockUsages, formatValuation } from '@/services/export/wording';
 import { joinDetails, type Localizer } from '@/services/i18n/localizer';
-import type { PurchaseEntry } from '@/services/planning/purchaseList';
+import type { PurchaseEntry } from '@/services/planning/totals/purchaseList';
 import { sumBy } from '@/utils/collections';
 
 import { CountRow, LineRow, ShortfallRow } from './EntryRows';

@@ -1,6 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 
-import { addPieces } from '@/services/planning/pieceEdits';
+import { addPieces } from '@/services/planning/project/pieceEdits';
 
 import { changeKerf } from '../../../dev/testing/exportProjects';
 import {

@@ -10,7 +10,7 @@ import { useLocalizer } from '@/hooks/useLocalizer';
 import { useProject } from '@/hooks/useProject';
 import { joinDetails } from '@/services/i18n/localizer';
 import { getMaterialKey } from '@/services/model/material';
-import type { PurchaseEntry } from '@/services/planning/purchaseList';
+import type { PurchaseEntry } from '@/services/planning/totals/purchaseList';
 
 import { PurchaseEntryCard } from './PurchaseEntryCard';
 import { PurchaseShareSheet } from './PurchaseShareSheet';

@@ -9,15 +9,15 @@ import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/components/ui/theme';
 import { useIsNarrow } from '@/components/ui/useIsNarrow';
-import { useProjectNavigation } from '@/hooks/calculation/useProjectNavigation';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useProject } from '@/hooks/useProject';
+import { useProjectNavigation } from '@/hooks/useProjectNavigation';
 import {
   describeCoverage,
   describeMissingValues,
 } from '@/services/export/purchaseList/purchaseWording';
 import { formatValuation } from '@/services/export/wording';
-import type { PurchaseEntry, PurchaseList } from '@/services/planning/purchaseList';
+import type { PurchaseEntry, PurchaseList } from '@/services/planning/totals/purchaseList';
 
 /** The characters of display type that fit the card. */
 const MAX_DISPLAY_LENGTHS = { narrow: 10, regular: 12 };

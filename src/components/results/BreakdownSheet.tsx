@@ -9,9 +9,9 @@ import { type ColorName, SPACING, useColors } from '@/components/ui/theme';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useProject } from '@/hooks/useProject';
 import type { Plan } from '@/services/model/plan';
-import { type ResolvedMaterial, resolveMaterial } from '@/services/planning/materials';
-import { getTotals } from '@/services/planning/totals';
-import { valueLength } from '@/services/planning/valuation';
+import { type ResolvedMaterial, resolveMaterial } from '@/services/planning/project/materials';
+import { getTotals } from '@/services/planning/totals/totals';
+import { valueLength } from '@/services/planning/totals/valuation';
 
 /** These totals sum to the length of the bars. */
 const PARTS = [

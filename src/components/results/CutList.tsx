@@ -14,9 +14,9 @@ import { useLocalizer } from '@/hooks/useLocalizer';
 import { joinDetails, type Localizer } from '@/services/i18n/localizer';
 import { hasAngledEnd } from '@/services/model/angles';
 import type { Program } from '@/services/model/plan';
-import { type CutRunLayout, getProgramLayout } from '@/services/planning/programLayout';
-import type { CutFilter } from '@/services/planning/programSearch';
-import { countCompletedCuts } from '@/services/planning/programStatus';
+import { type CutRunLayout, getProgramLayout } from '@/services/planning/programs/programLayout';
+import type { CutFilter } from '@/services/planning/programs/programSearch';
+import { countCompletedCuts } from '@/services/planning/programs/programStatus';
 
 const ROW_HEIGHT = 44;
 const HIT_SLOP = (TOUCH_TARGET - ROW_HEIGHT) / 2;

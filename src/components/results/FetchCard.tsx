@@ -6,10 +6,10 @@ import { Row } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import type { Plan } from '@/services/model/plan';
-import { hasCuttingStarted } from '@/services/planning/bars';
-import { listUnstartedBars } from '@/services/planning/programStatus';
-import { getSingleStockLength } from '@/services/planning/proof';
-import { listStockUsage } from '@/services/planning/totals';
+import { getSingleStockLength } from '@/services/planning/calculation/proof';
+import { hasCuttingStarted } from '@/services/planning/programs/bars';
+import { listUnstartedBars } from '@/services/planning/programs/programStatus';
+import { listStockUsage } from '@/services/planning/totals/totals';
 
 /** Lists the bars and remnants to bring to the saw. For one length, the summary says it all. */
 export function FetchCard({ plan }: { plan: Plan }): ReactElement | null {

@@ -16,9 +16,9 @@ import { useProgramEdits } from '@/hooks/results/useProgramEdits';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { joinDetails } from '@/services/i18n/localizer';
 import type { Plan } from '@/services/model/plan';
-import { listMoveTargets, type MoveTarget } from '@/services/planning/movePiece';
-import { getBarUsage } from '@/services/planning/programLayout';
-import { getLongestBarLength, listMovableCuts } from '@/services/planning/programStatus';
+import { listMoveTargets, type MoveTarget } from '@/services/planning/editing/movePiece';
+import { getBarUsage } from '@/services/planning/programs/programLayout';
+import { getLongestBarLength, listMovableCuts } from '@/services/planning/programs/programStatus';
 
 const PAGE_SIZE = 12;
 const DRAWING_HEIGHT = 24;

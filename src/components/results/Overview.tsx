@@ -1,17 +1,17 @@
 import Calculator from 'lucide-react-native/icons/calculator';
 import { memo, type ReactElement } from 'react';
 
-import { MaterialTabs } from '@/components/calculation/MaterialTabs';
 import { NoWorkloadState } from '@/components/calculation/NoWorkloadState';
+import { MaterialTabs } from '@/components/materials/MaterialTabs';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useProject } from '@/hooks/useProject';
 import { useProjectInventory } from '@/hooks/useProjectInventory';
 import type { Material } from '@/services/model/material';
-import { findPlan, listMaterials, resolveMaterial } from '@/services/planning/materials';
-import { listUnplannedPieces, type UnplannedPiece } from '@/services/planning/quantities';
+import { getWorkload } from '@/services/planning/calculation/workload';
+import { findPlan, listMaterials, resolveMaterial } from '@/services/planning/project/materials';
 import { listStaleReasons } from '@/services/planning/staleness';
-import { getWorkload } from '@/services/planning/workload';
+import { listUnplannedPieces, type UnplannedPiece } from '@/services/planning/totals/quantities';
 
 import { FetchCard } from './FetchCard';
 import { PlanHints } from './PlanHints';

@@ -9,17 +9,17 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { SPACING } from '@/components/ui/theme';
 import { useCalculation } from '@/hooks/calculation/useCalculation';
-import { useProjectNavigation } from '@/hooks/calculation/useProjectNavigation';
 import { useImprovement } from '@/hooks/results/useImprovement';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useProject } from '@/hooks/useProject';
 import { useStaleReasons } from '@/hooks/useProjectInventory';
+import { useProjectNavigation } from '@/hooks/useProjectNavigation';
 import type { Plan } from '@/services/model/plan';
-import { hasCuttingStarted } from '@/services/planning/bars';
-import { resolveMaterial, updateMaterialSettings } from '@/services/planning/materials';
-import { listUnstartedBars } from '@/services/planning/programStatus';
-import { getPlanProof } from '@/services/planning/proof';
-import { getPlanRequest } from '@/services/planning/workload';
+import { getPlanProof } from '@/services/planning/calculation/proof';
+import { getPlanRequest } from '@/services/planning/calculation/workload';
+import { hasCuttingStarted } from '@/services/planning/programs/bars';
+import { listUnstartedBars } from '@/services/planning/programs/programStatus';
+import { resolveMaterial, updateMaterialSettings } from '@/services/planning/project/materials';
 
 interface PlanProps {
   plan: Plan;

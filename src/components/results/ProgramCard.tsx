@@ -12,11 +12,11 @@ import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/components/ui/theme';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import type { Program } from '@/services/model/plan';
-import { getRepeatCount, isRemnantProgram, isStarted } from '@/services/planning/bars';
-import { countCuts } from '@/services/planning/cutRuns';
-import { getBarUsage } from '@/services/planning/programLayout';
-import { countCompletedCuts, getOffcutStatus } from '@/services/planning/programStatus';
-import { countCompletedBars } from '@/services/planning/totals';
+import { getRepeatCount, isRemnantProgram, isStarted } from '@/services/planning/programs/bars';
+import { countCuts } from '@/services/planning/programs/cutRuns';
+import { getBarUsage } from '@/services/planning/programs/programLayout';
+import { countCompletedCuts, getOffcutStatus } from '@/services/planning/programs/programStatus';
+import { countCompletedBars } from '@/services/planning/totals/totals';
 
 import { CutList, type CutListProps } from './CutList';
 

@@ -7,8 +7,8 @@ import { MenuSheet } from '@/components/ui/MenuSheet';
 import { useProgramEdits } from '@/hooks/results/useProgramEdits';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import type { Plan, Program } from '@/services/model/plan';
-import { getRepeatCount, isStarted } from '@/services/planning/bars';
-import { countPendingCuts, getLastBar } from '@/services/planning/programStatus';
+import { getRepeatCount, isStarted } from '@/services/planning/programs/bars';
+import { countPendingCuts, getLastBar } from '@/services/planning/programs/programStatus';
 
 import { MovePieceSheet } from './MovePieceSheet';
 

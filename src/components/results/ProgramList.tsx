@@ -11,12 +11,12 @@ import { useSearchScroll } from '@/hooks/results/useSearchScroll';
 import { useProject } from '@/hooks/useProject';
 import type { Material } from '@/services/model/material';
 import type { Program } from '@/services/model/plan';
-import { findPlan } from '@/services/planning/materials';
-import { getProgramKey } from '@/services/planning/mergePrograms';
-import type { NumberedProgram } from '@/services/planning/programSearch';
-import { getLongestBarLength } from '@/services/planning/programStatus';
-import { getSingleStockLength } from '@/services/planning/proof';
-import { listUnplannedPieces, type UnplannedPiece } from '@/services/planning/quantities';
+import { getSingleStockLength } from '@/services/planning/calculation/proof';
+import { getProgramKey } from '@/services/planning/programs/mergePrograms';
+import type { NumberedProgram } from '@/services/planning/programs/programSearch';
+import { getLongestBarLength } from '@/services/planning/programs/programStatus';
+import { findPlan } from '@/services/planning/project/materials';
+import { listUnplannedPieces, type UnplannedPiece } from '@/services/planning/totals/quantities';
 
 import { NoMatchState } from './NoMatchState';
 import { Overview } from './Overview';
@@ -46,7 +46,10 @@ export function ProgramList({ material, search }: ProgramListProps): ReactElemen
   const showsStock = plan !== null && getSingleStockLength(plan) === null;
   const { from, to } = range;
 
-  const openMenu = useCallback((program: Program) => setEdit({ program, sheet: 'menu' }), []);
+  const openMenu = useCallback(
+    (program: Program) => setEdit({ program, sheet: 'menu' }),
+    [setEdit],
+  );
   const openDrawing = useCallback(
     (pieceId: string) => {
       const params = { pieceId, ...(from !== null && { from }), ...(to !== null && { to }) };

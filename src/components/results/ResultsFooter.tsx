@@ -6,13 +6,13 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Flex';
 import { useIsNarrow } from '@/components/ui/useIsNarrow';
-import { useProjectNavigation } from '@/hooks/calculation/useProjectNavigation';
 import { useWorkloads } from '@/hooks/calculation/useWorkloads';
 import { useLocalizer } from '@/hooks/useLocalizer';
+import { useProjectNavigation } from '@/hooks/useProjectNavigation';
 import { isSameMaterial, type Material } from '@/services/model/material';
 import type { Plan } from '@/services/model/plan';
-import { hasCuttingStarted } from '@/services/planning/bars';
-import { getSawPosition } from '@/services/planning/cuttingProgress';
+import { getSawPosition } from '@/services/planning/cutting/cuttingProgress';
+import { hasCuttingStarted } from '@/services/planning/programs/bars';
 
 function getCuttingAction(plan: Plan): 'startCutting' | 'continueCutting' | 'reviewCutting' {
   if (!hasCuttingStarted(plan)) return 'startCutting';

@@ -14,17 +14,16 @@ import { IconButton } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
 import { MenuSheet } from '@/components/ui/MenuSheet';
 import { useIsNarrow } from '@/components/ui/useIsNarrow';
-import { useProjectNavigation } from '@/hooks/calculation/useProjectNavigation';
 import { usePrintReport } from '@/hooks/export/usePrintReport';
 import { getProjectHref } from '@/hooks/navigation';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useProject, useProjectEditor } from '@/hooks/useProject';
+import { useProjectNavigation } from '@/hooks/useProjectNavigation';
 import type { Material } from '@/services/model/material';
-import { findPlan } from '@/services/planning/materials';
-import { listProgramsInRange, type ProgramRange } from '@/services/planning/programSearch';
-import { getWorkload } from '@/services/planning/workload';
-
-import { describeMethod } from './describePlan';
+import { getWorkload } from '@/services/planning/calculation/workload';
+import { describeMethod } from '@/services/planning/describePlan';
+import { listProgramsInRange, type ProgramRange } from '@/services/planning/programs/programSearch';
+import { findPlan } from '@/services/planning/project/materials';
 
 interface ResultsMenuProps {
   material: Material;

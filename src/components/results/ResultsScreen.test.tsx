@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { updatePieces } from '@/services/planning/pieceEdits';
-import { setPlanProgress } from '@/services/planning/projectEdits';
+import { updatePieces } from '@/services/planning/project/pieceEdits';
+import { setPlanProgress } from '@/services/planning/project/projectEdits';
 
 import {
   buildPlannedProject,

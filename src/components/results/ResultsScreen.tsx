@@ -6,7 +6,7 @@ import { Screen } from '@/components/ui/Screen';
 import { useProgramSearch } from '@/hooks/results/useProgramSearch';
 import { useProject } from '@/hooks/useProject';
 import type { Material } from '@/services/model/material';
-import { findPlan } from '@/services/planning/materials';
+import { findPlan } from '@/services/planning/project/materials';
 
 import { ProgramList } from './ProgramList';
 import { NoPlanFooter, PlanFooter } from './ResultsFooter';

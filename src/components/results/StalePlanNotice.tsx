@@ -8,7 +8,7 @@ import { useLocalizer } from '@/hooks/useLocalizer';
 import { useStaleReasons } from '@/hooks/useProjectInventory';
 import { joinDetails } from '@/services/i18n/localizer';
 import type { Plan } from '@/services/model/plan';
-import { getPlanRequest } from '@/services/planning/workload';
+import { getPlanRequest } from '@/services/planning/calculation/workload';
 
 interface StalePlanNoticeProps {
   plan: Plan;

@@ -18,14 +18,14 @@ import { useProject } from '@/hooks/useProject';
 import { useStaleReasons } from '@/hooks/useProjectInventory';
 import { joinDetails } from '@/services/i18n/localizer';
 import type { Plan } from '@/services/model/plan';
-import { hasCuttingStarted } from '@/services/planning/bars';
-import { resolveMaterial } from '@/services/planning/materials';
-import { getPlanProof } from '@/services/planning/proof';
-import { getTotals } from '@/services/planning/totals';
-import { valueLength, valuePrograms } from '@/services/planning/valuation';
+import { getPlanProof } from '@/services/planning/calculation/proof';
+import { describeBars, describeProof, describeSaving } from '@/services/planning/describePlan';
+import { hasCuttingStarted } from '@/services/planning/programs/bars';
+import { resolveMaterial } from '@/services/planning/project/materials';
+import { getTotals } from '@/services/planning/totals/totals';
+import { valueLength, valuePrograms } from '@/services/planning/totals/valuation';
 
 import { BreakdownSheet } from './BreakdownSheet';
-import { describeBars, describeProof, describeSaving } from './describePlan';
 
 interface PlanProps {
   plan: Plan;

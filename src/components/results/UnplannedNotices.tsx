@@ -5,10 +5,10 @@ import Ruler from 'lucide-react-native/icons/ruler';
 import type { ReactElement } from 'react';
 
 import { Notice } from '@/components/ui/Notice';
-import { useProjectNavigation } from '@/hooks/calculation/useProjectNavigation';
 import { useLocalizer } from '@/hooks/useLocalizer';
+import { useProjectNavigation } from '@/hooks/useProjectNavigation';
 import type { Localizer } from '@/services/i18n/localizer';
-import type { UnplannedPiece } from '@/services/planning/quantities';
+import type { UnplannedPiece } from '@/services/planning/totals/quantities';
 import { groupBy, sumBy } from '@/utils/collections';
 
 const MAX_NAME_COUNT = 3;

@@ -7,7 +7,7 @@ import { Column, Row } from '@/components/ui/Flex';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SPACING } from '@/components/ui/theme';
 import { useLocalizer } from '@/hooks/useLocalizer';
-import type { UnplannedPiece, UnplannedReason } from '@/services/planning/quantities';
+import type { UnplannedPiece, UnplannedReason } from '@/services/planning/totals/quantities';
 
 import { PieceLine } from './PieceLine';
 import { UNPLANNED_REASONS } from './UnplannedNotices';

@@ -6,7 +6,7 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { createStyles } from '@/components/ui/theme';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import type { Plan } from '@/services/model/plan';
-import { getTotals } from '@/services/planning/totals';
+import { getTotals } from '@/services/planning/totals/totals';
 
 const MAX_SEGMENT_COUNT = 24;
 

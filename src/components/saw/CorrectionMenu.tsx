@@ -9,8 +9,8 @@ import { useCutCorrections } from '@/hooks/saw/useCutCorrections';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useProjectEditor } from '@/hooks/useProject';
 import type { Plan } from '@/services/model/plan';
-import { listCompletedCuts, undoCut } from '@/services/planning/cutCorrections';
-import { setPlanProgress } from '@/services/planning/projectEdits';
+import { listCompletedCuts, undoCut } from '@/services/planning/cutting/cutCorrections';
+import { setPlanProgress } from '@/services/planning/project/projectEdits';
 
 interface CorrectionMenuProps {
   plan: Plan;

@@ -12,10 +12,14 @@ import { SAW_TOUCH_TARGET, SPACING } from '@/components/ui/theme';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { joinDetails } from '@/services/i18n/localizer';
 import type { Program } from '@/services/model/plan';
-import { getRepeatCount, isRemnantProgram } from '@/services/planning/bars';
-import { countCuts } from '@/services/planning/cutRuns';
-import { completeBar, completeCut, completeProgram } from '@/services/planning/cuttingProgress';
-import type { CutRunLayout } from '@/services/planning/programLayout';
+import {
+  completeBar,
+  completeCut,
+  completeProgram,
+} from '@/services/planning/cutting/cuttingProgress';
+import { getRepeatCount, isRemnantProgram } from '@/services/planning/programs/bars';
+import { countCuts } from '@/services/planning/programs/cutRuns';
+import type { CutRunLayout } from '@/services/planning/programs/programLayout';
 
 import { EndCutsCard } from './EndCutsCard';
 import { LargeLength } from './LargeLength';

@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import DraftingCompass from 'lucide-react-native/icons/drafting-compass';
 import type { ReactElement } from 'react';
 
-import { Icon } from '@/components/ui/Icon';
 import { RowCard } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Flex';
+import { Icon } from '@/components/ui/Icon';
 import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import { createStyles, SAW_TOUCH_TARGET, SPACING } from '@/components/ui/theme';
@@ -12,7 +12,7 @@ import { getProjectHref } from '@/hooks/navigation';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useProject } from '@/hooks/useProject';
 import type { CutRun } from '@/services/model/plan';
-import { listEndSlopes, type PieceEnd } from '@/services/planning/endCuts';
+import { listEndSlopes, type PieceEnd } from '@/services/planning/programs/endCuts';
 
 function EndCut({ cut, end }: { cut: CutRun; end: PieceEnd }): ReactElement {
   const { t, formatAngle } = useLocalizer();

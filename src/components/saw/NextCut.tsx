@@ -7,7 +7,7 @@ import { SPACING } from '@/components/ui/theme';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { joinDetails } from '@/services/i18n/localizer';
 import type { Plan } from '@/services/model/plan';
-import { type CutReference, findFollowingCut } from '@/services/planning/cuttingProgress';
+import { type CutReference, findFollowingCut } from '@/services/planning/cutting/cuttingProgress';
 
 interface NextCutProps {
   plan: Plan;

@@ -15,8 +15,8 @@ import {
   countUndecidedOffcuts,
   keepOffcuts,
   scrapOffcuts,
-} from '@/services/planning/cuttingProgress';
-import { getBarUsage } from '@/services/planning/programLayout';
+} from '@/services/planning/cutting/cuttingProgress';
+import { getBarUsage } from '@/services/planning/programs/programLayout';
 
 import { LargeLength } from './LargeLength';
 import { SawFrame, type SawStepProps } from './SawFrame';

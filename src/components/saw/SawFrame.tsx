@@ -15,8 +15,8 @@ import { useProject } from '@/hooks/useProject';
 import { joinDetails } from '@/services/i18n/localizer';
 import { getMaterialKey } from '@/services/model/material';
 import type { Plan } from '@/services/model/plan';
-import { getRepeatCount } from '@/services/planning/bars';
-import type { CutReference } from '@/services/planning/cuttingProgress';
+import type { CutReference } from '@/services/planning/cutting/cuttingProgress';
+import { getRepeatCount } from '@/services/planning/programs/bars';
 
 import { BarProgress } from './BarProgress';
 

@@ -16,10 +16,10 @@ import { SAW_TOUCH_TARGET, SPACING } from '@/components/ui/theme';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { joinDetails } from '@/services/i18n/localizer';
 import type { Program } from '@/services/model/plan';
-import { getRepeatCount, isStarted } from '@/services/planning/bars';
-import { isUnfinished } from '@/services/planning/cuttingProgress';
-import { countCompletedCuts } from '@/services/planning/programStatus';
-import { countCompletedBars } from '@/services/planning/totals';
+import { isUnfinished } from '@/services/planning/cutting/cuttingProgress';
+import { getRepeatCount, isStarted } from '@/services/planning/programs/bars';
+import { countCompletedCuts } from '@/services/planning/programs/programStatus';
+import { countCompletedBars } from '@/services/planning/totals/totals';
 
 interface SawProgramCardProps {
   program: Program;

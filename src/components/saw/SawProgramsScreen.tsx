@@ -9,9 +9,9 @@ import { useSawPlan } from '@/hooks/saw/useSawPlan';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useProjectEditor } from '@/hooks/useProject';
 import type { Plan } from '@/services/model/plan';
-import { getSawPosition, selectProgram } from '@/services/planning/cuttingProgress';
-import { getLongestBarLength } from '@/services/planning/programStatus';
-import { setPlanProgress } from '@/services/planning/projectEdits';
+import { getSawPosition, selectProgram } from '@/services/planning/cutting/cuttingProgress';
+import { getLongestBarLength } from '@/services/planning/programs/programStatus';
+import { setPlanProgress } from '@/services/planning/project/projectEdits';
 
 import { CorrectionMenu } from './CorrectionMenu';
 import { SawProgramCard } from './SawProgramCard';

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { SQUARE_ENDS } from '@/services/model/angles';
 import { getMaterialKey } from '@/services/model/material';
-import { updatePieces } from '@/services/planning/pieceEdits';
+import { updatePieces } from '@/services/planning/project/pieceEdits';
 
 import { buildPlannedProject, IPE200 } from '../../../dev/testing/projects';
 import { renderApp } from '../../../dev/testing/renderApp';

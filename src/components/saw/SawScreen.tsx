@@ -16,9 +16,9 @@ import { useStaleReasons } from '@/hooks/useProjectInventory';
 import { useServices } from '@/hooks/useServices';
 import { getMaterialKey } from '@/services/model/material';
 import type { Plan } from '@/services/model/plan';
-import { getSawPosition } from '@/services/planning/cuttingProgress';
-import { getCutLayout } from '@/services/planning/programLayout';
-import { getPlanRequest } from '@/services/planning/workload';
+import { getPlanRequest } from '@/services/planning/calculation/workload';
+import { getSawPosition } from '@/services/planning/cutting/cuttingProgress';
+import { getCutLayout } from '@/services/planning/programs/programLayout';
 
 import { CutStep } from './CutStep';
 import { FinishedStep } from './FinishedStep';

@@ -9,8 +9,8 @@ import { useProject } from '@/hooks/useProject';
 import type { Localizer } from '@/services/i18n/localizer';
 import { formatNumberInput, type NumberKind } from '@/services/i18n/numberInput';
 import type { Material } from '@/services/model/material';
-import { getAutomaticWeight, type SetupValues } from '@/services/planning/jobSetup';
-import { type ResolvedMaterial, resolveMaterial } from '@/services/planning/materials';
+import { getAutomaticWeight, type SetupValues } from '@/services/planning/project/jobSetup';
+import { type ResolvedMaterial, resolveMaterial } from '@/services/planning/project/materials';
 import { findSection } from '@/services/sections/findSection';
 
 import { FieldPair } from './FieldPair';

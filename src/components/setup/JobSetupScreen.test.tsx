@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { getMaterialKey } from '@/services/model/material';
-import { rememberStock } from '@/services/planning/jobSetup';
-import { resolveMaterial, updateMaterialSettings } from '@/services/planning/materials';
+import { rememberStock } from '@/services/planning/project/jobSetup';
+import { resolveMaterial, updateMaterialSettings } from '@/services/planning/project/materials';
 import { createProjectRepository } from '@/services/storage/projectRepository';
 import { serializeRecord } from '@/services/storage/record';
 

@@ -14,8 +14,8 @@ import { useSetupForm } from '@/hooks/setup/useSetupForm';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useProject, useProjectEditor } from '@/hooks/useProject';
 import { isSameStock } from '@/services/model/stock';
-import { getJobValues, hasJobMaterial, setJobValues } from '@/services/planning/jobSetup';
-import { getMaterialSettings } from '@/services/planning/materials';
+import { getJobValues, hasJobMaterial, setJobValues } from '@/services/planning/project/jobSetup';
+import { getMaterialSettings } from '@/services/planning/project/materials';
 
 import { CostFields, PriceField } from './CostFields';
 import { OverridingMaterials } from './OverridingMaterials';

@@ -19,12 +19,12 @@ import {
   getMaterialValues,
   setMaterialValues,
   type SetupValues,
-} from '@/services/planning/jobSetup';
+} from '@/services/planning/project/jobSetup';
 import {
   getMaterialSettings,
   listMaterials,
   updateMaterialSettings,
-} from '@/services/planning/materials';
+} from '@/services/planning/project/materials';
 
 import { CostFields } from './CostFields';
 import { formatStock } from './formatStock';

@@ -3,16 +3,18 @@ import type { ReactElement } from 'react';
 
 import { SectionIcon } from '@/components/materials/SectionIcon';
 import { Chip } from '@/components/ui/Chip';
+import { ChipRow } from '@/components/ui/ChipRow';
 import { Column } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
 import { getProjectHref } from '@/hooks/navigation';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useProject } from '@/hooks/useProject';
 import { getMaterialKey } from '@/services/model/material';
-import { listOverridingMaterials, type MaterialSettingName } from '@/services/planning/jobSetup';
-import { resolveMaterial } from '@/services/planning/materials';
-
-import { ChipRow } from './ChipRow';
+import {
+  listOverridingMaterials,
+  type MaterialSettingName,
+} from '@/services/planning/project/jobSetup';
+import { resolveMaterial } from '@/services/planning/project/materials';
 
 const MESSAGE_KEYS = {
   stockItems: 'setup.ownStock',

@@ -1,5 +1,6 @@
 import { type ReactElement, useRef, useState } from 'react';
 
+import { MaterialFields } from '@/components/materials/MaterialFields';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Field, type FieldHandle } from '@/components/ui/Field';
@@ -13,10 +14,8 @@ import {
   changePieceMaterial,
   normalizeMaterial,
   setJobMaterial,
-} from '@/services/planning/materialEdits';
-import { getMaterialPieces } from '@/services/planning/materials';
-
-import { MaterialFields } from './MaterialFields';
+} from '@/services/planning/project/materialEdits';
+import { getMaterialPieces } from '@/services/planning/project/materials';
 
 /** Says that listed pieces keep their material, and offers to change a list of one material. */
 function ListedPiecesNote(): ReactElement | null {

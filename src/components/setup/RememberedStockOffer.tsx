@@ -6,7 +6,7 @@ import { Notice } from '@/components/ui/Notice';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useSettings } from '@/hooks/useSettings';
 import { isSameStock, type StockItem } from '@/services/model/stock';
-import { findRememberedStock, type SetupValues } from '@/services/planning/jobSetup';
+import { findRememberedStock, type SetupValues } from '@/services/planning/project/jobSetup';
 
 import { formatStock } from './formatStock';
 

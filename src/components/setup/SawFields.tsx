@@ -3,6 +3,7 @@ import { useFormContext } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { CheckRow } from '@/components/ui/ChoiceRows';
+import { Disclosure } from '@/components/ui/Disclosure';
 import type { FieldProps } from '@/components/ui/Field';
 import { NumberField } from '@/components/ui/NumberField';
 import { useLocalizer } from '@/hooks/useLocalizer';
@@ -11,10 +12,9 @@ import {
   type AllowanceName,
   getAllowanceLimit,
   type SetupValues,
-} from '@/services/planning/jobSetup';
-import { updateJobSettings } from '@/services/planning/projectEdits';
+} from '@/services/planning/project/jobSetup';
+import { updateJobSettings } from '@/services/planning/project/projectEdits';
 
-import { Disclosure } from './Disclosure';
 import { FieldPair } from './FieldPair';
 
 function AllowanceField({

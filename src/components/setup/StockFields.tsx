@@ -9,7 +9,7 @@ import { Column, Row } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/components/ui/theme';
 import { useLocalizer } from '@/hooks/useLocalizer';
-import type { SetupValues } from '@/services/planning/jobSetup';
+import type { SetupValues } from '@/services/planning/project/jobSetup';
 import { convertToMm } from '@/utils/units';
 
 import { StockLengthField, StockRow } from './StockRow';

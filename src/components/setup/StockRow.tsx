@@ -9,7 +9,7 @@ import { Column, Row } from '@/components/ui/Flex';
 import { NumberField } from '@/components/ui/NumberField';
 import { SPACING } from '@/components/ui/theme';
 import { useLocalizer } from '@/hooks/useLocalizer';
-import { getMinimumBarLength, type SetupValues } from '@/services/planning/jobSetup';
+import { getMinimumBarLength, type SetupValues } from '@/services/planning/project/jobSetup';
 
 export function StockLengthField({
   index,

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { listEndSlopes } from '@/services/planning/endCuts';
+import { listEndSlopes } from '@/services/planning/programs/endCuts';
 
 import { renderApp } from '../../../dev/testing/renderApp';
 import { pressControl } from '../../../dev/testing/userActions';
 
-jest.mock('@/services/planning/endCuts');
+jest.mock('@/services/planning/programs/endCuts');
 
 test('keeps an unsaved project when a screen throws', async () => {
   jest.spyOn(console, 'error').mockImplementation(() => {});

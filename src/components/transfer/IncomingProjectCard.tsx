@@ -9,8 +9,8 @@ import { useIsNarrow } from '@/components/ui/useIsNarrow';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { joinDetails, type Localizer } from '@/services/i18n/localizer';
 import type { Project } from '@/services/model/project';
-import { countLostCuts } from '@/services/planning/cutPieces';
-import { summarizeProject } from '@/services/planning/summarizeProject';
+import { countLostCuts } from '@/services/planning/cutting/cutPieces';
+import { summarizeProject } from '@/services/planning/project/summarizeProject';
 import {
   CONFLICT_RESOLUTIONS,
   type ConflictResolution,

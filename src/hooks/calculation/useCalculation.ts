@@ -4,10 +4,10 @@ import { useProjectInventory } from '@/hooks/useProjectInventory';
 import { useServices } from '@/hooks/useServices';
 import type { Plan } from '@/services/model/plan';
 import type { Project } from '@/services/model/project';
-import { calculatePlan } from '@/services/planning/calculatePlan';
-import { findPlan } from '@/services/planning/materials';
-import { setPlans } from '@/services/planning/projectEdits';
-import { includeObsoletePlans, type PlanRequest } from '@/services/planning/workload';
+import { calculatePlan } from '@/services/planning/calculation/calculatePlan';
+import { includeObsoletePlans, type PlanRequest } from '@/services/planning/calculation/workload';
+import { findPlan } from '@/services/planning/project/materials';
+import { setPlans } from '@/services/planning/project/projectEdits';
 
 import { type PlanningTask, usePlanningTask } from './usePlanningTask';
 

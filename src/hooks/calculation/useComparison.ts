@@ -5,7 +5,7 @@ import { useProjectInventory } from '@/hooks/useProjectInventory';
 import { useSolverTask } from '@/hooks/useSolverTask';
 import type { Material } from '@/services/model/material';
 import { ALGORITHMS, type Plan } from '@/services/model/plan';
-import { calculatePlan } from '@/services/planning/calculatePlan';
+import { calculatePlan } from '@/services/planning/calculation/calculatePlan';
 import type { Algorithm, Goal } from '@/services/solver/types';
 
 /** The fastest first, so that most rows fill at once. */

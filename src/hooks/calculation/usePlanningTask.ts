@@ -4,7 +4,7 @@ import { useCallback, useState } from 'react';
 import { hideToast } from '@/hooks/toast';
 import { type SolverTask, useSolverTask } from '@/hooks/useSolverTask';
 import type { Material } from '@/services/model/material';
-import type { PlanSolver } from '@/services/planning/planSolver';
+import type { PlanSolver } from '@/services/planning/calculation/planSolver';
 
 /** The material that the solver works on, among those of the task. */
 export interface TaskPosition {

@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import { useProject } from '@/hooks/useProject';
 import { selectSheetSet, type SheetSet } from '@/services/export/sheets/sheetPieces';
 import type { Piece } from '@/services/model/piece';
-import type { ProgramRange } from '@/services/planning/programSearch';
+import type { ProgramRange } from '@/services/planning/programs/programSearch';
 
 export interface PieceBrowser extends SheetSet {
   piece: Piece;

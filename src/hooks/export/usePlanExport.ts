@@ -13,7 +13,7 @@ import {
   selectScope,
 } from '@/services/export/selection';
 import type { Plan } from '@/services/model/plan';
-import type { ProgramRange } from '@/services/planning/programSearch';
+import type { ProgramRange } from '@/services/planning/programs/programSearch';
 import { dedupeBy } from '@/utils/collections';
 
 const PROJECT_SCOPE: ExportScope = { type: 'project' };

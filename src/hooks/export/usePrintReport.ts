@@ -5,7 +5,7 @@ import { createExportContext } from '@/services/export/document';
 import { PLAN_DOCUMENTS } from '@/services/export/planDocuments';
 import { getPlanScope, selectScope } from '@/services/export/selection';
 import type { Plan } from '@/services/model/plan';
-import type { ProgramRange } from '@/services/planning/programSearch';
+import type { ProgramRange } from '@/services/planning/programs/programSearch';
 
 import { useDocumentActions } from './useDocumentActions';
 

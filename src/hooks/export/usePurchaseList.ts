@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 
 import { useProject } from '@/hooks/useProject';
 import { useProjectInventory } from '@/hooks/useProjectInventory';
-import { buildPurchaseList, type PurchaseList } from '@/services/planning/purchaseList';
+import { buildPurchaseList, type PurchaseList } from '@/services/planning/totals/purchaseList';
 
 export function usePurchaseList(): PurchaseList {
   const project = useProject();

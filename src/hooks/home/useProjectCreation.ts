@@ -5,8 +5,8 @@ import { useLocalizer } from '@/hooks/useLocalizer';
 import { useSettings } from '@/hooks/useSettings';
 import { useSolverTask } from '@/hooks/useSolverTask';
 import { useStores } from '@/hooks/useStores';
-import { createExampleProject } from '@/services/planning/exampleProject';
-import { createProject } from '@/services/planning/projectEdits';
+import { createExampleProject } from '@/services/planning/project/exampleProject';
+import { createProject } from '@/services/planning/project/projectEdits';
 
 interface ProjectCreation {
   startCalculation: () => void;

@@ -11,7 +11,8 @@ import type { Translate } from '@/services/i18n/translation';
 import { sumQuantities } from '@/services/import/review/describePieces';
 import { mergeImport, type ReviewedRow, selectPieces } from '@/services/import/review/mergeImport';
 import type { Piece } from '@/services/model/piece';
-import { createProject } from '@/services/planning/projectEdits';
+import { adoptSoleMaterial } from '@/services/planning/project/materialEdits';
+import { createProject } from '@/services/planning/project/projectEdits';
 
 const NO_PIECES: Piece[] = [];
 
@@ -56,7 +57,7 @@ export function useNewProjectTarget(): ImportTarget {
     const emptyProject = createProject(settings, suggestedName);
     const { id } = emptyProject;
     putProject(emptyProject);
-    updateProject(id, 'edit', (project) => mergeImport(project, rows));
+    updateProject(id, 'edit', (project) => adoptSoleMaterial(mergeImport(project, rows)));
     router.replace(getProjectHref(id, 'setup'));
     showToast({
       message: describeMerge(rows, t),

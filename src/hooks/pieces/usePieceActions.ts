@@ -4,9 +4,9 @@ import { useLocalizer } from '@/hooks/useLocalizer';
 import { useProjectEditor } from '@/hooks/useProject';
 import type { Material } from '@/services/model/material';
 import type { Piece } from '@/services/model/piece';
-import { changePieceMaterial } from '@/services/planning/materialEdits';
-import { removePieces, updatePieces } from '@/services/planning/pieceEdits';
-import { renameMaterial } from '@/services/planning/renameMaterial';
+import { changePieceMaterial } from '@/services/planning/project/materialEdits';
+import { removePieces, updatePieces } from '@/services/planning/project/pieceEdits';
+import { renameMaterial } from '@/services/planning/project/renameMaterial';
 
 export interface PieceActions {
   deletePieces: (pieces: readonly Piece[]) => void;

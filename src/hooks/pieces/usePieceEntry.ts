@@ -4,7 +4,7 @@ import { useLocalizer } from '@/hooks/useLocalizer';
 import { useServices } from '@/hooks/useServices';
 import type { NewPiece } from '@/services/model/piece';
 import type { PieceDraft } from '@/services/model/project';
-import { advanceDraft, type DraftErrors, parseDraft } from '@/services/planning/pieceDraft';
+import { advanceDraft, type DraftErrors, parseDraft } from '@/services/planning/project/pieceDraft';
 
 export interface PieceEntryOptions {
   initialDraft: PieceDraft;

@@ -3,7 +3,7 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { useProject } from '@/hooks/useProject';
 import type { Project } from '@/services/model/project';
-import { listPieceGroups, type PieceGroup } from '@/services/planning/pieceList';
+import { listPieceGroups, type PieceGroup } from '@/services/planning/project/pieceList';
 
 /** Blanks the two properties that each keystroke in the entry form changes. */
 function omitDraft(project: Project): Project {

@@ -2,7 +2,7 @@ import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 
 import { useLocalizer } from '@/hooks/useLocalizer';
 import type { Piece } from '@/services/model/piece';
-import { type PieceGroup, searchPieceGroups } from '@/services/planning/pieceList';
+import { type PieceGroup, searchPieceGroups } from '@/services/planning/project/pieceList';
 
 export interface PieceSearch {
   /** `null` while the search is closed. */

@@ -6,11 +6,15 @@ import { useProjectInventory } from '@/hooks/useProjectInventory';
 import { useServices } from '@/hooks/useServices';
 import { getMaterial, getMaterialKey } from '@/services/model/material';
 import type { Plan } from '@/services/model/plan';
-import type { PoolEntry } from '@/services/planning/additionPool';
-import { type AdditionMode, addToPlan, type Placement } from '@/services/planning/addToPlan';
-import { getRepeatCount, isRemnantProgram } from '@/services/planning/bars';
-import { findPlan } from '@/services/planning/materials';
-import { setPlans } from '@/services/planning/projectEdits';
+import type { PoolEntry } from '@/services/planning/editing/additionPool';
+import {
+  type AdditionMode,
+  addToPlan,
+  type Placement,
+} from '@/services/planning/editing/addToPlan';
+import { getRepeatCount, isRemnantProgram } from '@/services/planning/programs/bars';
+import { findPlan } from '@/services/planning/project/materials';
+import { setPlans } from '@/services/planning/project/projectEdits';
 import { listStaleReasons } from '@/services/planning/staleness';
 import { dedupeBy, sumBy } from '@/utils/collections';
 

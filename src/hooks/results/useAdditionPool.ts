@@ -4,8 +4,8 @@ import { useLocalizer } from '@/hooks/useLocalizer';
 import { useProject, useProjectEditor } from '@/hooks/useProject';
 import type { Material } from '@/services/model/material';
 import type { NewPiece } from '@/services/model/piece';
-import { listAdditionPool, type PoolEntry } from '@/services/planning/additionPool';
-import { addPieces } from '@/services/planning/pieceEdits';
+import { listAdditionPool, type PoolEntry } from '@/services/planning/editing/additionPool';
+import { addPieces } from '@/services/planning/project/pieceEdits';
 
 export interface AdditionPool {
   entries: PoolEntry[];

@@ -4,9 +4,9 @@ import { useLocalizer } from '@/hooks/useLocalizer';
 import { useProjectEditor } from '@/hooks/useProject';
 import { useProjectInventory } from '@/hooks/useProjectInventory';
 import type { Plan } from '@/services/model/plan';
-import { improvePlan } from '@/services/planning/improvePlan';
-import { setPlanProgress, setPlans } from '@/services/planning/projectEdits';
-import { getPlanProof } from '@/services/planning/proof';
+import { improvePlan } from '@/services/planning/calculation/improvePlan';
+import { getPlanProof } from '@/services/planning/calculation/proof';
+import { setPlanProgress, setPlans } from '@/services/planning/project/projectEdits';
 
 const MAX_SEED = 2 ** 31 - 1;
 

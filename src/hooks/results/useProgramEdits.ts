@@ -2,10 +2,10 @@ import { useLocalizer } from '@/hooks/useLocalizer';
 import { useProjectEditor } from '@/hooks/useProject';
 import { useServices } from '@/hooks/useServices';
 import type { CutRun, Plan } from '@/services/model/plan';
-import { getRepeatCount } from '@/services/planning/bars';
-import { deleteBar, deleteProgram } from '@/services/planning/deleteBars';
-import { movePiece } from '@/services/planning/movePiece';
-import { setPlans } from '@/services/planning/projectEdits';
+import { deleteBar, deleteProgram } from '@/services/planning/editing/deleteBars';
+import { movePiece } from '@/services/planning/editing/movePiece';
+import { getRepeatCount } from '@/services/planning/programs/bars';
+import { setPlans } from '@/services/planning/project/projectEdits';
 
 interface ProgramEdits {
   deleteAllBars: () => void;

@@ -9,7 +9,7 @@ import {
   type NumberedProgram,
   type ProgramRange,
   searchPrograms,
-} from '@/services/planning/programSearch';
+} from '@/services/planning/programs/programSearch';
 
 export type SearchFieldName = 'from' | 'to' | 'query';
 

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 
 import { useProject } from '@/hooks/useProject';
 import { getMaterialKey, type Material } from '@/services/model/material';
-import { findPlan, listMaterials } from '@/services/planning/materials';
+import { findPlan, listMaterials } from '@/services/planning/project/materials';
 
 /** Returns the material that the route names, or else the first with a plan, or else the first. */
 export function useRouteMaterial(): Material | undefined {

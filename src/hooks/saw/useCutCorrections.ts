@@ -4,16 +4,16 @@ import { useProjectInventory } from '@/hooks/useProjectInventory';
 import { useProjectStore } from '@/hooks/useProjectStore';
 import { useSolverTask } from '@/hooks/useSolverTask';
 import type { Plan } from '@/services/model/plan';
-import { addToPlan } from '@/services/planning/addToPlan';
 import {
   acceptCut,
   type CompletedCut,
   findUndoableCut,
   rejectCut,
-} from '@/services/planning/cutCorrections';
-import type { CutReference } from '@/services/planning/cuttingProgress';
+} from '@/services/planning/cutting/cutCorrections';
+import type { CutReference } from '@/services/planning/cutting/cuttingProgress';
+import { addToPlan } from '@/services/planning/editing/addToPlan';
 import { listPlannedRemnantIds } from '@/services/planning/inventory';
-import { setPlanProgress, setPlans } from '@/services/planning/projectEdits';
+import { setPlans } from '@/services/planning/project/projectEdits';
 
 interface CutCorrections {
   /** Returns a program's last cut, if it can be marked as not made. */

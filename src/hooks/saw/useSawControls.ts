@@ -4,8 +4,8 @@ import { useProjectEditor } from '@/hooks/useProject';
 import { useServices } from '@/hooks/useServices';
 import { useStores } from '@/hooks/useStores';
 import type { Plan } from '@/services/model/plan';
-import { undoSawStep } from '@/services/planning/cutCorrections';
-import { setPlanProgress } from '@/services/planning/projectEdits';
+import { undoSawStep } from '@/services/planning/cutting/cutCorrections';
+import { setPlanProgress } from '@/services/planning/project/projectEdits';
 
 import { useCutCorrections } from './useCutCorrections';
 

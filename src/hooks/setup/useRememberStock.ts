@@ -1,6 +1,6 @@
 import { useStores } from '@/hooks/useStores';
 import type { StockItem } from '@/services/model/stock';
-import { rememberStock } from '@/services/planning/jobSetup';
+import { rememberStock } from '@/services/planning/project/jobSetup';
 
 /** Returns the function that keeps a profile's stock for the next job. */
 export function useRememberStock(): (profile: string, stockItems: StockItem[]) => void {

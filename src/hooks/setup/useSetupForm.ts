@@ -5,7 +5,7 @@ import { useProjectEditor } from '@/hooks/useProject';
 import { getMaterialKey, type Material } from '@/services/model/material';
 import type { Project } from '@/services/model/project';
 import { isSameStock } from '@/services/model/stock';
-import { type SetupValues, setupValuesSchema } from '@/services/planning/jobSetup';
+import { type SetupValues, setupValuesSchema } from '@/services/planning/project/jobSetup';
 import { replaceInvalidValues } from '@/utils/replaceInvalidValues';
 
 import { useRememberStock } from './useRememberStock';

@@ -1,8 +1,13 @@
-import { deleteProgram } from '@/services/planning/deleteBars';
-import { resolveMaterial } from '@/services/planning/materials';
-import { addPieces } from '@/services/planning/pieceEdits';
-import { setPlanProgress, setPlans, updateJobSettings } from '@/services/planning/projectEdits';
 import fc from 'fast-check';
+
+import { deleteProgram } from '@/services/planning/editing/deleteBars';
+import { resolveMaterial } from '@/services/planning/project/materials';
+import { addPieces } from '@/services/planning/project/pieceEdits';
+import {
+  setPlanProgress,
+  setPlans,
+  updateJobSettings,
+} from '@/services/planning/project/projectEdits';
 
 import { jobArbitrary } from '../../../dev/testing/projectArbitraries';
 import {

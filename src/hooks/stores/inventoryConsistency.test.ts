@@ -1,12 +1,12 @@
-import { keepOffcuts } from '@/services/planning/cuttingProgress';
-import { deleteProgram } from '@/services/planning/deleteBars';
+import { keepOffcuts } from '@/services/planning/cutting/cuttingProgress';
+import { deleteProgram } from '@/services/planning/editing/deleteBars';
 import {
   getProjectInventory,
   listInventoryEntries,
   putRemnants,
   removeRemnants,
 } from '@/services/planning/inventory';
-import { setPlanProgress, setPlans } from '@/services/planning/projectEdits';
+import { setPlanProgress, setPlans } from '@/services/planning/project/projectEdits';
 
 import {
   buildProject,

@@ -1,8 +1,8 @@
 import { Directory, Paths } from 'expo-file-system';
 import fc from 'fast-check';
 
-import { disk, resetDisk } from '../../../dev/testing/fakeFileSystem';
 import { createFileStore } from './fileStore';
+import { disk, resetDisk } from '../../../dev/testing/fakeFileSystem';
 
 jest.mock('expo-file-system', () => jest.requireActual('../../../dev/testing/fakeFileSystem'));
 

@@ -1,8 +1,8 @@
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
-import { createCodedError } from '../../../dev/testing/codedError';
 import { sharing } from './sharing';
+import { createCodedError } from '../../../dev/testing/codedError';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('react-native', () => ({ Share: { share: jest.fn() } }));

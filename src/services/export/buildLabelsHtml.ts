@@ -2,7 +2,7 @@ import type { PrintFonts } from '@/services/device/types';
 import { joinDetails, type Localizer } from '@/services/i18n/localizer';
 import { type EndAngles, hasAngledEnd } from '@/services/model/angles';
 import { getPieceColor } from '@/services/model/pieceColors';
-import { type EndSlope, listEndSlopes } from '@/services/planning/endCuts';
+import { type EndSlope, listEndSlopes } from '@/services/planning/programs/endCuts';
 import { groupBy, splitIntoChunks } from '@/utils/collections';
 
 import type { ExportContext } from './document';

@@ -1,6 +1,6 @@
 import type { Localizer } from '@/services/i18n/localizer';
 import type { CutRun } from '@/services/model/plan';
-import { isRemnantProgram } from '@/services/planning/bars';
+import { isRemnantProgram } from '@/services/planning/programs/bars';
 import { memoizeByIdentity } from '@/utils/memoize';
 
 import { type CsvColumn, formatCsvLength, protectText, serializeCsv } from './csv';

@@ -1,11 +1,11 @@
 import type { BarGroup, Program } from '@/services/model/plan';
 import type { Project } from '@/services/model/project';
-import { getRepeatCount } from '@/services/planning/bars';
-import { resolveMaterial } from '@/services/planning/materials';
-import { type CutRunLayout, getProgramLayout } from '@/services/planning/programLayout';
-import type { UnplannedPiece } from '@/services/planning/quantities';
-import { getTotals, isOffcutKept } from '@/services/planning/totals';
-import { valuePrograms } from '@/services/planning/valuation';
+import { getRepeatCount } from '@/services/planning/programs/bars';
+import { type CutRunLayout, getProgramLayout } from '@/services/planning/programs/programLayout';
+import { resolveMaterial } from '@/services/planning/project/materials';
+import type { UnplannedPiece } from '@/services/planning/totals/quantities';
+import { getTotals, isOffcutKept } from '@/services/planning/totals/totals';
+import { valuePrograms } from '@/services/planning/totals/valuation';
 
 import { type BuilderElement, buildPieceListElement } from './pieceListXml';
 import {

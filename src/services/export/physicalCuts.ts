@@ -1,7 +1,7 @@
 // Quantities are expanded only here, so only the outputs that use this file need a size limit.
 import type { BarGroup, CutRun, Program } from '@/services/model/plan';
-import { getRepeatCount } from '@/services/planning/bars';
-import { countCuts } from '@/services/planning/cutRuns';
+import { getRepeatCount } from '@/services/planning/programs/bars';
+import { countCuts } from '@/services/planning/programs/cutRuns';
 import { sumBy } from '@/utils/collections';
 
 import type { ExportSelection, SelectedPlan } from './selection';

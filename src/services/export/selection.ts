@@ -2,21 +2,21 @@ import { joinDetails, type Localizer } from '@/services/i18n/localizer';
 import type { Piece } from '@/services/model/piece';
 import type { Plan, Program } from '@/services/model/plan';
 import type { Project } from '@/services/model/project';
-import { hasCuttingStarted } from '@/services/planning/bars';
+import { getPlanProof, type PlanProof } from '@/services/planning/calculation/proof';
 import type { ProjectInventory } from '@/services/planning/inventory';
-import { getMaterialPieces, listMaterials } from '@/services/planning/materials';
+import { hasCuttingStarted } from '@/services/planning/programs/bars';
 import {
   ALL_PROGRAMS,
   listProgramsInRange,
   type ProgramRange,
-} from '@/services/planning/programSearch';
-import { getPlanProof, type PlanProof } from '@/services/planning/proof';
+} from '@/services/planning/programs/programSearch';
+import { getMaterialPieces, listMaterials } from '@/services/planning/project/materials';
+import { listStaleReasons } from '@/services/planning/staleness';
 import {
   getPieceQuantities,
   listUnplannedPieces,
   type UnplannedPiece,
-} from '@/services/planning/quantities';
-import { listStaleReasons } from '@/services/planning/staleness';
+} from '@/services/planning/totals/quantities';
 
 import { formatRange } from './wording';
 

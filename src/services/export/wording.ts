@@ -1,9 +1,9 @@
 // Phrases that several documents share.
 import { joinDetails, type Localizer } from '@/services/i18n/localizer';
 import type { Plan } from '@/services/model/plan';
-import type { EndSlope } from '@/services/planning/endCuts';
-import type { StockUsage } from '@/services/planning/totals';
-import type { Valuation, ValuationSum } from '@/services/planning/valuation';
+import type { EndSlope } from '@/services/planning/programs/endCuts';
+import type { StockUsage } from '@/services/planning/totals/totals';
+import type { Valuation, ValuationSum } from '@/services/planning/totals/valuation';
 
 import type { Figure } from './print/blocks';
 import { preventLineBreaks } from './print/wrapText';

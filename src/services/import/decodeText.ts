@@ -2,7 +2,7 @@ import '@kayahr/text-encoding/encodings/utf-16be';
 import '@kayahr/text-encoding/encodings/utf-16le';
 import '@kayahr/text-encoding/encodings/windows-1252';
 import { TextDecoder } from '@kayahr/text-encoding/no-encodings';
-import { strFromU8, strToU8 } from 'fflate';
+import { strToU8 } from 'fflate';
 import { chardet } from 'jschardet';
 
 import { BYTES_PER_MB } from '@/services/model/limits';
@@ -15,21 +15,10 @@ const DETECTION_OPTIONS = {
   maxBytes: BYTES_PER_MB,
 };
 
-const XML_DECLARATION_OPTIONS = {
-  includeEncodings: ['ascii', 'utf-8', 'windows-1252', 'iso-8859-1'],
-  maxBytes: 100,
-};
-
 export function decodeText(bytes: Uint8Array): string {
   const { encoding } = chardet.detect(bytes, DETECTION_OPTIONS);
   // jschardet spells `utf-16le` as `utf-16-le`.
   return new TextDecoder(encoding?.replace('16-', '16')).decode(bytes);
-}
-
-/** XML is UTF-8 unless it declares another encoding; jschardet reports a declaration as `text/xml`. */
-export function decodeXml(bytes: Uint8Array): string {
-  const { encoding, mimeType } = chardet.detect(bytes, XML_DECLARATION_OPTIONS);
-  return mimeType === 'text/xml' && encoding !== 'utf-8' ? decodeText(bytes) : strFromU8(bytes);
 }
 
 /** Makes jschardet unpack its model, which it otherwise does for the first file. */

@@ -5,7 +5,7 @@ import { MAX_FILE_BYTES, MAX_IMPORT_FILE_COUNT, MAX_UNPACKED_BYTES } from '@/ser
 import { isKerfbarFile } from '@/services/storage/kerfbarFile';
 import { sumBy } from '@/utils/collections';
 
-import { decodeText, decodeXml } from './decodeText';
+import { decodeText } from './decodeText';
 import { createFailedResult } from './fileResult';
 import { importText, isXml } from './importText';
 import { ImportError } from './issues';
@@ -113,7 +113,7 @@ async function importFile(
     throw new ImportError({ code: 'UNSUPPORTED_WORKBOOK' });
   }
   const isXmlFile = isXml(strFromU8(bytes.subarray(0, XML_SIGNATURE_BYTES)));
-  const text = isXmlFile ? decodeXml(bytes) : decodeText(bytes);
+  const text = isXmlFile ? strFromU8(bytes) : decodeText(bytes);
   await run.yieldControl();
   return importText(file.name, text, run);
 }

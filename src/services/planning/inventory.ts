@@ -8,7 +8,7 @@ import type { ProjectSummary } from '@/services/model/projectSummary';
 import { dedupeBy } from '@/utils/collections';
 import { compareText } from '@/utils/compareText';
 
-import { isRemnantProgram, isStarted, listRemnantIds } from './bars';
+import { isRemnantProgram, isStarted, listRemnantIds } from './programs/bars';
 
 export interface InventoryEntry {
   remnant: Remnant;

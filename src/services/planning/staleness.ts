@@ -6,10 +6,10 @@ import { getSawKey, isSameStock } from '@/services/model/stock';
 import { indexById } from '@/utils/collections';
 import { memoizeByIdentity } from '@/utils/memoize';
 
-import { hasSameGeometry } from './cutRuns';
 import { listReservedRemnants, type ProjectInventory } from './inventory';
-import { resolveMaterial } from './materials';
-import { type CutTally, getPieceQuantities, tallyCutsByPiece } from './quantities';
+import { hasSameGeometry } from './programs/cutRuns';
+import { resolveMaterial } from './project/materials';
+import { type CutTally, getPieceQuantities, tallyCutsByPiece } from './totals/quantities';
 import { findStockViolation } from './validatePlan';
 
 export type StaleReason =

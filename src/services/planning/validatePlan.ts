@@ -6,10 +6,10 @@ import { indexById, sumBy } from '@/utils/collections';
 import { memoizeByIdentity } from '@/utils/memoize';
 import { scaleLength, unscaleLength } from '@/utils/units';
 
-import { getAngleAllowances } from './barFit';
-import { countBars, isRemnantProgram, isStarted, listRemnantIds } from './bars';
-import { countCuts, hasSameGeometry, sliceCuts } from './cutRuns';
-import { tallyCutsByPiece } from './quantities';
+import { getAngleAllowances } from './programs/barFit';
+import { countBars, isRemnantProgram, isStarted, listRemnantIds } from './programs/bars';
+import { countCuts, hasSameGeometry, sliceCuts } from './programs/cutRuns';
+import { tallyCutsByPiece } from './totals/quantities';
 
 function isPositiveInteger(value: number): boolean {
   return Number.isInteger(value) && value > 0;

@@ -1,6 +1,7 @@
-import { addPieces, removePieces } from '@/services/planning/pieceEdits';
-import { setPlanProgress } from '@/services/planning/projectEdits';
+import { addPieces, removePieces } from '@/services/planning/project/pieceEdits';
+import { setPlanProgress } from '@/services/planning/project/projectEdits';
 
+import { createProjectRepository } from './projectRepository';
 import { createMemoryStore } from '../../../dev/testing/memoryStore';
 import {
   buildExampleProject,
@@ -9,7 +10,6 @@ import {
   calculateProject,
   completeCuts,
 } from '../../../dev/testing/projects';
-import { createProjectRepository } from './projectRepository';
 
 async function storeProjects(...projects) {
   const store = createMemoryStore();

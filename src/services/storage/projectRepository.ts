@@ -7,7 +7,7 @@ import { pieceSchema } from '@/services/model/piece';
 import { type Project, projectSchema } from '@/services/model/project';
 import { type ProjectSummary, projectSummarySchema } from '@/services/model/projectSummary';
 import { idSchema } from '@/services/model/values';
-import { summarizeProject } from '@/services/planning/summarizeProject';
+import { summarizeProject } from '@/services/planning/project/summarizeProject';
 
 import { assignChunks, type Chunk } from './chunks';
 import type { KeyValueStore } from './keyValueStore';

@@ -1,4 +1,4 @@
-import type { CutRunLayout } from '@/services/planning/programLayout';
+import type { CutRunLayout } from '@/services/planning/programs/programLayout';
 
 /** A true kerf would be a fraction of a pixel. */
 export const MIN_KERF_WIDTH = 1.5;

@@ -1,6 +1,6 @@
 import type { Localizer } from '@/services/i18n/localizer';
 import type { Program } from '@/services/model/plan';
-import { getProgramLayout } from '@/services/planning/programLayout';
+import { getProgramLayout } from '@/services/planning/programs/programLayout';
 
 /** The screen-reader label of a bar drawing. */
 export function describeBar(

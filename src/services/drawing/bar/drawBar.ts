@@ -1,8 +1,9 @@
 import { getPieceColor, PIECE_TEXT_COLOR } from '@/services/model/pieceColors';
 import type { Program } from '@/services/model/plan';
-import { getCutLayout, getProgramLayout } from '@/services/planning/programLayout';
+import { getCutLayout, getProgramLayout } from '@/services/planning/programs/programLayout';
 import { groupBy } from '@/utils/collections';
 
+import { type BarBlock, getBarBlocks, MIN_KERF_WIDTH } from './barBlocks';
 import { toRadians } from '../shapes/angles';
 import {
   createLine,
@@ -13,7 +14,6 @@ import {
 } from '../shapes/paths';
 import { createText, getTextBounds, measureText } from '../shapes/text';
 import type { Drawing, Polyline, Shape, Size, TextShape } from '../shapes/types';
-import { type BarBlock, getBarBlocks, MIN_KERF_WIDTH } from './barBlocks';
 
 export interface BarOptions extends Size {
   /** The length that fills `width`. The bars of one plan share it. */

@@ -1,3 +1,4 @@
+import { buildPieceGeometry } from './buildPieceGeometry';
 import {
   buildBeam,
   buildContour,
@@ -6,7 +7,6 @@ import {
   COPED_WEB,
 } from '../../../../dev/testing/drawings';
 import { getBounds, getSubpathBounds } from '../shapes/paths';
-import { buildPieceGeometry } from './buildPieceGeometry';
 
 const buildGeometry = (fields) => buildPieceGeometry(buildBeam(fields));
 const findView = (fields, viewName) =>

@@ -2,8 +2,6 @@ import type { EndAngles } from '@/services/model/angles';
 import type { Face } from '@/services/model/machining';
 import type { NewPiece } from '@/services/model/piece';
 
-import { toRadians } from '../shapes/angles';
-import type { Point } from '../shapes/types';
 import { sampleArc } from './arcs';
 import {
   getViewDepth,
@@ -16,6 +14,8 @@ import {
 } from './faces';
 import { getSectionOutline } from './sectionOutline';
 import type { DrawnSection, PieceEnd } from './types';
+import { toRadians } from '../shapes/angles';
+import type { Point } from '../shapes/types';
 
 export const PIECE_ENDS: PieceEnd[] = ['START', 'END'];
 

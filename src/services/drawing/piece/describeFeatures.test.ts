@@ -1,3 +1,4 @@
+import { describeGroup, describeLocation, formatDimension } from './describeFeatures';
 import {
   buildBeam,
   buildContour,
@@ -10,7 +11,6 @@ import {
   listSubpaths,
 } from '../../../../dev/testing/drawings';
 import { buildPieceGeometry } from '../geometry/buildPieceGeometry';
-import { describeGroup, describeLocation, formatDimension } from './describeFeatures';
 
 const HOLES = [buildHole('FRONT', 50, 60), buildHole('FRONT', 50, 140), buildHole('TOP', 50, 25)];
 

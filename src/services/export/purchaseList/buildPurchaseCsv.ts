@@ -1,7 +1,7 @@
 import type { Localizer } from '@/services/i18n/localizer';
 import type { Material } from '@/services/model/material';
 import type { Project } from '@/services/model/project';
-import type { PurchaseLine, PurchaseList } from '@/services/planning/purchaseList';
+import type { PurchaseLine, PurchaseList } from '@/services/planning/totals/purchaseList';
 
 import { type CsvColumn, formatCsvLength, protectText, serializeCsv } from '../csv';
 import { formatStockUsages } from '../wording';

@@ -1,6 +1,6 @@
 import { joinDetails, type Localizer } from '@/services/i18n/localizer';
 import type { Project } from '@/services/model/project';
-import type { PurchaseEntry, PurchaseList } from '@/services/planning/purchaseList';
+import type { PurchaseEntry, PurchaseList } from '@/services/planning/totals/purchaseList';
 
 import type { ExportContext } from '../document';
 import { formatBars } from '../wording';

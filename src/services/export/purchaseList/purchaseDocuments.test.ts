@@ -1,5 +1,5 @@
-import { updateMaterialSettings } from '@/services/planning/materials';
-import { setPlanProgress } from '@/services/planning/projectEdits';
+import { updateMaterialSettings } from '@/services/planning/project/materials';
+import { setPlanProgress } from '@/services/planning/project/projectEdits';
 
 import { exportPurchaseList, listPageTexts } from '../../../../dev/testing/exportContent';
 import { changeKerf } from '../../../../dev/testing/exportProjects';

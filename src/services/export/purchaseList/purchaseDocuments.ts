@@ -4,7 +4,7 @@ import {
   buildPurchaseList,
   type PurchaseList,
   removePrices,
-} from '@/services/planning/purchaseList';
+} from '@/services/planning/totals/purchaseList';
 
 import { CSV_MIME_TYPE } from '../csv';
 import type { ExportContext, ShareableDocument } from '../document';

@@ -1,8 +1,12 @@
 // Phrases that the order list has on screen and in its documents.
 import { truncateText } from '@/services/drawing/shapes/text';
 import { joinDetails, type Localizer } from '@/services/i18n/localizer';
-import type { PurchaseEntry, PurchaseList, Shortfall } from '@/services/planning/purchaseList';
-import type { Valuation } from '@/services/planning/valuation';
+import type {
+  PurchaseEntry,
+  PurchaseList,
+  Shortfall,
+} from '@/services/planning/totals/purchaseList';
+import type { Valuation } from '@/services/planning/totals/valuation';
 
 import { formatBars, formatValuation } from '../wording';
 

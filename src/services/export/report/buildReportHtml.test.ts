@@ -1,5 +1,5 @@
 import { SQUARE_ENDS } from '@/services/model/angles';
-import { setPlanProgress } from '@/services/planning/projectEdits';
+import { setPlanProgress } from '@/services/planning/project/projectEdits';
 
 import { exportPlan, listPageTexts } from '../../../../dev/testing/exportContent';
 import {

@@ -1,6 +1,6 @@
 import { joinDetails, type Localizer } from '@/services/i18n/localizer';
 import type { Program } from '@/services/model/plan';
-import { getProgramLayout } from '@/services/planning/programLayout';
+import { getProgramLayout } from '@/services/planning/programs/programLayout';
 
 import { TEXT_SIZES } from '../print/metrics';
 import type { Block } from '../print/paginate';

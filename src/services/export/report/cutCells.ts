@@ -1,7 +1,7 @@
 import type { Localizer } from '@/services/i18n/localizer';
 import type { Program } from '@/services/model/plan';
-import { type EndSlope, listEndSlopes } from '@/services/planning/endCuts';
-import type { CutRunLayout } from '@/services/planning/programLayout';
+import { type EndSlope, listEndSlopes } from '@/services/planning/programs/endCuts';
+import type { CutRunLayout } from '@/services/planning/programs/programLayout';
 
 import { CELL_PADDING } from '../print/metrics';
 import type { Cell, Column } from '../print/table';

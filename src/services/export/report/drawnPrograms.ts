@@ -2,8 +2,8 @@ import { renderBarSvg } from '@/services/drawing/bar/renderBarSvg';
 import { joinDetails, type Localizer } from '@/services/i18n/localizer';
 import { getPieceColor } from '@/services/model/pieceColors';
 import type { Plan, Program } from '@/services/model/plan';
-import { type CutRunLayout, getProgramLayout } from '@/services/planning/programLayout';
-import { getLongestBarLength } from '@/services/planning/programStatus';
+import { type CutRunLayout, getProgramLayout } from '@/services/planning/programs/programLayout';
+import { getLongestBarLength } from '@/services/planning/programs/programStatus';
 
 import { html, type Markup, trustMarkup } from '../print/html';
 import { CELL_PADDING, CONTENT_WIDTH, TEXT_SIZES } from '../print/metrics';

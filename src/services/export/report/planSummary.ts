@@ -1,13 +1,14 @@
 import { joinDetails, type Localizer } from '@/services/i18n/localizer';
-import { hasGoal, type Program } from '@/services/model/plan';
+import type { Program } from '@/services/model/plan';
 import type { Project } from '@/services/model/project';
 import type { SawSettings } from '@/services/model/stock';
-import { isStarted } from '@/services/planning/bars';
-import { resolveMaterial } from '@/services/planning/materials';
-import { listUnstartedBars } from '@/services/planning/programStatus';
-import { listUnplannedPieces } from '@/services/planning/quantities';
-import { getTotals, listStockUsage, type Totals } from '@/services/planning/totals';
-import { valuePrograms } from '@/services/planning/valuation';
+import { describeMethod } from '@/services/planning/describePlan';
+import { isStarted } from '@/services/planning/programs/bars';
+import { listUnstartedBars } from '@/services/planning/programs/programStatus';
+import { resolveMaterial } from '@/services/planning/project/materials';
+import { listUnplannedPieces } from '@/services/planning/totals/quantities';
+import { getTotals, listStockUsage, type Totals } from '@/services/planning/totals/totals';
+import { valuePrograms } from '@/services/planning/totals/valuation';
 import { sumBy } from '@/utils/collections';
 
 import { renderFact, renderFigures } from '../print/blocks';
@@ -46,13 +47,11 @@ function describeWaste(totals: Totals, localizer: Localizer): string {
   return describeLengths(parts, localizer);
 }
 
-function describeMethod(selectedPlan: SelectedPlan, { t }: Localizer): string {
-  const { plan } = selectedPlan;
+function describeResult(selectedPlan: SelectedPlan, localizer: Localizer): string {
   const proof = getSelectedProof(selectedPlan);
   return joinDetails(
-    proof && t(`results.proof.${proof.isOptimal ? proof.measure : 'bestFound'}`),
-    t(`common.algorithms.${plan.algorithm}`),
-    hasGoal(plan.algorithm) && t(`common.goals.${plan.goal}`),
+    proof && localizer.t(`results.proof.${proof.isOptimal ? proof.measure : 'bestFound'}`),
+    describeMethod(selectedPlan.plan, localizer),
   );
 }
 
@@ -96,7 +95,7 @@ export function renderPlanSummary(
     ...renderStockToFetch(programs, localizer),
     ...renderFact(t('common.waste'), describeWaste(totals, localizer)),
     ...renderFact(t('report.sawSettings'), describeSaw(plan.saw, localizer)),
-    ...renderFact(t('report.method'), describeMethod(selectedPlan, localizer)),
+    ...renderFact(t('report.method'), describeResult(selectedPlan, localizer)),
     ...renderFact(t('results.unplanned.title'), unplannedNote),
   ];
 }

@@ -1,7 +1,7 @@
 import { joinDetails, type Localizer } from '@/services/i18n/localizer';
 import type { Program } from '@/services/model/plan';
-import { countBars, getRepeatCount, isRemnantProgram } from '@/services/planning/bars';
-import { isOffcutKept } from '@/services/planning/totals';
+import { countBars, getRepeatCount, isRemnantProgram } from '@/services/planning/programs/bars';
+import { isOffcutKept } from '@/services/planning/totals/totals';
 
 interface ProgramWording {
   offcutLabel: string;

@@ -1,8 +1,8 @@
 // The sections of a report that span its plans.
 import { joinDetails, type Localizer } from '@/services/i18n/localizer';
-import { resolveMaterial } from '@/services/planning/materials';
-import { getTotals, listStockUsage } from '@/services/planning/totals';
-import { sumValuations, type Valuation, valuePrograms } from '@/services/planning/valuation';
+import { resolveMaterial } from '@/services/planning/project/materials';
+import { getTotals, listStockUsage } from '@/services/planning/totals/totals';
+import { sumValuations, type Valuation, valuePrograms } from '@/services/planning/totals/valuation';
 import { sumBy } from '@/utils/collections';
 
 import { renderFigures, renderHeading, renderWarning } from '../print/blocks';

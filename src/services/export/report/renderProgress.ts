@@ -1,7 +1,7 @@
 import { joinDetails, type Localizer } from '@/services/i18n/localizer';
 import type { Program } from '@/services/model/plan';
-import { getBarStatus } from '@/services/planning/bars';
-import { countCompletedBars } from '@/services/planning/totals';
+import { getBarStatus } from '@/services/planning/programs/bars';
+import { countCompletedBars } from '@/services/planning/totals/totals';
 
 import { renderNote } from '../print/blocks';
 import type { Block } from '../print/paginate';

@@ -1,5 +1,5 @@
-import { PRINT_COLORS } from '../print/styles';
 import { TICK_BOX } from './tickBoxes';
+import { PRINT_COLORS } from '../print/styles';
 
 const { ink, secondaryInk, rule, tint, paper } = PRINT_COLORS;
 

@@ -1,7 +1,7 @@
 import { measureText } from '@/services/drawing/shapes/text';
 import type { Program } from '@/services/model/plan';
-import { countBars, getRepeatCount } from '@/services/planning/bars';
-import type { CutRunLayout } from '@/services/planning/programLayout';
+import { countBars, getRepeatCount } from '@/services/planning/programs/bars';
+import type { CutRunLayout } from '@/services/planning/programs/programLayout';
 import { splitIntoChunks } from '@/utils/collections';
 
 import { html, type Markup } from '../print/html';

@@ -5,12 +5,10 @@ import { renderSvg } from '@/services/drawing/shapes/renderSvg';
 import { joinDetails, type Localizer } from '@/services/i18n/localizer';
 import { getMaterialKey, type Material } from '@/services/model/material';
 import type { Piece } from '@/services/model/piece';
-import { findPlan, resolveMaterial } from '@/services/planning/materials';
+import { findPlan, resolveMaterial } from '@/services/planning/project/materials';
 import { listStaleReasons } from '@/services/planning/staleness';
 import { sumBy } from '@/utils/collections';
 
-import { html, type Markup, trustMarkup } from '../print/html';
-import { renderDocument } from '../print/renderDocument';
 import {
   countTableLines,
   paginateMachiningTable,
@@ -27,6 +25,8 @@ import {
 } from './sheetStyles';
 import { renderTitleBlock } from './titleBlock';
 import type { MaterialFacts, SheetsOptions } from './types';
+import { html, type Markup, trustMarkup } from '../print/html';
+import { renderDocument } from '../print/renderDocument';
 
 /** Keeps printed dimensions at 5.5 pt or more. */
 const MAX_ENLARGEMENT = 1.5;

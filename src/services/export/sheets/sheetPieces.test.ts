@@ -1,7 +1,7 @@
-import { ALL_PROGRAMS } from '@/services/planning/programSearch';
+import { ALL_PROGRAMS } from '@/services/planning/programs/programSearch';
 
-import { buildPlannedProject, buildProject } from '../../../../dev/testing/projects';
 import { formatNumberRanges, selectSheetSet } from './sheetPieces';
+import { buildPlannedProject, buildProject } from '../../../../dev/testing/projects';
 
 // P1, P2 and P3 take one program each.
 const ROWS = [

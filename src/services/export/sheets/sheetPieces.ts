@@ -1,8 +1,8 @@
 import type { Piece } from '@/services/model/piece';
 import type { Plan } from '@/services/model/plan';
 import type { Project } from '@/services/model/project';
-import { findPlan, getMaterialPieces } from '@/services/planning/materials';
-import { listProgramsInRange, type ProgramRange } from '@/services/planning/programSearch';
+import { listProgramsInRange, type ProgramRange } from '@/services/planning/programs/programSearch';
+import { findPlan, getMaterialPieces } from '@/services/planning/project/materials';
 import { memoizeByIdentity } from '@/utils/memoize';
 
 import { formatRange } from '../wording';

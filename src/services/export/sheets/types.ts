@@ -5,7 +5,7 @@ import type { Piece } from '@/services/model/piece';
 import type { Plan } from '@/services/model/plan';
 import type { Project } from '@/services/model/project';
 import type { ProjectInventory } from '@/services/planning/inventory';
-import type { ResolvedMaterial } from '@/services/planning/materials';
+import type { ResolvedMaterial } from '@/services/planning/project/materials';
 
 export interface SheetsOptions {
   project: Project;

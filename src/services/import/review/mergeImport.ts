@@ -1,6 +1,6 @@
 import type { NewPiece } from '@/services/model/piece';
 import type { Project } from '@/services/model/project';
-import { addPieces, updatePieces } from '@/services/planning/pieceEdits';
+import { addPieces, updatePieces } from '@/services/planning/project/pieceEdits';
 
 import type { PieceComparison } from './comparePieces';
 

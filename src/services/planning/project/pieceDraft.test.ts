@@ -1,0 +1,61 @@
+import { createLocalizer } from '@/services/i18n/localizer';
+import { SQUARE_ENDS } from '@/services/model/angles';
+
+import {
+  advanceDraft,
+  createPieceDraft,
+  incrementMark,
+  parseDraft,
+  resumePieceDraft,
+} from './pieceDraft';
+import { updateJobSettings } from './projectEdits';
+import { buildProject } from '../../../../dev/testing/projects';
+
+const METRIC = createLocalizer('en', 'MILLIMETRES');
+const DRAFT = createPieceDraft(buildProject());
+
+test.each([
+  ['B1', 'B2'],
+  ['B09', 'B10'],
+  ['2-C007a', '2-C008a'],
+  ['Post', 'Post'],
+  ['', ''],
+])('the mark after "%s" is "%s"', (mark, expected) => {
+  expect(incrementMark(mark)).toBe(expected);
+});
+
+test('a new draft skips the marks in use', () => {
+  const project = buildProject([
+    [1000, 1, { mark: 'B2' }],
+    [1000, 1, { mark: 'B1' }],
+  ]);
+  expect(createPieceDraft(project).mark).toBe('B3');
+});
+
+test('a job with no profile continues in the material of its last row', () => {
+  const project = updateJobSettings(buildProject([[1000, 1, { grade: 'S355' }]]), { profile: '' });
+  expect(createPieceDraft(project)).toMatchObject({ profile: 'IPE200', grade: 'S355' });
+});
+
+test('a stored draft with no length skips a mark that was added since', () => {
+  const project = { ...buildProject([[1000, 1, { mark: 'B1' }]]), pieceDraft: DRAFT };
+  expect(resumePieceDraft(project).mark).toBe('B2');
+});
+
+test('the material and the angles carry over to the next row', () => {
+  const carriedFields = { grade: 'S355', angles: { ...SQUARE_ENDS, webEndDeg: 45 } };
+  const draft = { ...DRAFT, ...carriedFields, lengthText: '1200', quantityText: '4' };
+  expect(advanceDraft(draft)).toEqual({ ...DRAFT, ...carriedFields, mark: 'B2' });
+});
+
+test('an empty quantity is 1', () => {
+  const { piece } = parseDraft({ ...DRAFT, lengthText: '1200,5' }, METRIC);
+  expect(piece).toMatchObject({ lengthMm: 1200.5, quantity: 1 });
+});
+
+test('a quantity above the limit is an error and is not clamped', () => {
+  expect(parseDraft({ ...DRAFT, lengthText: '1200', quantityText: '10000' }, METRIC)).toEqual({
+    piece: null,
+    errors: { quantityText: 'Enter a whole number from 1 to 9999' },
+  });
+});

@@ -1,0 +1,117 @@
+import { MAX_ROW_COUNT } from '@/services/model/limits';
+import {
+  getMaterial,
+  getMaterialKey,
+  isSameMaterial,
+  type Material,
+} from '@/services/model/material';
+import type { NewPiece, Piece } from '@/services/model/piece';
+import { PIECE_COLORS } from '@/services/model/pieceColors';
+import type { CutRun, Plan, Program } from '@/services/model/plan';
+import type { Project } from '@/services/model/project';
+import { findSection } from '@/services/sections/findSection';
+import { dedupeBy } from '@/utils/collections';
+import { createId } from '@/utils/id';
+
+import { getMaterialPieces } from './materials';
+import { setPlans } from './projectEdits';
+import { hasSameGeometry } from '../programs/cutRuns';
+import { mergePrograms } from '../programs/mergePrograms';
+import { getPendingCuts, setPendingCuts } from '../programs/pendingCuts';
+import { tallyCutsByPiece } from '../totals/quantities';
+
+export function getRemainingRowCount(project: Project): number {
+  return MAX_ROW_COUNT - project.pieces.length;
+}
+
+/** Lists, once for each deleted piece that a plan still holds, its cut and its material. */
+function listOrphanCuts({ pieces, plans }: Project): (CutRun & Material)[] {
+  if (plans.length === 0) return [];
+  const pieceIds = new Set(pieces.map(({ id }) => id));
+  const orphanCuts = plans.flatMap((plan) =>
+    [...tallyCutsByPiece(plan.programs)]
+      .filter(([pieceId]) => !pieceIds.has(pieceId))
+      .map(([, [{ cutRun }]]) => ({ ...cutRun, ...getMaterial(plan) })),
+  );
+  return dedupeBy(orphanCuts, ({ pieceId }) => pieceId);
+}
+
+/** A row that was deleted and comes back unchanged gets its id back, and with it what was cut. */
+function takePieceId(orphanCuts: (CutRun & Material)[], piece: NewPiece): string {
+  const index = orphanCuts.findIndex(
+    (cut) => cut.mark === piece.mark && isSameMaterial(cut, piece) && hasSameGeometry(cut, piece),
+  );
+  return index < 0 ? createId() : orphanCuts.splice(index, 1)[0].pieceId;
+}
+
+/** Appends rows. A known mark keeps its colour; a new one takes the next colour of its material. */
+export function addPieces(project: Project, newPieces: readonly NewPiece[]): Project {
+  if (newPieces.length > getRemainingRowCount(project)) {
+    throw new RangeError(`${newPieces.length} more rows exceed MAX_ROW_COUNT ${MAX_ROW_COUNT}`);
+  }
+  const colorIndexByMark = new Map(project.pieces.map((piece) => [piece.mark, piece.colorIndex]));
+  const orphanCuts = listOrphanCuts(project);
+  const rowCountByMaterial = new Map<string, number>();
+  const pieces = newPieces.map((newPiece): Piece => {
+    const key = getMaterialKey(newPiece);
+    const rowIndex = rowCountByMaterial.get(key) ?? getMaterialPieces(project, newPiece).length;
+    const knownColorIndex = newPiece.mark ? colorIndexByMark.get(newPiece.mark) : undefined;
+    const colorIndex = knownColorIndex ?? rowIndex % PIECE_COLORS.length;
+    rowCountByMaterial.set(key, rowIndex + 1);
+    colorIndexByMark.set(newPiece.mark, colorIndex);
+    return { ...newPiece, id: takePieceId(orphanCuts, newPiece), colorIndex };
+  });
+  return { ...project, pieces: [...project.pieces, ...pieces] };
+}
+
+export function removePieces(project: Project, pieceIds: Iterable<string>): Project {
+  const removedIds = new Set(pieceIds);
+  return { ...project, pieces: project.pieces.filter(({ id }) => !removedIds.has(id)) };
+}
+
+function applyChanges(piece: Piece, changes: Partial<NewPiece>): Piece {
+  const { profile = piece.profile } = changes;
+  if (profile === piece.profile) return { ...piece, ...changes };
+  // An imported weight never prices another profile. An imported section stays only for a
+  // designation that says nothing better.
+  const section = findSection(profile) ? null : piece.section;
+  return { ...piece, section, weightPerMetreKg: null, ...changes };
+}
+
+/** Returns the plans that hold a renamed piece, with the new marks. */
+function renameCuts(plans: Plan[], marksById: Map<string, string>): Plan[] {
+  const isAffected = ({ cutRuns }: Program): boolean =>
+    cutRuns.some(({ pieceId }) => marksById.has(pieceId));
+
+  function renameProgram(program: Program): Program {
+    if (!isAffected(program)) return program;
+    const cutRuns = program.cutRuns.map((cutRun) => ({
+      ...cutRun,
+      mark: marksById.get(cutRun.pieceId) ?? cutRun.mark,
+    }));
+    const renamedProgram = { ...program, cutRuns };
+    // Marks take part in the cutting order.
+    return setPendingCuts(renamedProgram, getPendingCuts(renamedProgram));
+  }
+
+  return plans
+    .filter(({ programs }) => programs.some(isAffected))
+    .map((plan) => ({ ...plan, programs: mergePrograms(plan.programs.map(renameProgram)) }));
+}
+
+/** Changes rows. A new mark shows in the plans at once; other changes leave them out of date. */
+export function updatePieces(
+  project: Project,
+  pieceIds: Iterable<string>,
+  getChanges: (piece: Piece) => Partial<NewPiece>,
+): Project {
+  const updatedIds = new Set(pieceIds);
+  const pieces = project.pieces.map((piece) =>
+    updatedIds.has(piece.id) ? applyChanges(piece, getChanges(piece)) : piece,
+  );
+  const renamedPieces = pieces.filter(({ mark }, index) => mark !== project.pieces[index].mark);
+  const marksById = new Map(renamedPieces.map(({ id, mark }) => [id, mark]));
+  const renamedPlans = renameCuts(project.plans, marksById);
+  const updatedProject = { ...project, pieces };
+  return renamedPlans.length > 0 ? setPlans(updatedProject, renamedPlans) : updatedProject;
+}
