@@ -1,5 +1,5 @@
-import { buildStockItem } from '../../../dev/testing/solverProblems';
 import { sortForCutting } from './cuttingOrder';
+import { buildStockItem } from '../../../dev/testing/solverProblems';
 
 /** Sorts one column per `[size, repeatCount]` row, and returns the sizes. */
 function sortSizes(rows) {

@@ -3,8 +3,8 @@
 // Minimum bin slack: a depth-first search for the remaining items that leave the least space.
 // Its time depends on the node limit and not on the item count, which suits long piece lists.
 
-import { spendWork, type WorkMeter } from '../cost/workMeter';
 import { findLargestFitting, type Residual } from './residual';
+import { spendWork, type WorkMeter } from '../cost/workMeter';
 
 /** A plan has about one column per item, so the items share this budget. */
 const PLAN_NODE_LIMIT = 200_000;
