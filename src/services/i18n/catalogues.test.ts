@@ -31,3 +31,28 @@ describe.each(Object.entries({ pt, es, fr }))('the %s catalogue', (_, catalogue)
     expect(repeatedPhrases).toEqual([]);
   });
 });
+
+describe.each(Object.entries({ en, pt, es, fr }))('labels in the %s catalogue', (_, catalogue) => {
+  const messages = new Map(listMessages(catalogue));
+
+  test.each([
+    ['demo.failedHint', 'home.openExample'],
+    ['importing.columns.lengthRequired', 'common.length'],
+    ['importing.issues.PROJECT_FILE', 'settings.title'],
+    ['importing.issues.PROJECT_FILE', 'settings.openFile'],
+    ['results.menu.material', 'setup.materialTitle'],
+    ['results.menu.setup', 'setup.title'],
+    ['results.orderList', 'purchaseList.title'],
+    ['setup.barCountHint', 'setup.barCount'],
+    ['transfer.errors.NOT_KERFBAR', 'home.importFiles'],
+  ])('%s quotes %s exactly', (messageKey, labelKey) => {
+    expect(messages.get(messageKey)).toContain(messages.get(labelKey));
+  });
+});
+
+test('French punctuation has its no-break spaces', () => {
+  const invalidMessages = listMessages(fr).filter(([, message]) =>
+    /[^\u00A0][:;?!»]|«[^\u00A0]/.test(message),
+  );
+  expect(invalidMessages).toEqual([]);
+});

@@ -74,7 +74,7 @@ function formatImperialLength(lengthMm: number, unitSystem: UnitSystem): string 
 }
 
 export function createFormatter(language: Language, unitSystem: UnitSystem): Formatter {
-  const { tag, decimalMark } = LOCALES[language];
+  const { tag, decimalMark, dayAndMonth } = LOCALES[language];
   const isMetric = unitSystem === 'MILLIMETRES';
   const isEnglish = language === 'en';
   const units = isMetric ? METRIC_UNITS : IMPERIAL_UNITS;
@@ -83,12 +83,8 @@ export function createFormatter(language: Language, unitSystem: UnitSystem): For
     (digits) =>
       new Intl.NumberFormat(tag, { minimumFractionDigits: digits, maximumFractionDigits: digits }),
   );
-  const dayFormat = new Intl.DateTimeFormat(tag, { day: 'numeric', month: 'short' });
-  const dateFormat = new Intl.DateTimeFormat(tag, {
-    day: 'numeric',
-    month: 'short',
-    year: 'numeric',
-  });
+  const dayFormat = new Intl.DateTimeFormat(tag, dayAndMonth);
+  const dateFormat = new Intl.DateTimeFormat(tag, { ...dayAndMonth, year: 'numeric' });
 
   const formatNumber = (value: number, maxDecimalPlaces = LENGTH_DECIMAL_PLACES): string =>
     String(Number(value.toFixed(maxDecimalPlaces))).replace('.', decimalMark);

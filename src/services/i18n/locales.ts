@@ -7,11 +7,16 @@ interface Locale {
   /** The language's name in itself. */
   name: string;
   decimalMark: DecimalMark;
+  dayAndMonth: Intl.DateTimeFormatOptions;
 }
 
+const NAMED_MONTH = { day: 'numeric', month: 'short' } as const;
+/** CLDR renders `NAMED_MONTH` in pt-PT as `4/01`, with only the month padded. */
+const NUMERIC_MONTH = { day: '2-digit', month: '2-digit' } as const;
+
 export const LOCALES: Record<Language, Locale> = {
-  pt: { tag: 'pt-PT', name: 'Português', decimalMark: ',' },
-  en: { tag: 'en-GB', name: 'English', decimalMark: '.' },
-  es: { tag: 'es-ES', name: 'Español', decimalMark: ',' },
-  fr: { tag: 'fr-FR', name: 'Français', decimalMark: ',' },
+  pt: { tag: 'pt-PT', name: 'Português', decimalMark: ',', dayAndMonth: NUMERIC_MONTH },
+  en: { tag: 'en-GB', name: 'English', decimalMark: '.', dayAndMonth: NAMED_MONTH },
+  es: { tag: 'es-ES', name: 'Español', decimalMark: ',', dayAndMonth: NAMED_MONTH },
+  fr: { tag: 'fr-FR', name: 'Français', decimalMark: ',', dayAndMonth: NAMED_MONTH },
 };

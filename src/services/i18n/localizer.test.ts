@@ -55,6 +55,15 @@ test.each([
   expect(normalizeSpaces(formatMoney(4327.68, currency))).toBe(expected);
 });
 
+test.each([
+  ['en', '4 Jan 2027'],
+  ['pt', '04/01/2027'],
+  ['fr', '4 janv. 2027'],
+])('%s formats a date as %s', (language, expected) => {
+  const { formatDate } = createLocalizer(language, 'MILLIMETRES');
+  expect(formatDate('2027-01-04T12:00:00')).toBe(expected);
+});
+
 test('formats weights in pounds with imperial units', () => {
   const { formatWeight, formatWeightPerLength } = createLocalizer('en', 'INCHES');
   expect(normalizeSpaces(formatWeight(1000))).toBe('2,205 lb');

@@ -7,7 +7,6 @@ export const common = {
   continue: 'Continue',
   delete: 'Delete',
   done: 'Done',
-  edit: 'Edit',
   loading: 'Loading',
   moreActions: 'More actions',
   moreActionsFor: 'More actions for {{name}}',

@@ -18,7 +18,7 @@ export const calculation: Catalogue['calculation'] = {
   empty: {
     title: 'No hay piezas que planificar',
     message: 'Añada piezas, desbloquee alguna o acorte las demasiado largas.',
-    action: 'Ir a las piezas',
+    action: 'Ver las piezas',
   },
 
   algorithm: {
@@ -31,10 +31,10 @@ export const calculation: Catalogue['calculation'] = {
 
   descriptions: {
     OPTIMIZED_PLUS: 'El mínimo de barras y el mejor plan para su objetivo',
-    OPTIMIZED: 'El mínimo de barras, rápido',
-    GROUPED: 'Corta cada marca de una vez',
-    HYBRID: 'La pieza más larga y después el mejor relleno',
-    KNAPSACK: 'Llena cada barra al máximo',
+    OPTIMIZED: 'El mínimo de barras, en poco tiempo',
+    GROUPED: 'Corta cada marca en serie',
+    HYBRID: 'La pieza más larga y luego la mejor combinación',
+    KNAPSACK: 'Apura cada barra al máximo',
     GREEDY: 'Las más largas primero, como a mano',
   },
 
@@ -42,14 +42,14 @@ export const calculation: Catalogue['calculation'] = {
     label: 'Progreso del cálculo',
     titles: {
       START: 'Calculando…',
-      BARS: 'Buscando menos barras…',
-      LENGTH: 'Buscando menos material…',
-      WASTE: 'Reuniendo los retales…',
-      CHANGES: 'Buscando menos programas…',
+      BARS: 'Ahorrando barras…',
+      LENGTH: 'Ahorrando material…',
+      WASTE: 'Agrupando retales…',
+      CHANGES: 'Reduciendo programas…',
     },
     position: 'perfil {{number}} de {{total}}',
     best: 'Mejor hasta ahora',
-    bound: 'Nunca menos de',
+    bound: 'Mínimo teórico',
     programs: 'Programas',
     usePlan: 'Usar este plan',
   },
@@ -62,7 +62,7 @@ export const calculation: Catalogue['calculation'] = {
       stockMm: 'Material',
       programCount: 'Progr.',
       changeCount: 'Cambios',
-      longestOffcutMm: 'Mayor retal',
+      longestOffcutMm: 'Retal máx.',
     },
     best: 'Mejor valor',
     waiting: 'En espera',

@@ -9,7 +9,6 @@ export const common: Catalogue['common'] = {
   continue: 'Continuar',
   delete: 'Eliminar',
   done: 'Listo',
-  edit: 'Editar',
   loading: 'Cargando',
   moreActions: 'Más acciones',
   moreActionsFor: 'Más acciones para {{name}}',
@@ -62,7 +61,7 @@ export const common: Catalogue['common'] = {
     AVAILABLE: 'Disponible',
     LOCKED: 'Bloqueada',
     TOO_LONG: 'Demasiado larga',
-    STOCK_EXHAUSTED: 'Sin existencias',
+    STOCK_EXHAUSTED: 'Faltan barras',
   },
 
   fieldErrors: {
@@ -85,7 +84,8 @@ export const common: Catalogue['common'] = {
   },
   projectUnreadable: {
     title: 'No se puede abrir este proyecto',
-    DAMAGED: 'Sus datos están dañados. No se han tocado, y los demás proyectos están a salvo.',
+    DAMAGED:
+      'Los datos están dañados y se han dejado como estaban. Los demás proyectos están a salvo.',
     NEWER_VERSION:
       'Se guardó con una versión más reciente de Kerfbar. Actualice la aplicación para abrirlo.',
     READ_FAILED: 'El teléfono no ha podido leerlo. Inténtelo de nuevo.',

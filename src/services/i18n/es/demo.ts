@@ -6,5 +6,5 @@ export const demo: Catalogue['demo'] = {
   subtitle: 'De la lista de piezas a la sierra',
   noConnection: 'Sin conexión',
   failed: 'No se ha podido reproducir la demostración',
-  failedHint: '«Abrir ejemplo», en el inicio, muestra el mismo trabajo.',
+  failedHint: '«Abrir ejemplo», en la pantalla de inicio, muestra el mismo proyecto.',
 };

@@ -19,20 +19,20 @@ export const home: Catalogue['home'] = {
   deleteProject: 'Eliminar proyecto',
   projectDeleted: '«{{name}}» eliminado',
   archive: {
-    title: 'Archivo',
+    title: 'Archivados',
     projects_one: '{{count}} proyecto anterior',
     projects_other: '{{count}} proyectos anteriores',
-    emptyTitle: 'El archivo está vacío',
+    emptyTitle: 'No hay proyectos archivados',
     explanation:
-      'El inicio muestra los {{maximum}} últimos proyectos. Los demás quedan aquí y vuelven al inicio al abrirlos.',
+      'La pantalla de inicio muestra los {{maximum}} últimos proyectos. Los demás quedan aquí hasta que vuelva a abrirlos.',
   },
   unreadable: {
     project: 'Proyecto ilegible',
-    projectHint: 'No se ha tocado. Pulse para ver el motivo.',
+    projectHint: 'Sigue como estaba. Toque para ver por qué.',
     settings: 'No se han podido leer los ajustes',
     inventory: 'No se ha podido leer la estantería',
     message:
-      'Los datos guardados no se tocan, así que los cambios no se guardan. Al empezar de cero se conserva una copia.',
+      'Los datos se dejan como están, así que los cambios no se guardan. Al empezar de cero se conserva una copia.',
     startAfresh: 'Empezar de cero',
   },
 };

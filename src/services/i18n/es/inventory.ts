@@ -4,7 +4,7 @@ export const inventory: Catalogue['inventory'] = {
   title: 'Estantería de retales',
   emptyTitle: 'Aún no hay retales',
   emptyMessage:
-    'Añada los retales que tenga, o guárdelos en la sierra. Los cálculos los usan antes que las barras nuevas.',
+    'Añada los retales que tenga o guárdelos al cortar. Los cálculos los usan antes que las barras nuevas.',
   addOffcut: 'Añadir retal',
   editOffcut: 'Editar retal',
   deleteOffcut: 'Eliminar el retal de {{length}}',
@@ -14,7 +14,7 @@ export const inventory: Catalogue['inventory'] = {
   changed: 'Retal modificado',
   free: 'Libre',
   reservedBy: 'Reservado para {{name}}',
-  reservedHint: 'Un plan lo tiene reservado y quedará desactualizado si cambia.',
-  searchLabel: 'Buscar perfil o calidad',
+  reservedHint: 'Está reservado para un plan, que quedará desactualizado si lo modifica.',
+  searchLabel: 'Perfil o calidad',
   noMatch: 'Ningún retal coincide',
 };

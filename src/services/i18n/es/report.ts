@@ -16,7 +16,7 @@ export const report: Catalogue['report'] = {
   programRange_one: 'Programa {{range}} de {{total}}',
   programRange_other: 'Programas {{range}} de {{total}}',
   outOfDate:
-    'Desactualizado: el trabajo ha cambiado desde que se calculó este plan. Recalcule antes de cortar.',
+    'Desactualizado: el proyecto ha cambiado desde el cálculo de este plan. Recalcule antes de cortar.',
   legend: {
     metric: 'Longitudes en mm, de punta a punta',
     imperial: 'Longitudes de punta a punta; ≈ redondeado a 1/16"',
@@ -29,7 +29,7 @@ export const report: Catalogue['report'] = {
   incomplete: '{{label}} (incompleto)',
   remnantsToFetch: 'Retales de la estantería',
   sawSettings: 'Ajustes de la sierra',
-  minRemnant: 'Guardar retales desde',
+  minRemnant: 'Retal mínimo',
   method: 'Cálculo',
   listedAtEnd_one: '{{count}} pieza, indicada al final',
   listedAtEnd_other: '{{count}} piezas, indicadas al final',

@@ -16,9 +16,9 @@ export const calculation: Catalogue['calculation'] = {
   },
 
   empty: {
-    title: 'Aucune pièce à débiter',
+    title: 'Aucune pièce à planifier',
     message: 'Ajoutez des pièces, déverrouillez-en ou raccourcissez celles qui sont trop longues.',
-    action: 'Aller aux pièces',
+    action: 'Voir les pièces',
   },
 
   algorithm: {
@@ -30,9 +30,9 @@ export const calculation: Catalogue['calculation'] = {
   },
 
   descriptions: {
-    OPTIMIZED_PLUS: 'Le moins de barres, puis le meilleur plan pour votre objectif',
-    OPTIMIZED: 'Le moins de barres, rapidement',
-    GROUPED: 'Débite chaque repère d’un seul tenant',
+    OPTIMIZED_PLUS: 'Le minimum de barres, puis le meilleur plan selon l’objectif',
+    OPTIMIZED: 'Le minimum de barres, rapidement',
+    GROUPED: 'Débite chaque repère en série',
     HYBRID: 'La pièce la plus longue, puis le meilleur remplissage',
     KNAPSACK: 'Remplit chaque barre au maximum',
     GREEDY: 'Les plus longues d’abord, comme à la main',
@@ -42,8 +42,8 @@ export const calculation: Catalogue['calculation'] = {
     label: 'Avancement du calcul',
     titles: {
       START: 'Calcul en cours…',
-      BARS: 'Réduction des barres…',
-      LENGTH: 'Réduction de la matière…',
+      BARS: 'Économie de barres…',
+      LENGTH: 'Économie de matière…',
       WASTE: 'Regroupement des chutes…',
       CHANGES: 'Réduction des programmes…',
     },

@@ -9,7 +9,6 @@ export const common: Catalogue['common'] = {
   continue: 'Continuer',
   delete: 'Supprimer',
   done: 'Terminé',
-  edit: 'Modifier',
   loading: 'Chargement',
   moreActions: 'Autres actions',
   moreActionsFor: 'Autres actions pour {{name}}',
@@ -62,7 +61,7 @@ export const common: Catalogue['common'] = {
     AVAILABLE: 'Disponible',
     LOCKED: 'Verrouillée',
     TOO_LONG: 'Trop longue',
-    STOCK_EXHAUSTED: 'Stock épuisé',
+    STOCK_EXHAUSTED: 'Barres épuisées',
   },
 
   fieldErrors: {
@@ -85,8 +84,7 @@ export const common: Catalogue['common'] = {
   },
   projectUnreadable: {
     title: 'Impossible d’ouvrir ce projet',
-    DAMAGED:
-      'Ses données sont endommagées. Elles restent en l’état, et vos autres projets sont intacts.',
+    DAMAGED: 'Ses données sont endommagées et restent en l’état. Vos autres projets sont intacts.',
     NEWER_VERSION:
       'Il a été enregistré par une version plus récente de Kerfbar. Mettez l’application à jour.',
     READ_FAILED: 'Le téléphone n’a pas pu le lire. Réessayez.',
@@ -96,8 +94,8 @@ export const common: Catalogue['common'] = {
     title: 'Une erreur est survenue',
     message: 'Vos projets et vos modifications sont intacts.',
   },
-  cutsLost_one: '{{count}} pièce déjà débitée compte en perte',
-  cutsLost_other: '{{count}} pièces déjà débitées comptent en perte',
+  cutsLost_one: '{{count}} pièce déjà débitée passe en perte',
+  cutsLost_other: '{{count}} pièces déjà débitées passent en perte',
   calculationFailed: 'Le calcul a échoué. Rien n’a été modifié.',
   storageUnavailable: 'Le téléphone n’a pas pu lire vos projets. Rien n’a été modifié.',
   notFound: 'Cet écran n’existe pas',

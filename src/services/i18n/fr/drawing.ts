@@ -2,7 +2,7 @@ import type { Catalogue } from '../en';
 
 export const drawing: Catalogue['drawing'] = {
   bar: {
-    label: 'Barre de {{length}} : {{pieces}}, chute de {{offcut}}',
+    label: 'Barre de {{length}}\u00A0: {{pieces}}, chute de {{offcut}}',
     completedCuts_one: '{{count}} coupe faite',
     completedCuts_other: '{{count}} coupes faites',
   },
@@ -31,7 +31,7 @@ export const drawing: Catalogue['drawing'] = {
   machining: 'Usinage',
   noMachining: 'Coupes droites, sans usinage',
   views: {
-    FRONT: 'Face',
+    FRONT: 'Avant',
     REAR: 'Arrière',
     TOP: 'Dessus',
     BOTTOM: 'Dessous',
@@ -79,11 +79,11 @@ export const drawing: Catalogue['drawing'] = {
   sizeWithDepth: '{{size}}, prof. {{depth}}',
   quotedText: '«\u00A0{{text}}\u00A0»',
   warnings: {
-    SECTION_UNKNOWN: 'Dimensions inconnues : la section n’est pas à l’échelle.',
+    SECTION_UNKNOWN: 'Dimensions inconnues\u00A0: la section n’est pas à l’échelle.',
     CUTS_CROSS: 'Les coupes se croisent. Vérifiez la longueur et les angles.',
-    OUTLINE_DIFFERS: 'Le contour et la longueur de la pièce diffèrent. Vérifiez avant de couper.',
-    ANGLES_DIFFER: 'Le contour et les angles de coupe diffèrent. Vérifiez avant de couper.',
-    MACHINING_OUTSIDE: 'Un usinage se trouve hors de la pièce. Vérifiez avant de couper.',
+    OUTLINE_DIFFERS: 'Le contour et la longueur de la pièce diffèrent. Vérifiez avant de débiter.',
+    ANGLES_DIFFER: 'Le contour et les angles de coupe diffèrent. Vérifiez avant de débiter.',
+    MACHINING_OUTSIDE: 'Un usinage se trouve hors de la pièce. Vérifiez avant de débiter.',
     LABELS_OMITTED: 'Trop de cotes à dessiner. Le tableau imprimé donne tous les trous.',
   },
   print: {
@@ -105,7 +105,7 @@ export const drawing: Catalogue['drawing'] = {
     programs: 'Programmes',
     revision: 'révision {{revision}} du plan',
     notPlanned: 'Hors plan',
-    outOfDate: 'Le plan de coupe n’est plus à jour.',
+    outOfDate: 'Le plan de débit est périmé.',
     unitWeight: 'Poids unitaire',
     totalWeight: 'Poids total',
     page: 'Page',

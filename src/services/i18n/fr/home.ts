@@ -17,14 +17,14 @@ export const home: Catalogue['home'] = {
   shareProject: 'Partager le projet',
   shareProjectHint: 'S’ouvre dans Kerfbar sur un autre téléphone, avec plans et avancement',
   deleteProject: 'Supprimer le projet',
-  projectDeleted: '« {{name}} » supprimé',
+  projectDeleted: '«\u00A0{{name}}\u00A0» supprimé',
   archive: {
     title: 'Archives',
     projects_one: '{{count}} projet plus ancien',
     projects_other: '{{count}} projets plus anciens',
     emptyTitle: 'Les archives sont vides',
     explanation:
-      'L’accueil affiche vos {{maximum}} derniers projets. Les autres restent ici et y retournent quand vous les ouvrez.',
+      'L’accueil affiche vos {{maximum}} derniers projets. Les autres restent ici jusqu’à leur prochaine ouverture.',
   },
   unreadable: {
     project: 'Projet illisible',

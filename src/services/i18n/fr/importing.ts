@@ -7,7 +7,7 @@ export const importing: Catalogue['importing'] = {
   start: {
     title: 'Importez une liste de pièces',
     message:
-      'DSTV, KISS, BTL, XML, CSV ou Excel. Choisissez plusieurs fichiers à la fois, ou un ZIP.',
+      'DSTV, KISS, BTL, XML, CSV ou Excel. Choisissez plusieurs fichiers à la fois ou un ZIP.',
   },
   sources: {
     files: {
@@ -57,7 +57,7 @@ export const importing: Catalogue['importing'] = {
     ready: 'Prêts',
     ignored: 'Ignorés',
   },
-  platesNote: 'Elles ne se scient pas dans une barre et arrivent verrouillées.',
+  platesNote: 'Elles ne se débitent pas dans une barre et sont importées verrouillées.',
   holes_one: '{{count}}\u00A0trou',
   holes_other: '{{count}}\u00A0trous',
   machined: 'Avec usinage',
@@ -83,7 +83,7 @@ export const importing: Catalogue['importing'] = {
     unit: 'Longueurs en',
     decimalMark: '«\u00A0{{value}}\u00A0» signifie',
     preview: 'Aperçu des premières lignes',
-    lengthRequired: 'Touchez la colonne des longueurs, puis Longueur.',
+    lengthRequired: 'Touchez la colonne des longueurs, puis «\u00A0Longueur\u00A0».',
     apply: 'Utiliser ces colonnes',
   },
 
@@ -102,7 +102,7 @@ export const importing: Catalogue['importing'] = {
   identical: {
     title_one: 'Rajouter {{count}} ligne identique',
     title_other: 'Rajouter {{count}} lignes identiques',
-    message: 'Ne cochez que pour couper deux fois les mêmes pièces.',
+    message: 'Ne cochez que pour débiter deux fois les mêmes pièces.',
   },
 
   add_one: 'Ajouter {{count}} pièce',
@@ -113,7 +113,7 @@ export const importing: Catalogue['importing'] = {
   filesLeftOut_one: '{{count}} fichier est exclu',
   filesLeftOut_other: '{{count}} fichiers sont exclus',
   projectFull:
-    'Un projet contient {{limit}} lignes, et il y en a {{excessCount}} de trop. Excluez un fichier.',
+    'Un projet contient {{limit}} lignes au plus et il y en a {{excessCount}} de trop. Excluez un fichier.',
   added_one: '{{count}} pièce ajoutée',
   added_other: '{{count}} pièces ajoutées',
   replaced_one: '{{count}} ligne remplacée',
@@ -122,29 +122,29 @@ export const importing: Catalogue['importing'] = {
   lineError: 'Ligne {{line}}\u00A0: {{cause}}.',
   lineLeftOut: 'Ligne {{line}} exclue\u00A0: {{cause}}',
   rowCauses: {
-    MISSING_LENGTH: 'la longueur manque',
+    MISSING_LENGTH: 'il manque la longueur',
     INVALID_LENGTH: '«\u00A0{{value}}\u00A0» n’est pas une longueur',
-    LENGTH_TOO_LARGE: 'la longueur «\u00A0{{value}}\u00A0» dépasse {{limit}} m',
+    LENGTH_TOO_LARGE: 'la longueur «\u00A0{{value}}\u00A0» dépasse {{limit}}\u00A0m',
     INVALID_QUANTITY:
       'la quantité «\u00A0{{value}}\u00A0» n’est pas un nombre entier de 1 à {{limit}}',
     INVALID_NUMBER: '«\u00A0{{value}}\u00A0» n’est pas un nombre tel que 12.5',
     INVALID_FIELD: '«\u00A0{{value}}\u00A0» manque ou est hors limites',
     UNKNOWN_UNIT: 'l’unité de longueur «\u00A0{{value}}\u00A0» est inconnue',
-    TOO_FEW_FIELDS: 'des valeurs manquent',
+    TOO_FEW_FIELDS: 'il manque des valeurs',
     TOO_MANY_FIELDS: 'une virgule de trop, peut-être décimale, décale les colonnes',
-    REJECTED_CUT: 'c’est une coupe rebutée',
+    REJECTED_CUT: 'c’est une pièce rebutée',
     TOTAL_ROW: 'c’est le total des lignes précédentes',
   },
   issues: {
-    LENGTH_CONTRADICTION: 'Serait coupée à {{header}}, mais son contour mesure {{outline}}',
-    ANGLE_CONTRADICTION: 'Un bout serait coupé à {{header}}, mais son contour indique {{outline}}',
+    LENGTH_CONTRADICTION: 'Serait débitée à {{header}}, mais son contour mesure {{outline}}',
+    ANGLE_CONTRADICTION: 'Une coupe serait faite à {{header}}, mais le contour indique {{outline}}',
     MOSTLY_UNREADABLE: 'La plupart des lignes sont illisibles\u00A0: {{count}} exclues',
     DUPLICATE_FILE: 'Mêmes pièces que {{value}}',
 
     AMBIGUOUS_COLUMNS: 'Le contenu des colonnes est incertain.',
     AMBIGUOUS_UNIT: 'Ligne {{line}}\u00A0: l’unité de «\u00A0{{value}}\u00A0» est incertaine.',
     AMBIGUOUS_NUMBER:
-      'Ligne {{line}}\u00A0: «\u00A0{{value}}\u00A0» peut comporter des décimales ou des milliers.',
+      'Ligne {{line}}\u00A0: dans «\u00A0{{value}}\u00A0», le séparateur peut être décimal ou de milliers.',
 
     MISSING_QUANTITY_one: '{{count}} ligne n’a pas de quantité et compte pour 1',
     MISSING_QUANTITY_other: '{{count}} lignes n’ont pas de quantité et comptent chacune pour 1',
@@ -168,10 +168,11 @@ export const importing: Catalogue['importing'] = {
       '{{count}} trous sur des plans inclinés sont dessinés sur la face la plus proche',
     FASTENERS_SKIPPED_one: '{{count}} ligne de boulonnerie ignorée',
     FASTENERS_SKIPPED_other: '{{count}} lignes de boulonnerie ignorées',
-    SHAPED_PLATE: 'Tôle découpée, qui arrive verrouillée',
-    PLATES_LOCKED_one: '{{count}} tôle arrive verrouillée, car le fichier n’en donne pas la forme',
+    SHAPED_PLATE: 'Tôle découpée, importée verrouillée',
+    PLATES_LOCKED_one:
+      '{{count}} tôle est importée verrouillée, car le fichier n’en donne pas la forme',
     PLATES_LOCKED_other:
-      '{{count}} tôles arrivent verrouillées, car le fichier n’en donne pas la forme',
+      '{{count}} tôles sont importées verrouillées, car le fichier n’en donne pas la forme',
     ASSEMBLY_MULTIPLIED:
       'Ligne {{line}}\u00A0: les pièces de l’assemblage {{value}} sont multipliées par {{count}}',
     ASSEMBLY_NOT_MULTIPLIED:
@@ -188,16 +189,16 @@ export const importing: Catalogue['importing'] = {
     EMPTY_FILE: 'Le fichier est vide. Exportez-le à nouveau.',
     READ_FAILED: 'Impossible d’ouvrir le fichier. Choisissez-le à nouveau.',
     UNKNOWN_FORMAT: 'Ce n’est pas une liste de pièces en DSTV, KISS, BTL, XML, CSV ou XLSX.',
-    DRAWING_FILE: 'Un plan ou un modèle, pas une liste de pièces.',
+    DRAWING_FILE: 'Un dessin ou un modèle, pas une liste de pièces.',
     PROJECT_FILE:
       'C’est un projet Kerfbar. Ouvrez-le dans les Paramètres, avec «\u00A0Ouvrir un fichier Kerfbar\u00A0».',
     UNSUPPORTED_WORKBOOK:
       'Ce classeur a un autre format ou un mot de passe. Enregistrez-le en XLSX ou CSV.',
     DSTV_XML: 'Le DSTV XML n’est pas pris en charge. Exportez les pièces en .nc1.',
-    NO_PIECES: 'Le fichier ne contient aucune pièce à couper.',
-    NO_LENGTH_COLUMN: 'Aucune colonne n’est intitulée longueur.',
+    NO_PIECES: 'Le fichier ne contient aucune pièce à débiter.',
+    NO_LENGTH_COLUMN: 'Aucun en-tête de colonne ne désigne la longueur.',
     UNCLOSED_QUOTE: 'Ligne {{line}}\u00A0: un guillemet n’est pas fermé.',
-    NOT_DSTV: 'Ce n’est pas un fichier DSTV\u00A0: la ligne ST manque.',
+    NOT_DSTV: 'Ce n’est pas un fichier DSTV\u00A0: il manque la ligne ST.',
     TRUNCATED_HEADER:
       'Le fichier s’arrête à la ligne {{line}}, dans son en-tête. Exportez-le à nouveau.',
     INVALID_PROFILE_CODE:
@@ -210,8 +211,9 @@ export const importing: Catalogue['importing'] = {
     DAMAGED_ARCHIVE: 'Le fichier est endommagé, incomplet ou protégé par un mot de passe.',
     DAMAGED_WORKBOOK: 'Le classeur est endommagé. Enregistrez-le à nouveau en XLSX ou CSV.',
     NESTED_ARCHIVE: 'Ce ZIP est imbriqué dans trop d’autres. Décompressez-le d’abord.',
-    FILE_TOO_LARGE: 'Le fichier dépasse {{limit}} Mo. Exportez-le en plusieurs parties.',
-    ARCHIVE_TOO_LARGE: 'Décompressé, il dépasse {{limit}} Mo. N’y gardez que les listes de pièces.',
+    FILE_TOO_LARGE: 'Le fichier dépasse {{limit}}\u00A0Mo. Exportez-le en plusieurs parties.',
+    ARCHIVE_TOO_LARGE:
+      'Décompressé, il dépasse {{limit}}\u00A0Mo. N’y gardez que les listes de pièces.',
     TOO_MANY_FILES: 'Il y a plus de {{limit}} fichiers. Importez-les en plusieurs fois.',
     TOO_MANY_ROWS: 'Il y a plus de {{limit}} lignes, le maximum d’un projet. Divisez la liste.',
   },

@@ -1,10 +1,10 @@
 import type { Catalogue } from '../en';
 
 export const inventory: Catalogue['inventory'] = {
-  title: 'Râtelier de chutes',
+  title: 'Râtelier à chutes',
   emptyTitle: 'Aucune chute pour l’instant',
   emptyMessage:
-    'Ajoutez vos chutes, ou gardez-les à la scie. Les calculs les utilisent avant les barres neuves.',
+    'Ajoutez vos chutes ou gardez-les au fil du débit. Les calculs les utilisent avant les barres neuves.',
   addOffcut: 'Ajouter une chute',
   editOffcut: 'Modifier la chute',
   deleteOffcut: 'Supprimer la chute de {{length}}',
@@ -14,7 +14,7 @@ export const inventory: Catalogue['inventory'] = {
   changed: 'Chute modifiée',
   free: 'Libre',
   reservedBy: 'Réservée pour {{name}}',
-  reservedHint: 'Un plan la réserve et sera obsolète si elle change.',
-  searchLabel: 'Chercher un profilé',
-  noMatch: 'Aucune chute ne correspond',
+  reservedHint: 'Elle est réservée pour un plan, qui sera périmé si vous la modifiez.',
+  searchLabel: 'Profilé ou nuance',
+  noMatch: 'Aucune chute trouvée',
 };

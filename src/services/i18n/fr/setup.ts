@@ -1,7 +1,7 @@
 import type { Catalogue } from '../en';
 
 export const setup: Catalogue['setup'] = {
-  title: 'Paramètres du débit',
+  title: 'Données du projet',
   step: 'Étape {{number}} sur 3',
   next: 'Suivant',
   projectName: 'Nom du projet',
@@ -12,14 +12,14 @@ export const setup: Catalogue['setup'] = {
   numberedLength: 'Longueur {{number}}',
   barCount: 'Barres',
   numberedBarCount: 'Barres de la longueur {{number}}',
-  barCountHint: 'Laissez Barres vide si vous pouvez en commander à volonté.',
+  barCountHint: 'Laissez «\u00A0Barres\u00A0» vide si vous pouvez en commander à volonté.',
   addLength: 'Ajouter une longueur ou limiter les barres',
   removeLength: 'Retirer la longueur {{number}}',
-  rememberedStock: 'Dernier stock de {{profile}}',
+  rememberedStock: 'Dernières barres en {{profile}}',
   useRememberedStock: 'Utiliser',
   clampAndOffcuts: 'Pince et chutes',
   clampHint: 'Laissée au bout de chaque barre, pour le serrage.',
-  minRemnant: 'Plus petite chute à garder',
+  minRemnant: 'Chute minimale à garder',
   minRemnantHint: 'Les chutes plus courtes vont à la ferraille.',
   usesInventory: 'Utiliser les chutes du râtelier',
 
@@ -33,16 +33,17 @@ export const setup: Catalogue['setup'] = {
     TABLE: 'Poids tiré du catalogue des {{family}}',
     DIMENSIONS: 'Poids calculé d’après les dimensions, pour l’acier',
     DESIGNATION: 'Poids lu dans la désignation du profilé',
-    NONE: 'Saisissez un poids pour connaître le poids et le coût du débit',
+    NONE: 'Saisissez un poids pour obtenir le poids total et le coût',
   },
 
-  materialTitle: 'Stock et prix',
-  useJobStock: 'Reprendre le stock du débit\u00A0: {{stock}}',
-  followsJobStock: 'C’est le stock du débit. Une modification ici ne vaut que pour ce profilé.',
-  ownStock_one: 'Ce profilé utilise son propre stock\u00A0:',
-  ownStock_other: 'Ces {{count}} profilés utilisent leur propre stock\u00A0:',
-  ownPrice_one: 'Ce profilé utilise son propre prix\u00A0:',
-  ownPrice_other: 'Ces {{count}} profilés utilisent leur propre prix\u00A0:',
+  materialTitle: 'Barres et prix',
+  useJobStock: 'Utiliser les barres du projet\u00A0: {{stock}}',
+  followsJobStock:
+    'Ce sont les barres du projet. Une modification ici ne vaut que pour ce profilé.',
+  ownStock_one: 'Ce profilé a ses propres barres\u00A0:',
+  ownStock_other: 'Ces {{count}} profilés ont leurs propres barres\u00A0:',
+  ownPrice_one: 'Ce profilé a son propre prix\u00A0:',
+  ownPrice_other: 'Ces {{count}} profilés ont leur propre prix\u00A0:',
   ownWeight_one: 'Ce profilé a son propre poids\u00A0:',
   ownWeight_other: 'Ces {{count}} profilés ont leur propre poids\u00A0:',
   newPiecesOnly:
@@ -53,6 +54,6 @@ export const setup: Catalogue['setup'] = {
   errors: {
     duplicateLength: 'Déjà dans la liste. Saisissez une autre longueur',
     barTooShort: 'Saisissez plus que les {{minimum}} pris par la scie',
-    allowanceTooLong: 'Saisissez moins de {{maximum}}, sinon il ne reste rien à couper',
+    allowanceTooLong: 'Saisissez moins de {{maximum}}, sinon il ne reste rien à débiter',
   },
 };

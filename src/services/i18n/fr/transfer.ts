@@ -15,8 +15,8 @@ export const transfer: Catalogue['transfer'] = {
   errorTitle: 'Impossible d’ouvrir ce fichier',
   errors: {
     NOT_KERFBAR:
-      'Ce n’est pas un fichier Kerfbar. Pour une liste de débit, utilisez « Importer » à l’accueil.',
-    TOO_LARGE: 'Il dépasse {{limit}} Mo.',
+      'Ce n’est pas un fichier Kerfbar. Pour une liste de pièces, utilisez «\u00A0Importer\u00A0» sur l’écran d’accueil.',
+    TOO_LARGE: 'Il dépasse {{limit}}\u00A0Mo.',
     DAMAGED: 'Il est endommagé ou incomplet. Demandez un nouvel envoi.',
     NEWER_VERSION:
       'Il provient d’une version plus récente de Kerfbar. Mettez l’application à jour, puis rouvrez-le.',
@@ -38,7 +38,7 @@ export const transfer: Catalogue['transfer'] = {
   addRemnants_one: 'Ajouter {{count}} chute au râtelier',
   addRemnants_other: 'Ajouter {{count}} chutes au râtelier',
   replaceSettings: 'Utiliser les paramètres du fichier',
-  replaceSettingsHint: 'Langue, unités, valeurs par défaut et stocks mémorisés',
+  replaceSettingsHint: 'Langue, unités, valeurs par défaut et barres mémorisées',
   confirm: 'Ajouter au téléphone',
   opened: 'Fichier ajouté au téléphone',
 };

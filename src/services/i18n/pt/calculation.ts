@@ -18,7 +18,7 @@ export const calculation: Catalogue['calculation'] = {
   empty: {
     title: 'Não há peças para planear',
     message: 'Adicione peças, desbloqueie algumas ou encurte as demasiado compridas.',
-    action: 'Ir para as peças',
+    action: 'Ver as peças',
   },
 
   algorithm: {
@@ -31,10 +31,10 @@ export const calculation: Catalogue['calculation'] = {
 
   descriptions: {
     OPTIMIZED_PLUS: 'O mínimo de barras e o melhor plano para o seu objetivo',
-    OPTIMIZED: 'O mínimo de barras, depressa',
-    GROUPED: 'Corta cada marca de seguida',
-    HYBRID: 'A peça mais comprida e depois o melhor enchimento',
-    KNAPSACK: 'Enche cada barra ao máximo',
+    OPTIMIZED: 'O mínimo de barras, em pouco tempo',
+    GROUPED: 'Corta cada marca em série',
+    HYBRID: 'A peça mais comprida e depois a melhor combinação',
+    KNAPSACK: 'Aproveita cada barra ao máximo',
     GREEDY: 'As mais compridas primeiro, como à mão',
   },
 
@@ -42,14 +42,14 @@ export const calculation: Catalogue['calculation'] = {
     label: 'Progresso do cálculo',
     titles: {
       START: 'A calcular…',
-      BARS: 'A procurar menos barras…',
-      LENGTH: 'A procurar menos material…',
-      WASTE: 'A juntar as sobras…',
-      CHANGES: 'A procurar menos programas…',
+      BARS: 'A poupar barras…',
+      LENGTH: 'A poupar material…',
+      WASTE: 'A agrupar sobras…',
+      CHANGES: 'A reduzir os programas…',
     },
     position: 'perfil {{number}} de {{total}}',
     best: 'Melhor até agora',
-    bound: 'Nunca menos de',
+    bound: 'Mínimo teórico',
     programs: 'Programas',
     usePlan: 'Usar este plano',
   },

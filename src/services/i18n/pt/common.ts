@@ -9,14 +9,13 @@ export const common: Catalogue['common'] = {
   continue: 'Continuar',
   delete: 'Eliminar',
   done: 'Concluir',
-  edit: 'Editar',
   loading: 'A carregar',
   moreActions: 'Mais ações',
   moreActionsFor: 'Mais ações para {{name}}',
   recalculate: 'Recalcular',
   retry: 'Tentar de novo',
   save: 'Guardar',
-  search: 'Procurar',
+  search: 'Pesquisar',
   undo: 'Anular',
 
   mark: 'Marca',
@@ -62,7 +61,7 @@ export const common: Catalogue['common'] = {
     AVAILABLE: 'Disponível',
     LOCKED: 'Bloqueada',
     TOO_LONG: 'Demasiado comprida',
-    STOCK_EXHAUSTED: 'Stock esgotado',
+    STOCK_EXHAUSTED: 'Faltam barras',
   },
 
   fieldErrors: {
@@ -85,8 +84,7 @@ export const common: Catalogue['common'] = {
   },
   projectUnreadable: {
     title: 'Não é possível abrir este projeto',
-    DAMAGED:
-      'Os dados estão danificados. Ficaram como estavam, e os outros projetos estão a salvo.',
+    DAMAGED: 'Os dados estão danificados e ficaram como estavam. Os outros projetos estão a salvo.',
     NEWER_VERSION:
       'Foi guardado por uma versão mais recente do Kerfbar. Atualize a aplicação para o abrir.',
     READ_FAILED: 'O telemóvel não o conseguiu ler. Tente de novo.',

@@ -6,5 +6,5 @@ export const demo: Catalogue['demo'] = {
   subtitle: 'Da lista de peças à serra',
   noConnection: 'Sem ligação',
   failed: 'Não foi possível reproduzir a demonstração',
-  failedHint: '«Abrir exemplo», no início, mostra o mesmo trabalho.',
+  failedHint: '«Abrir exemplo», no ecrã inicial, mostra o mesmo projeto.',
 };

@@ -24,7 +24,7 @@ export const home: Catalogue['home'] = {
     projects_other: '{{count}} projetos mais antigos',
     emptyTitle: 'O arquivo está vazio',
     explanation:
-      'O início mostra os {{maximum}} projetos mais recentes. Os outros ficam aqui e voltam ao início quando os abrir.',
+      'O ecrã inicial mostra os {{maximum}} projetos mais recentes. Os outros ficam aqui até voltar a abri-los.',
   },
   unreadable: {
     project: 'Projeto ilegível',

@@ -4,7 +4,7 @@ export const inventory: Catalogue['inventory'] = {
   title: 'Estante de sobras',
   emptyTitle: 'Ainda sem sobras',
   emptyMessage:
-    'Adicione as sobras que tem, ou guarde-as na serra. Os cálculos usam-nas antes de barras novas.',
+    'Adicione as sobras que tem ou guarde-as ao cortar. Os cálculos usam-nas antes das barras novas.',
   addOffcut: 'Adicionar sobra',
   editOffcut: 'Editar sobra',
   deleteOffcut: 'Eliminar a sobra de {{length}}',
@@ -14,7 +14,7 @@ export const inventory: Catalogue['inventory'] = {
   changed: 'Sobra alterada',
   free: 'Livre',
   reservedBy: 'Reservada para {{name}}',
-  reservedHint: 'Um plano reservou-a e fica desatualizado se a alterar.',
-  searchLabel: 'Procurar perfil ou qualidade',
-  noMatch: 'Nenhuma sobra corresponde',
+  reservedHint: 'Está reservada para um plano, que fica desatualizado se a alterar.',
+  searchLabel: 'Perfil ou qualidade',
+  noMatch: 'Nenhuma sobra encontrada',
 };

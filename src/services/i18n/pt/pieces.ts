@@ -18,7 +18,7 @@ export const pieces: Catalogue['pieces'] = {
   },
   rowLimit: {
     title: 'A lista está cheia',
-    message: 'Um projeto leva {{maximum}} linhas. Elimine algumas ou comece outro projeto.',
+    message: 'Um projeto admite {{maximum}} linhas. Elimine algumas ou comece outro projeto.',
   },
 
   entry: {
@@ -28,7 +28,7 @@ export const pieces: Catalogue['pieces'] = {
     notAdded: 'A linha que estava a escrever não foi adicionada e fica de fora',
   },
   angles: {
-    title: 'Ângulos dos topos',
+    title: 'Ângulos de corte',
     square: 'Cortes retos',
     hint: '0° é corte reto. O comprimento mede-se de ponta a ponta.',
     webStartDeg: 'Alma, início',
@@ -70,14 +70,14 @@ export const pieces: Catalogue['pieces'] = {
     count_one: '{{count}} selecionada',
     count_other: '{{count}} selecionadas',
     all: 'Selecionar tudo',
-    none: 'Limpar a seleção',
+    none: 'Limpar seleção',
     lock: 'Bloquear',
     unlock: 'Desbloquear',
   },
   changeMaterial: {
     title: 'Mudar o perfil ou a qualidade',
     sameSteel: 'O mesmo aço, com outro nome',
-    sameSteelHint: 'Mantém o que está cortado, o stock e o preço',
+    sameSteelHint: 'Mantém o que está cortado, as barras e o preço',
     renamed: 'Nome alterado para {{material}}',
     mixed: 'Manter',
   },

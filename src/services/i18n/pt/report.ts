@@ -16,7 +16,7 @@ export const report: Catalogue['report'] = {
   programRange_one: 'Programa {{range}} de {{total}}',
   programRange_other: 'Programas {{range}} de {{total}}',
   outOfDate:
-    'Desatualizado: o trabalho mudou desde o cálculo deste plano. Recalcule antes de cortar.',
+    'Desatualizado: o projeto mudou desde o cálculo deste plano. Recalcule antes de cortar.',
   legend: {
     metric: 'Comprimentos em mm, de ponta a ponta',
     imperial: 'Comprimentos de ponta a ponta; ≈ arredondado a 1/16"',
@@ -29,7 +29,7 @@ export const report: Catalogue['report'] = {
   incomplete: '{{label}} (incompleto)',
   remnantsToFetch: 'Sobras da estante',
   sawSettings: 'Parâmetros da serra',
-  minRemnant: 'Guardar sobras desde',
+  minRemnant: 'Sobra mínima',
   method: 'Cálculo',
   listedAtEnd_one: '{{count}} peça, indicada no fim',
   listedAtEnd_other: '{{count}} peças, indicadas no fim',
