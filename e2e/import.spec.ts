@@ -23,7 +23,7 @@ test('a workbook in metres is read once its unit is confirmed', async ({ page })
   await page.goto('/');
   await importFiles(page, { 'list.xlsx': buildXlsx({ List: rows }) });
 
-  await pressButtons(page, 'Check columns');
+  await pressButtons(page, /Check columns/);
   await expect(page.getByRole('dialog').getByText('5480 mm')).toBeVisible();
   await pressButtons(page, 'Use these columns');
 

@@ -38,7 +38,7 @@ export function ComparisonHeader({ metrics }: { metrics: Metric[] }): ReactEleme
   const { t } = useLocalizer();
   const styles = useStyles();
   return (
-    <Row aria-hidden align="flex-end" style={styles.row}>
+    <Row aria-hidden gap="xs" align="flex-end" style={styles.row}>
       {metrics.map((metric) => (
         <Text
           key={metric}
@@ -109,7 +109,7 @@ export function ComparisonRow(props: ComparisonRowProps): ReactElement {
         </Text>
         {isRunning && <ActivityIndicator color={colors.accent} />}
       </Row>
-      <Row>
+      <Row gap="xs">
         {scores?.map((score) => (
           <ScoreCell key={score.metric} score={score} />
         ))}

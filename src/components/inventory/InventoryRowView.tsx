@@ -1,3 +1,4 @@
+import Bookmark from 'lucide-react-native/icons/bookmark';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -7,12 +8,10 @@ import { Badge } from '@/components/ui/Badge';
 import { IconButton } from '@/components/ui/Button';
 import { CardSegment } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Flex';
+import { Icon } from '@/components/ui/Icon';
 import { ListGap } from '@/components/ui/List';
 import { ListRow } from '@/components/ui/ListRow';
-import { Pressable } from '@/components/ui/Pressable';
 import { SwipeToDelete } from '@/components/ui/SwipeToDelete';
-import { Text } from '@/components/ui/Text';
-import { SPACING } from '@/components/ui/theme';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { joinDetails, type Localizer } from '@/services/i18n/localizer';
 import type { Remnant } from '@/services/model/inventory';
@@ -58,17 +57,23 @@ export function InventoryRowView({ row, onEdit, onDelete }: InventoryRowViewProp
       <CardSegment isFirst={false} isLast={row.isLast}>
         <SwipeToDelete itemId={remnant.id} onDelete={() => onDelete(remnant)}>
           <Row>
-            <Pressable onPress={() => onEdit(row.entry)} style={styles.remnant}>
-              <Text variant="title">{length}</Text>
-              {reservedBy ? (
-                <Badge
-                  tone="accent"
-                  label={t('inventory.reservedBy', { name: formatProjectName(reservedBy.name) })}
-                />
-              ) : (
-                <Badge tone="success" label={t('inventory.free')} />
-              )}
-            </Pressable>
+            <ListRow
+              title={length}
+              subtitle={
+                reservedBy
+                  ? t('inventory.reservedBy', { name: formatProjectName(reservedBy.name) })
+                  : undefined
+              }
+              trailing={
+                reservedBy ? (
+                  <Icon glyph={Bookmark} color="accentText" />
+                ) : (
+                  <Badge tone="success" label={t('inventory.free')} />
+                )
+              }
+              onPress={() => onEdit(row.entry)}
+              style={styles.remnant}
+            />
             <IconButton
               icon={Trash}
               label={t('inventory.deleteOffcut', { length })}
@@ -84,14 +89,5 @@ export function InventoryRowView({ row, onEdit, onDelete }: InventoryRowViewProp
 }
 
 const styles = StyleSheet.create({
-  remnant: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: SPACING.md,
-    minHeight: 52,
-    paddingLeft: SPACING.lg,
-    paddingVertical: SPACING.sm,
-  },
+  remnant: { flex: 1, paddingRight: 0 },
 });

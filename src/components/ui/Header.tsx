@@ -37,7 +37,7 @@ export function Header(props: HeaderProps): ReactElement {
           {title}
         </Text>
         {Boolean(subtitle) && (
-          <Text variant="caption" color="textSecondary" numberOfLines={2}>
+          <Text variant="caption" color="textSecondary" numberOfLines={1}>
             {subtitle}
           </Text>
         )}

@@ -37,9 +37,12 @@ function buildPiece(fields: PieceFields, line: number): NewPiece {
       grade: normalizeDesignation(cleanText(fields.grade)),
       quantity: fields.quantity ?? 1,
     }),
+    { reportInput: true },
   );
   if (data) return data;
-  throw new ImportError({ code: 'INVALID_FIELD', line, value: error.issues[0].path.join('.') });
+  // Only Kerfbar's own XML can omit a field, and its attributes have the fields' names.
+  const [{ input, path }] = error.issues;
+  throw new ImportError({ code: 'INVALID_FIELD', line, value: String(input ?? path.join('.')) });
 }
 
 /** Collects the rows of one file. A row that fails becomes a warning and stops no other row. */

@@ -75,7 +75,7 @@ describe('the DSTV header', () => {
     [{ length: '1,250.00' }, { code: 'INVALID_LENGTH', line: 10, value: '1,250.00' }],
     [{ length: '1250:50' }, { code: 'INVALID_LENGTH', line: 10, value: '1250:50' }],
     [{ length: '' }, { code: 'MISSING_LENGTH', line: 10 }],
-    [{ anglesDeg: [90, 0, 0, 0] }, { code: 'INVALID_FIELD', line: 1, value: 'angles.webStartDeg' }],
+    [{ anglesDeg: [90, 0, 0, 0] }, { code: 'INVALID_FIELD', line: 1, value: '90' }],
   ])('is refused with %j', async (options, expected) => {
     expect((await importContent(buildDstv(options))).error).toEqual(expected);
   });

@@ -19,8 +19,6 @@ import { findPlan, getMaterialPieces, resolveMaterial } from '../project/materia
 import { getPieceQuantities } from '../totals/quantities';
 import { validatePlan } from '../validatePlan';
 
-export const CALCULATION_TIMEOUT_MS = 15_000;
-
 export interface CalculationRequest {
   material: Material;
   algorithm: Algorithm;
@@ -83,7 +81,7 @@ export async function calculatePlan(
   const basePlan = retainStartedBars(createEmptyPlan(project, request), previousPrograms, pieces);
 
   const demands = listDemands(basePlan, pieces);
-  const solve = createPlanRun(solver, { algorithm, goal, seed: 1 }, CALCULATION_TIMEOUT_MS);
+  const solve = createPlanRun(solver, { algorithm, goal, seed: 1 });
   const { plan, isComplete } = await extendPlan(basePlan, demands, remnants, solve);
   validatePlan(plan, pieces);
 

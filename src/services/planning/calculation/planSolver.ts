@@ -13,14 +13,18 @@ export interface SolverRunContext {
 /** Runs the solver wherever the caller chooses: on another thread in the app, directly in tests. */
 export type PlanSolver = (request: SolverRequest, context: SolverRunContext) => Promise<Solution>;
 
+const SEARCH_TIMEOUT_MS = 10_000;
 const GOAL_TIMEOUT_MS = 5000;
 const COMPARISON_TIMEOUT_MS = 200;
 
 export function createPlanRun(
   solver: PlanSolver,
   options: SolverOptions,
-  timeoutMs: number,
+  searchTimeoutMs = SEARCH_TIMEOUT_MS,
 ): SolveProblem {
+  // The goal's time comes on top, so that Optimized Plus searches for bars as long as Optimized.
+  const timeoutMs =
+    searchTimeoutMs + (options.algorithm === 'OPTIMIZED_PLUS' ? GOAL_TIMEOUT_MS : 0);
   return (problem, costUnit) =>
     solver(
       { problem, options, timeoutMs, goalTimeoutMs: GOAL_TIMEOUT_MS },

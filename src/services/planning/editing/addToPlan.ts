@@ -6,7 +6,7 @@ import { groupBy } from '@/utils/collections';
 import { scaleLength } from '@/utils/units';
 
 import { fillOffcuts } from './fillOffcuts';
-import { CALCULATION_TIMEOUT_MS, createEmptyPlan, listDemands } from '../calculation/calculatePlan';
+import { createEmptyPlan, listDemands } from '../calculation/calculatePlan';
 import { createPlanRun, type PlanSolver } from '../calculation/planSolver';
 import { setLowerBound, setUsableRemnants } from '../calculation/proof';
 import { solveDemands } from '../calculation/solveDemands';
@@ -78,7 +78,7 @@ export async function addToPlan(
     usesOffcuts ? remainingDemands : demands,
     listStockOptions(previous, usesOffcuts ? remnants : []),
     previous,
-    createPlanRun(solver, { algorithm, goal, seed: 1 }, CALCULATION_TIMEOUT_MS),
+    createPlanRun(solver, { algorithm, goal, seed: 1 }),
   );
 
   const additions: Addition[] = [
