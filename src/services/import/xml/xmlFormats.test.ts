@@ -36,7 +36,7 @@ describe('the Kerfbar piece list', () => {
     ['<piece lengthMm="1,5"/>', { code: 'INVALID_LENGTH', line: 3, value: '1,5' }],
     [
       '<piece lengthMm="5"><section type="Z"/></piece>',
-      { code: 'INVALID_FIELD', line: 3, value: 'Z' },
+      { code: 'INVALID_FIELD', line: 3, value: 'section.type' },
     ],
   ])('leaves out %s and names its line', async (piece, expected) => {
     const { warnings } = await importContent(
