@@ -32,10 +32,10 @@ interface PricingRound {
   meter: WorkMeter;
 }
 
-const FIRST_STEP_LIMIT = 500;
+const FIRST_STEP_LIMIT = 2000;
 const STEP_LIMIT_GROWTH = 8;
 /** The state limit of dynamic programming, relative to the step limit of branch and bound. */
-const STATES_PER_STEP = 4;
+const STATES_PER_STEP = 0.5;
 /** Bounds the memory of dynamic programming, and the time between its polls. */
 const MAX_STATE_LIMIT = 50_000;
 const SETUP_WORK_PER_ITEM = 40;
