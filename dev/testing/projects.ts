@@ -9,6 +9,7 @@ import { listMaterials } from '@/services/planning/project/materials';
 import { addPieces } from '@/services/planning/project/pieceEdits';
 import {
   createProject,
+  setPlanProgress,
   setPlans,
   updateJobSettings,
 } from '@/services/planning/project/projectEdits';
@@ -78,4 +79,11 @@ export function completeCuts(plan, cutCount) {
   return cutCount === 0
     ? plan
     : completeCuts(completeCut(plan, getSawPosition(plan)), cutCount - 1);
+}
+
+/** Completes `cutCount` cuts of the programs 2 × [3500 2400] + 94, then 1 × [2000 1000] + 2994. */
+export async function buildStartedProject(cutCount) {
+  const rows = [[3500, 2], [2400, 2], [2000], [1000]];
+  const project = await calculateProject(buildProject(rows), { algorithm: 'GREEDY' });
+  return setPlanProgress(project, completeCuts(project.plans[0], cutCount));
 }

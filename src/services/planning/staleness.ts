@@ -40,6 +40,17 @@ function findPieceReason(
   return plannedQuantity > piece.quantity ? 'QUANTITY_REDUCED' : null;
 }
 
+/** A cut that was rejected for a change of its piece counts again once the piece matches it. */
+function hasObsoleteRejection(plan: Plan, piecesById: Map<string, Piece>): boolean {
+  return plan.programs.some(({ cutRuns }) =>
+    cutRuns.some((cutRun) => {
+      if (cutRun.rejection !== 'PIECE_CHANGED') return false;
+      const piece = piecesById.get(cutRun.pieceId);
+      return piece !== undefined && isSameMaterial(piece, plan) && hasSameGeometry(cutRun, piece);
+    }),
+  );
+}
+
 function lacksRemnant(plan: Plan, { remnants }: ProjectInventory): boolean {
   const remnantsById = indexById(remnants);
   return listReservedRemnants(plan).some(({ id, lengthMm }) => {
@@ -60,6 +71,7 @@ export function listStaleReasons(
     const reason = findPieceReason(plan, piecesById.get(pieceId), tallies);
     if (reason) reasons.add(reason);
   }
+  if (hasObsoleteRejection(plan, piecesById)) reasons.add('PIECE_CHANGED');
   if (getSawKey(plan.saw) !== getSawKey(project.settings.saw)) reasons.add('SAW_CHANGED');
 
   const { stockItems } = resolveMaterial(project, plan);

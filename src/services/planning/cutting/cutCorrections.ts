@@ -36,13 +36,19 @@ export function findUndoableCut(
   return { programIndex, barIndex, cutIndex };
 }
 
+/** Withdraws a proof that may have taken the bar as started, or its offcut as gone. */
+function revertBarProgress(plan: Plan, reference: CutReference, completedCutCount: number): Plan {
+  const { offcutDisposal } = getBarGroup(plan.programs[reference.programIndex], reference.barIndex);
+  const freesStock = completedCutCount === 0 || offcutDisposal !== null;
+  const revertedPlan = setBarProgress(plan, reference, completedCutCount);
+  return plan.assumesStartedBars && freesStock
+    ? setLowerBound({ ...revertedPlan, assumesStartedBars: false }, 0)
+    : revertedPlan;
+}
+
 /** Marks the cut that `findUndoableCut` returned as not made. A kept offcut leaves the rack. */
 export function undoCut(plan: Plan, reference: CutReference): Plan {
-  const undonePlan = setBarProgress(plan, reference, reference.cutIndex);
-  const freesAssumedBar = plan.assumesStartedBars && reference.cutIndex === 0;
-  return freesAssumedBar
-    ? setLowerBound({ ...undonePlan, assumesStartedBars: false }, 0)
-    : undonePlan;
+  return revertBarProgress(plan, reference, reference.cutIndex);
 }
 
 /** Like `undoCut`, except that it first takes back a choice to keep or scrap the bar's offcut. */
@@ -51,7 +57,7 @@ export function undoSawStep(plan: Plan, reference: CutReference): Plan {
   const { offcutDisposal, completedCutCount } = getBarGroup(program, reference.barIndex);
   const hasDecision = offcutDisposal !== null && getProgramLayout(program).isOffcutReusable;
   return hasDecision
-    ? setBarProgress(plan, reference, completedCutCount)
+    ? revertBarProgress(plan, reference, completedCutCount)
     : undoCut(plan, reference);
 }
 

@@ -8,7 +8,7 @@ import { hasCuttingStarted } from '../programs/bars';
 import { findPlan } from '../project/materials';
 import { getPieceQuantities } from '../totals/quantities';
 
-function countCompletedCuts(project: Project, piece: Piece): number {
+function getCompletedQuantity(project: Project, piece: Piece): number {
   return getPieceQuantities(piece, findPlan(project, piece)).completedQuantity;
 }
 
@@ -24,7 +24,7 @@ export function countInvalidatedCuts(
       isSameMaterial(piece, changedPiece) &&
       piece.lengthMm === changedPiece.lengthMm &&
       areAnglesEqual(piece.angles, changedPiece.angles);
-    return isSameCut ? 0 : countCompletedCuts(project, piece);
+    return isSameCut ? 0 : getCompletedQuantity(project, piece);
   });
 }
 
@@ -35,7 +35,7 @@ export function countSurplusCuts(
   { quantity }: Partial<Piece>,
 ): number {
   if (quantity === undefined) return 0;
-  return sumBy(pieces, (piece) => Math.max(0, countCompletedCuts(project, piece) - quantity));
+  return sumBy(pieces, (piece) => Math.max(0, getCompletedQuantity(project, piece) - quantity));
 }
 
 /** Counts the completed cuts that count towards a piece in `before` and no longer do in `after`. */
@@ -44,13 +44,13 @@ export function countLostCuts(before: Project, after: Project): number {
   const piecesById = indexById(after.pieces);
   return sumBy(before.pieces, (piece) => {
     const laterPiece = piecesById.get(piece.id);
-    const laterCount = laterPiece ? countCompletedCuts(after, laterPiece) : 0;
-    return Math.max(0, countCompletedCuts(before, piece) - laterCount);
+    const laterCount = laterPiece ? getCompletedQuantity(after, laterPiece) : 0;
+    return Math.max(0, getCompletedQuantity(before, piece) - laterCount);
   });
 }
 
 export function isProjectCut(project: Project): boolean {
   return project.pieces.every(
-    (piece) => piece.isLocked || countCompletedCuts(project, piece) >= piece.quantity,
+    (piece) => piece.isLocked || getCompletedQuantity(project, piece) >= piece.quantity,
   );
 }

@@ -18,30 +18,34 @@ import { setPlans } from './projectEdits';
 import { hasSameGeometry } from '../programs/cutRuns';
 import { mergePrograms } from '../programs/mergePrograms';
 import { getPendingCuts, setPendingCuts } from '../programs/pendingCuts';
-import { tallyCutsByPiece } from '../totals/quantities';
 
 export function getRemainingRowCount(project: Project): number {
   return MAX_ROW_COUNT - project.pieces.length;
 }
 
-/** Lists, once for each deleted piece that a plan still holds, its cut and its material. */
-function listOrphanCuts({ pieces, plans }: Project): (CutRun & Material)[] {
+/** A cut whose piece was deleted, with the material of its plan. */
+type OrphanCut = CutRun & Material;
+
+/** Lists one cut for each deleted piece that a plan still holds, if possible one not rejected. */
+function listOrphanCuts({ pieces, plans }: Project): OrphanCut[] {
   if (plans.length === 0) return [];
   const pieceIds = new Set(pieces.map(({ id }) => id));
   const orphanCuts = plans.flatMap((plan) =>
-    [...tallyCutsByPiece(plan.programs)]
-      .filter(([pieceId]) => !pieceIds.has(pieceId))
-      .map(([, [{ cutRun }]]) => ({ ...cutRun, ...getMaterial(plan) })),
+    plan.programs
+      .flatMap(({ cutRuns }) => cutRuns)
+      .filter(({ pieceId }) => !pieceIds.has(pieceId))
+      .map((cutRun) => ({ ...cutRun, ...getMaterial(plan) })),
   );
-  return dedupeBy(orphanCuts, ({ pieceId }) => pieceId);
+  const acceptedCuts = orphanCuts.filter(({ rejection }) => !rejection);
+  return dedupeBy([...acceptedCuts, ...orphanCuts], ({ pieceId }) => pieceId);
 }
 
-/** A row that was deleted and comes back unchanged gets its id back, and with it what was cut. */
-function takePieceId(orphanCuts: (CutRun & Material)[], piece: NewPiece): string {
+/** Removes the cut that matches `piece` from `orphanCuts`, which it mutates, and returns it. */
+function takeOrphanCut(orphanCuts: OrphanCut[], piece: NewPiece): OrphanCut | null {
   const index = orphanCuts.findIndex(
     (cut) => cut.mark === piece.mark && isSameMaterial(cut, piece) && hasSameGeometry(cut, piece),
   );
-  return index < 0 ? createId() : orphanCuts.splice(index, 1)[0].pieceId;
+  return index < 0 ? null : orphanCuts.splice(index, 1)[0];
 }
 
 /** Appends rows. A known mark keeps its colour; a new one takes the next colour of its material. */
@@ -56,10 +60,12 @@ export function addPieces(project: Project, newPieces: readonly NewPiece[]): Pro
     const key = getMaterialKey(newPiece);
     const rowIndex = rowCountByMaterial.get(key) ?? getMaterialPieces(project, newPiece).length;
     const knownColorIndex = newPiece.mark ? colorIndexByMark.get(newPiece.mark) : undefined;
-    const colorIndex = knownColorIndex ?? rowIndex % PIECE_COLORS.length;
+    // A row that was deleted and comes back unchanged gets its id back, and with it what was cut.
+    const orphanCut = takeOrphanCut(orphanCuts, newPiece);
+    const colorIndex = orphanCut?.colorIndex ?? knownColorIndex ?? rowIndex % PIECE_COLORS.length;
     rowCountByMaterial.set(key, rowIndex + 1);
     colorIndexByMark.set(newPiece.mark, colorIndex);
-    return { ...newPiece, id: takePieceId(orphanCuts, newPiece), colorIndex };
+    return { ...newPiece, id: orphanCut?.pieceId ?? createId(), colorIndex };
   });
   return { ...project, pieces: [...project.pieces, ...pieces] };
 }

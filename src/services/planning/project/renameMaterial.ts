@@ -1,6 +1,7 @@
 import { getMaterial, type Material } from '@/services/model/material';
 import type { Plan } from '@/services/model/plan';
 import type { Project } from '@/services/model/project';
+import { indexById } from '@/utils/collections';
 
 import { changePieceMaterial } from './materialEdits';
 import {
@@ -9,6 +10,7 @@ import {
   getMaterialSettings,
   updateMaterialSettings,
 } from './materials';
+import { updatePieces } from './pieceEdits';
 import { setPlans } from './projectEdits';
 import { setLowerBound } from '../calculation/proof';
 import { splitByBarGroup } from '../programs/bars';
@@ -26,19 +28,28 @@ function mergeCompletedCuts(source: Plan, target: Plan): Plan {
   );
 }
 
+/** Keeps the imported sections and weights, which a change of profile discards. */
+function renamePieces(project: Project, source: Material, target: Material): Project {
+  const piecesById = indexById(getMaterialPieces(project, source));
+  const changedProject = changePieceMaterial(project, piecesById.keys(), getMaterial(target));
+  return updatePieces(changedProject, piecesById.keys(), ({ id }) => ({
+    ...piecesById.get(id),
+    ...getMaterial(target),
+  }));
+}
+
 /** Gives the same steel another name. Unlike a change of material, it keeps what is cut. */
 export function renameMaterial(project: Project, source: Material, target: Material): Project {
-  const pieceIds = getMaterialPieces(project, source).map(({ id }) => id);
   const isTargetListed = getMaterialPieces(project, target).length > 0;
   const { stockItems, weightPerMetreKg, pricePerKg } = getMaterialSettings(
     project,
     isTargetListed ? target : source,
   );
-  const renamedProject = updateMaterialSettings(
-    changePieceMaterial(project, pieceIds, getMaterial(target)),
-    target,
-    { stockItems, weightPerMetreKg, pricePerKg },
-  );
+  const renamedProject = updateMaterialSettings(renamePieces(project, source, target), target, {
+    stockItems,
+    weightPerMetreKg,
+    pricePerKg,
+  });
 
   const sourcePlan = findPlan(project, source);
   const targetPlan = findPlan(project, target);
