@@ -22,6 +22,12 @@ function normalizeSymbols(text: string): string {
     .trim();
 }
 
+/** Tells whether `text` names its own unit, which `parseLength` prefers to `defaultUnit`. */
+export function hasLengthUnit(text: string): boolean {
+  const normalizedText = normalizeSymbols(text);
+  return METRIC_PATTERN.test(normalizedText) || /['"]/.test(normalizedText);
+}
+
 function parseInches(text: string, preferredMark?: DecimalMark): ParseResult {
   const fraction = FRACTION_PATTERN.exec(text.trim());
   // Three decimals after a point, as in 3.125, are the usual way to write inches.

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { createPieceDraft } from '@/services/planning/project/pieceDraft';
 import { addPieces } from '@/services/planning/project/pieceEdits';
 import { updateJobSettings } from '@/services/planning/project/projectEdits';
 
@@ -75,4 +76,26 @@ test('an out-of-date plan takes no piece until it is recalculated', async () => 
 
   expect(screen.getByRole('button', { name: 'Add 1 piece to the plan' })).toBeDisabled();
   expect(screen.getByRole('button', { name: 'Recalculate' })).toBeEnabled();
+});
+
+test('typing keeps the unfinished row of another material in Pieces', async () => {
+  const project = await buildPlannedProject(ROWS);
+  const pieceDraft = { ...createPieceDraft(project), profile: 'HEA200', lengthText: '750' };
+  const view = await openAddPieces({ ...project, pieceDraft });
+  await typePiece('1000');
+  view.unmount();
+  await renderApp({ services: view.services, initialUrl: `/project/${project.id}/pieces` });
+
+  expect(await screen.findByLabelText('Length')).toHaveDisplayValue('750');
+});
+
+test('a return from another screen shows the pool instead of the earlier placements', async () => {
+  const stockItems = [{ lengthMm: 6000, quantity: 1 }];
+  await openAddPieces(await buildPlannedProject(ROWS, { stockItems }));
+  await typePiece('2000');
+  await pressControl('Add 1 piece to the plan');
+  await pressControl(/stock/i);
+  await pressControl('Back');
+
+  expect(screen.getByRole('button', { name: 'Add 1 piece to the plan' })).toBeEnabled();
 });

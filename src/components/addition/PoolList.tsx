@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { PieceEntryForm } from '@/components/pieces/PieceEntryForm';
@@ -9,12 +9,12 @@ import { Column, Row } from '@/components/ui/Flex';
 import { List } from '@/components/ui/List';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/components/ui/theme';
+import { useAdditionDraft } from '@/hooks/results/useAdditionDraft';
 import type { AdditionPool } from '@/hooks/results/useAdditionPool';
 import { useLocalizer } from '@/hooks/useLocalizer';
-import { useProject, useProjectEditor } from '@/hooks/useProject';
+import { useProject } from '@/hooks/useProject';
 import { getMaterialKey, isSameMaterial, type Material } from '@/services/model/material';
 import type { Plan } from '@/services/model/plan';
-import { getAdditionDraft } from '@/services/planning/editing/additionPool';
 import { getRemainingRowCount } from '@/services/planning/project/pieceEdits';
 
 import { PoolRow } from './PoolRow';
@@ -57,8 +57,7 @@ interface PoolListProps {
 /** The entry form, at the top so that it is clear of the keyboard, and the pieces to choose from. */
 export function PoolList({ material, pool, stalePlans }: PoolListProps): ReactElement {
   const project = useProject();
-  const { editProject } = useProjectEditor();
-  const [initialDraft] = useState(() => getAdditionDraft(project, material));
+  const draftProps = useAdditionDraft(material);
 
   const header = (
     <>
@@ -66,12 +65,7 @@ export function PoolList({ material, pool, stalePlans }: PoolListProps): ReactEl
         {getRemainingRowCount(project) > 0 && (
           <RowCard>
             <Column style={styles.form}>
-              <PieceEntryForm
-                initialDraft={initialDraft}
-                addButtonVariant="tonal"
-                onAdd={pool.addTypedPiece}
-                onDraftChange={(pieceDraft) => editProject((latest) => ({ ...latest, pieceDraft }))}
-              />
+              <PieceEntryForm {...draftProps} addButtonVariant="tonal" onAdd={pool.addTypedPiece} />
             </Column>
           </RowCard>
         )}

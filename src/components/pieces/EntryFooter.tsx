@@ -8,9 +8,8 @@ import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useProject, useProjectEditor } from '@/hooks/useProject';
 import { MAX_ROW_COUNT } from '@/services/model/limits';
-import { getMaterialKey } from '@/services/model/material';
 import type { NewPiece } from '@/services/model/piece';
-import { resumePieceDraft } from '@/services/planning/project/pieceDraft';
+import { resumePieceDraft, setPieceDraft } from '@/services/planning/project/pieceDraft';
 import { addPieces, getRemainingRowCount } from '@/services/planning/project/pieceEdits';
 import type { PieceGroup } from '@/services/planning/project/pieceList';
 
@@ -26,7 +25,7 @@ interface EntryFooterProps {
 }
 
 export function EntryFooter({ groups, onPieceAdded }: EntryFooterProps): ReactElement {
-  const { t } = useLocalizer();
+  const { t, unitSystem } = useLocalizer();
   const project = useProject();
   const { editProject } = useProjectEditor();
   const returnCount = useReturnCount();
@@ -45,11 +44,13 @@ export function EntryFooter({ groups, onPieceAdded }: EntryFooterProps): ReactEl
       {hasRoomForTotals && <TotalsBar groups={groups} />}
       {getRemainingRowCount(project) > 0 ? (
         <PieceEntryForm
-          // Both can change the stored draft, which the form then reads again.
-          key={`${getMaterialKey(project.settings)} ${returnCount}`}
-          initialDraft={resumePieceDraft(project)}
+          // Another screen can change the stored draft, which the form then reads again.
+          key={returnCount}
+          storedDraft={resumePieceDraft(project, unitSystem)}
           onAdd={addPiece}
-          onDraftChange={(pieceDraft) => editProject((latest) => ({ ...latest, pieceDraft }))}
+          onDraftChange={(draft) =>
+            editProject((latest) => setPieceDraft(latest, draft, unitSystem))
+          }
         />
       ) : (
         <Notice

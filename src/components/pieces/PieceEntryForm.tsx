@@ -4,12 +4,13 @@ import { type ReactElement, useEffect, useRef } from 'react';
 import { type ButtonProps, IconButton } from '@/components/ui/Button';
 import { Field, FieldError, type FieldHandle } from '@/components/ui/Field';
 import { Column, Row } from '@/components/ui/Flex';
-import { getKeyboardType, hasImperialSign } from '@/components/ui/NumberField';
+import { getKeyboardType } from '@/components/ui/NumberField';
 import { MAX_TEXT_LENGTH } from '@/components/ui/TextField';
 import { type PieceEntryOptions, usePieceEntry } from '@/hooks/pieces/usePieceEntry';
 import { useNextKey } from '@/hooks/setup/useNextKey';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { DEFAULT_QUANTITY_TEXT } from '@/services/planning/project/pieceDraft';
+import { hasLengthUnit } from '@/utils/parseLength';
 
 import { DraftOptions } from './DraftOptions';
 import { pieceFieldStyles } from './pieceFieldStyles';
@@ -57,7 +58,7 @@ export function PieceEntryForm(props: PieceEntryFormProps): ReactElement {
           label={t('common.length')}
           value={draft.lengthText}
           keyboardType={getKeyboardType('length', localizer)}
-          suffix={hasImperialSign(draft.lengthText) ? '' : localizer.units.lengthSymbol}
+          suffix={hasLengthUnit(draft.lengthText) ? '' : localizer.units.lengthSymbol}
           errorMessage={errors.lengthText}
           onChangeText={(lengthText) => changeDraft({ lengthText })}
           onSubmitEditing={() => quantityRef.current?.focus()}

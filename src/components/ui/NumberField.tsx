@@ -6,6 +6,7 @@ import { useLocalizer } from '@/hooks/useLocalizer';
 import { useNumberText } from '@/hooks/useNumberText';
 import type { Localizer } from '@/services/i18n/localizer';
 import { isLengthKind, type NumberKind } from '@/services/i18n/numberInput';
+import { hasLengthUnit } from '@/utils/parseLength';
 
 import { Field, type FieldProps } from './Field';
 
@@ -24,10 +25,6 @@ export function getKeyboardType(kind: NumberKind, { unitSystem }: Localizer): Ke
   // Decimal pads have no minus sign, slash or foot sign. Android shows its full keyboard instead.
   const needsSymbols = kind === 'angle' || (isLengthKind(kind) && unitSystem !== 'MILLIMETRES');
   return needsSymbols ? 'numbers-and-punctuation' : 'decimal-pad';
-}
-
-export function hasImperialSign(text: string): boolean {
-  return /['"’”]/.test(text);
 }
 
 /** A price needs the project's currency, so its caller passes `suffix`. */
@@ -71,7 +68,7 @@ export function NumberField<Values extends FieldValues>({
           keyboardType={getKeyboardType(kind, localizer)}
           suffix={getUnitSuffix(kind, localizer)}
           // Removing it would resize the input, and Android then selects the text typed so far.
-          isSuffixHidden={hasImperialSign(getText(field.value))}
+          isSuffixHidden={hasLengthUnit(getText(field.value))}
           selectTextOnFocus
           errorMessage={fieldState.error?.message}
           onChangeText={(text) => {

@@ -2,12 +2,14 @@ import { useState } from 'react';
 
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useServices } from '@/hooks/useServices';
+import { getMaterial, isSameMaterial } from '@/services/model/material';
 import type { NewPiece } from '@/services/model/piece';
 import type { PieceDraft } from '@/services/model/project';
 import { advanceDraft, type DraftErrors, parseDraft } from '@/services/planning/project/pieceDraft';
 
 export interface PieceEntryOptions {
-  initialDraft: PieceDraft;
+  /** The form starts from it, and afterwards follows only changes of its material. */
+  storedDraft: PieceDraft;
   onAdd: (piece: NewPiece) => void;
   onDraftChange?: (draft: PieceDraft) => void;
 }
@@ -22,12 +24,18 @@ interface PieceEntry {
 }
 
 export function usePieceEntry(options: PieceEntryOptions): PieceEntry {
-  const { initialDraft, onAdd, onDraftChange } = options;
+  const { storedDraft, onAdd, onDraftChange } = options;
   const localizer = useLocalizer();
   const { haptics } = useServices();
-  const [draft, setDraft] = useState(initialDraft);
+  const [draft, setDraft] = useState(storedDraft);
   const [errors, setErrors] = useState<DraftErrors>({});
   const [focusRequest, setFocusRequest] = useState<PieceEntry['focusRequest']>(null);
+
+  const [storedMaterial, setStoredMaterial] = useState(getMaterial(storedDraft));
+  if (!isSameMaterial(storedDraft, storedMaterial)) {
+    setStoredMaterial(getMaterial(storedDraft));
+    setDraft({ ...draft, ...getMaterial(storedDraft) });
+  }
 
   function changeDraft(changes: Partial<PieceDraft>): void {
     const changedDraft = { ...draft, ...changes };

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState } from 'react';
 
 import { type PlanningTask, usePlanningTask } from '@/hooks/calculation/usePlanningTask';
 import { useProject, useProjectEditor } from '@/hooks/useProject';
@@ -48,6 +49,9 @@ export function useAddition(entries: readonly PoolEntry[]): Addition {
   const { haptics } = useServices();
   const task = usePlanningTask();
   const [results, setResults] = useState<AdditionResult[] | null>(null);
+
+  // After an edit on another screen, `undoAddition` would take back that edit instead.
+  useFocusEffect(useCallback(() => setResults(null), []));
 
   const pieces = entries.map(({ piece }) => piece);
   const materials = dedupeBy(pieces, getMaterialKey).map(getMaterial);

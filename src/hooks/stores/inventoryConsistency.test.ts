@@ -1,3 +1,4 @@
+import { findUndoableCut, undoCut } from '@/services/planning/cutting/cutCorrections';
 import { keepOffcuts } from '@/services/planning/cutting/cuttingProgress';
 import { deleteProgram } from '@/services/planning/editing/deleteBars';
 import {
@@ -20,6 +21,11 @@ const REMNANT = { ...IPE200, id: 'remnant', lengthMm: 3000, sourceProjectId: nul
 
 const completeOnlyCut = (project) => setPlanProgress(project, completeCuts(project.plans[0], 1));
 const keepOffcut = (project) => setPlanProgress(project, keepOffcuts(project.plans[0], 0, 1990));
+
+function undoOnlyCut(project) {
+  const [plan] = project.plans;
+  return setPlanProgress(project, undoCut(plan, findUndoableCut(plan, 0, [])));
+}
 
 function listEntries(app) {
   return listInventoryEntries(app.inventoryStore.getState().value, app.getProjects().summaries);
@@ -112,6 +118,23 @@ describe('cutting', () => {
       expect(listLengths(await app.restart())).toEqual([1990]);
     },
   );
+});
+
+describe('undoing a cut restores the rack', () => {
+  test('after a file with the same cut replaced the project', async () => {
+    const { app, id } = await startWithRemnant(completeOnlyCut, keepOffcut);
+    app.getProjects().putProject({ ...(await app.getProjects().loadProject(id)), name: 'Renamed' });
+    app.getProjects().updateProject(id, 'cut', undoOnlyCut);
+    expect(listLengths(app)).toEqual([3000]);
+  });
+
+  test('after a copy of the project was deleted', async () => {
+    const { app, id } = await startWithRemnant(completeOnlyCut, keepOffcut);
+    app.getProjects().putProject({ ...(await app.getProjects().loadProject(id)), id: 'copy' });
+    app.getProjects().deleteProject('copy');
+    app.getProjects().updateProject(id, 'cut', undoOnlyCut);
+    expect(listLengths(app)).toEqual([3000]);
+  });
 });
 
 describe('deleting a cut project', () => {

@@ -1,4 +1,6 @@
+import { isSameMaterial, type Material } from '@/services/model/material';
 import type { Project } from '@/services/model/project';
+import { getDraftMaterial, replaceDraftMaterial } from '@/services/planning/project/pieceDraft';
 
 const MAX_STEP_COUNT = 200;
 
@@ -8,7 +10,12 @@ const MAX_STEP_COUNT = 200;
  */
 export type ChangeKind = 'edit' | 'cut';
 
-type UndoStep = Pick<Project, 'pieces' | 'plans'> & Partial<Project>;
+interface UndoStep extends Pick<Project, 'pieces' | 'plans'> {
+  settings?: Project['settings'];
+  materialSettings?: Project['materialSettings'];
+  /** Set when the change moved the entry form to another material. */
+  draftMaterials?: { before: Material; after: Material };
+}
 
 export interface ProjectHistory {
   projectId: string;
@@ -35,11 +42,13 @@ export function recordChange(
     return history && hasTypedSettings ? omitSettings(history) : history;
   }
 
+  const draftMaterials = { before: getDraftMaterial(before), after: getDraftMaterial(after) };
   const step: UndoStep = {
     pieces,
     plans,
     ...(settings !== after.settings && { settings }),
     ...(materialSettings !== after.materialSettings && { materialSettings }),
+    ...(!isSameMaterial(draftMaterials.before, draftMaterials.after) && { draftMaterials }),
   };
   const steps = [...getUndoSteps(history, id, kind), step].slice(-MAX_STEP_COUNT);
   return { projectId: id, kind, steps };
@@ -51,4 +60,11 @@ export function getUndoSteps(
   kind: ChangeKind,
 ): UndoStep[] {
   return history?.projectId === projectId && history.kind === kind ? history.steps : [];
+}
+
+export function applyUndoStep(project: Project, { draftMaterials, ...fields }: UndoStep): Project {
+  const restoredProject = { ...project, ...fields };
+  return draftMaterials
+    ? replaceDraftMaterial(restoredProject, draftMaterials.after, draftMaterials.before)
+    : restoredProject;
 }

@@ -11,7 +11,13 @@ import type { ProjectRepository } from '@/services/storage/projectRepository';
 import type { SaveQueue } from '@/services/storage/saveQueue';
 import { compareText } from '@/utils/compareText';
 
-import { type ChangeKind, getUndoSteps, type ProjectHistory, recordChange } from './projectHistory';
+import {
+  applyUndoStep,
+  type ChangeKind,
+  getUndoSteps,
+  type ProjectHistory,
+  recordChange,
+} from './projectHistory';
 import type { RecordStore } from './recordStore';
 
 interface ProjectStoreOptions {
@@ -133,15 +139,19 @@ export function createProjectStore(options: ProjectStoreOptions): StoreApi<Proje
     if (!step) return;
     const updatedAt = new Date().toISOString();
     commitProject(
-      { ...getLoadedProject(getState(), projectId), ...step, updatedAt },
+      { ...applyUndoStep(getLoadedProject(getState(), projectId), step), updatedAt },
       { projectId, kind, steps },
     );
+  }
+
+  function listOtherSummaries(projectId: string): ProjectSummary[] {
+    return getState().summaries.filter(({ id }) => id !== projectId);
   }
 
   /** The rack keeps what the project's cutting did to it. Returns the function that undoes this. */
   function detachInventory(summary: ProjectSummary): () => void {
     const before = inventoryStore.getState().value;
-    const after = detachProject(before, summary);
+    const after = detachProject(before, summary, listOtherSummaries(summary.id));
     inventoryStore.setState({ value: after });
     return () =>
       inventoryStore.getState().updateValue((value) => (value === after ? before : value));
@@ -150,7 +160,8 @@ export function createProjectStore(options: ProjectStoreOptions): StoreApi<Proje
   function putProject(project: Project): void {
     const replaced = getState().summaries.find(({ id }) => id === project.id);
     if (replaced && affectsInventory(replaced)) {
-      inventoryStore.getState().updateValue((inventory) => detachProject(inventory, replaced));
+      const remaining = [summarizeProject(project), ...listOtherSummaries(project.id)];
+      inventoryStore.getState().updateValue((value) => detachProject(value, replaced, remaining));
     }
     commitProject(project, null);
   }

@@ -96,6 +96,6 @@ export function applyReview(
       else deleteProject(id);
     }
     updateInventory(() => previousInventory);
-    updateSettings(() => previousSettings);
+    if (review.includesSettings) updateSettings(() => previousSettings);
   };
 }

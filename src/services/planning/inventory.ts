@@ -122,11 +122,24 @@ export function removeRemnants(inventory: Inventory, remnantIds: readonly string
   };
 }
 
-/** Copies what a project's cutting did to the rack into `inventory`, so it can be deleted. */
-export function detachProject(inventory: Inventory, summary: ProjectSummary): Inventory {
+/**
+ * Copies what a project's cutting did to the rack into `inventory`, so that it can be deleted or
+ * replaced. What `remainingSummaries` also record stays derived from them, where Undo reaches it.
+ */
+export function detachProject(
+  inventory: Inventory,
+  summary: ProjectSummary,
+  remainingSummaries: readonly ProjectSummary[],
+): Inventory {
   const keptIds = new Set(summary.keptRemnants.map(({ id }) => id));
+  const consumedIds = new Set(summary.consumedRemnantIds);
+  for (const remaining of remainingSummaries) {
+    for (const { id } of remaining.keptRemnants) keptIds.delete(id);
+    for (const id of remaining.consumedRemnantIds) consumedIds.delete(id);
+  }
+
   const keptRemnants = listInventoryEntries(inventory, [summary])
     .filter(({ remnant }) => keptIds.has(remnant.id))
     .map(({ remnant }) => ({ ...remnant, sourceProjectId: null }));
-  return removeRemnants(putRemnants(inventory, keptRemnants), summary.consumedRemnantIds);
+  return removeRemnants(putRemnants(inventory, keptRemnants), [...consumedIds]);
 }

@@ -1,8 +1,7 @@
-import { getMaterial, isSameMaterial, type Material } from '@/services/model/material';
-import type { PieceDraft, Project } from '@/services/model/project';
+import { isSameMaterial, type Material } from '@/services/model/material';
+import type { Project } from '@/services/model/project';
 
 import { findPlan, listMaterials } from '../project/materials';
-import { createPieceDraft, resumePieceDraft } from '../project/pieceDraft';
 import { listUnplannedPieces, type UnplannedPiece } from '../totals/quantities';
 
 export interface PoolEntry extends UnplannedPiece {
@@ -32,11 +31,4 @@ export function listAdditionPool(
     }))
     .filter(({ piece, isPreselected }) => isPreselected || findPlan(project, piece))
     .sort((left, right) => getRank(right) - getRank(left));
-}
-
-/** Resumes the unfinished row if it is of `material`, and otherwise starts one that is. */
-export function getAdditionDraft(project: Project, material: Material): PieceDraft {
-  const draft = resumePieceDraft(project);
-  if (isSameMaterial(draft, material)) return draft;
-  return { ...createPieceDraft(project), ...getMaterial(material) };
 }

@@ -77,3 +77,15 @@ test('typing a grade for rows of several profiles changes no profile', () => {
   const changes = getMaterialChanges(sharedMaterial, { ...sharedMaterial, grade: 's355' });
   expect(changes).toEqual({ grade: 'S355' });
 });
+
+test.each([
+  ['follows its own group', 1, 'UPN100'],
+  ["ignores the job's group", 0, 'HEA200'],
+])('when a group changes profile, the draft %s', (_, rowIndex, expectedProfile) => {
+  const project = buildProject([[1000], [1000, 1, HEA200]]);
+  const pieceDraft = { ...createPieceDraft(project), ...HEA200, lengthText: '800' };
+  const changed = changePieceMaterial({ ...project, pieceDraft }, [project.pieces[rowIndex].id], {
+    profile: 'UPN100',
+  });
+  expect(changed.pieceDraft.profile).toBe(expectedProfile);
+});

@@ -12,6 +12,7 @@ import {
   listMaterials,
   updateMaterialSettings,
 } from './materials';
+import { getDraftMaterial, replaceDraftMaterial } from './pieceDraft';
 import { updatePieces } from './pieceEdits';
 import { updateJobSettings } from './projectEdits';
 
@@ -47,10 +48,8 @@ function inheritSettings(project: Project, source: Material, target: Material): 
   return updateMaterialSettings(project, target, { stockItems, weightPerMetreKg, pricePerKg });
 }
 
-/** Sets the material of the pieces that are typed next. */
-export function setJobMaterial(project: Project, material: Material): Project {
+function setDefaultMaterial(project: Project, material: Material): Project {
   const previous = getMaterial(project.settings);
-  if (isSameMaterial(previous, material)) return project;
 
   const inherited = isListed(project, material)
     ? project
@@ -62,8 +61,14 @@ export function setJobMaterial(project: Project, material: Material): Project {
     materialSettings: isListed(project, previous)
       ? materialSettings
       : materialSettings.filter((entry) => !isSameMaterial(entry, previous)),
-    pieceDraft: project.pieceDraft && { ...project.pieceDraft, ...material },
   };
+}
+
+/** Sets the material of the pieces that are typed next. */
+export function setJobMaterial(project: Project, material: Material): Project {
+  if (isSameMaterial(project.settings, material)) return project;
+  const changedProject = setDefaultMaterial(project, material);
+  return replaceDraftMaterial(changedProject, getDraftMaterial(project), material);
 }
 
 /** Makes the material of a list that has only one the job's, so that Job setup shows it. */
@@ -84,7 +89,8 @@ export function changePieceMaterial(
     if (!hadPieces || getMaterialPieces(result, source).length > 0) continue;
     const target = { ...source, ...changes };
     if (!isListed(project, target)) result = inheritSettings(result, source, target);
-    if (isSameMaterial(source, project.settings)) result = setJobMaterial(result, target);
+    if (isSameMaterial(source, project.settings)) result = setDefaultMaterial(result, target);
+    result = replaceDraftMaterial(result, source, target);
   }
   return result;
 }

@@ -7,6 +7,7 @@ import {
   incrementMark,
   parseDraft,
   resumePieceDraft,
+  setPieceDraft,
 } from './pieceDraft';
 import { updateJobSettings } from './projectEdits';
 import { buildProject } from '../../../../dev/testing/projects';
@@ -39,7 +40,29 @@ test('a job with no profile continues in the material of its last row', () => {
 
 test('a stored draft with no length skips a mark that was added since', () => {
   const project = { ...buildProject([[1000, 1, { mark: 'B1' }]]), pieceDraft: DRAFT };
-  expect(resumePieceDraft(project).mark).toBe('B2');
+  expect(resumePieceDraft(project, 'MILLIMETRES').mark).toBe('B2');
+});
+
+test.each([
+  ['1200', 'MILLIMETRES', 'INCHES', 1200],
+  ['27 5/8', 'INCHES', 'MILLIMETRES', 701.675],
+  [`2' 3`, 'FEET_AND_INCHES', 'MILLIMETRES', 685.8],
+  ['1.2 m', 'INCHES', 'MILLIMETRES', 1200],
+])(
+  'a draft of %s typed in %s and added in %s is %d mm',
+  (lengthText, typedIn, addedIn, expectedMm) => {
+    const project = setPieceDraft(buildProject(), { ...DRAFT, lengthText }, typedIn);
+    const { piece } = parseDraft(
+      resumePieceDraft(project, addedIn),
+      createLocalizer('en', addedIn),
+    );
+    expect(piece.lengthMm).toBe(expectedMm);
+  },
+);
+
+test('a draft resumes as it was typed while the units are the same', () => {
+  const project = setPieceDraft(buildProject(), { ...DRAFT, lengthText: '1200,' }, 'MILLIMETRES');
+  expect(resumePieceDraft(project, 'MILLIMETRES').lengthText).toBe('1200,');
 });
 
 test('the material and the angles carry over to the next row', () => {

@@ -1,10 +1,12 @@
 import type { Localizer } from '@/services/i18n/localizer';
 import { parseNumberInput } from '@/services/i18n/numberInput';
 import { SQUARE_ENDS } from '@/services/model/angles';
-import { getMaterial } from '@/services/model/material';
+import type { UnitSystem } from '@/services/model/appSettings';
+import { getMaterial, isSameMaterial, type Material } from '@/services/model/material';
 import { createNewPiece, type NewPiece, type Piece } from '@/services/model/piece';
 import type { PieceDraft, Project } from '@/services/model/project';
 import { memoizeByIdentity } from '@/utils/memoize';
+import { hasLengthUnit } from '@/utils/parseLength';
 
 const FIRST_MARK = 'B1';
 const LAST_NUMBER_PATTERN = /\d{1,9}(?=\D*$)/;
@@ -36,23 +38,65 @@ function findUnusedMark({ pieces }: Project, firstMark: string): string {
   return mark;
 }
 
-/** Starts a row in the job's material or, when the job names no profile, in the last row's. */
+/** Returns the job's material or, when the job names no profile, the last row's. */
+function getDefaultMaterial({ settings, pieces }: Project): Material {
+  return getMaterial(settings.profile ? settings : (pieces[pieces.length - 1] ?? settings));
+}
+
+/** Returns the material that the entry form shows. */
+export function getDraftMaterial(project: Project): Material {
+  return project.pieceDraft ? getMaterial(project.pieceDraft) : getDefaultMaterial(project);
+}
+
+/** Moves the stored draft to `target` if it is of `source`. */
+export function replaceDraftMaterial(
+  project: Project,
+  source: Material,
+  target: Material,
+): Project {
+  const { pieceDraft } = project;
+  if (!pieceDraft || !isSameMaterial(pieceDraft, source)) return project;
+  return { ...project, pieceDraft: { ...pieceDraft, ...getMaterial(target) } };
+}
+
 export function createPieceDraft(project: Project): PieceDraft {
-  const { settings, pieces } = project;
-  const lastRow = pieces[pieces.length - 1] ?? { ...settings, mark: FIRST_MARK };
+  const { pieces } = project;
   return {
-    ...getMaterial(settings.profile ? settings : lastRow),
-    mark: findUnusedMark(project, lastRow.mark),
+    ...getDefaultMaterial(project),
+    mark: findUnusedMark(project, pieces[pieces.length - 1]?.mark ?? FIRST_MARK),
     lengthText: '',
     quantityText: '',
     angles: SQUARE_ENDS,
   };
 }
 
-/** Returns the stored draft. While it has no length, its mark skips those added elsewhere. */
-export function resumePieceDraft(project: Project): PieceDraft {
+function getUnitSuffix(unitSystem: UnitSystem): string {
+  return unitSystem === 'MILLIMETRES' ? ' mm' : ' in';
+}
+
+/** Stores `draft` with the unit of its length, so that a change of units cannot change its value. */
+export function setPieceDraft(
+  project: Project,
+  draft: PieceDraft,
+  unitSystem: UnitSystem,
+): Project {
+  const text = draft.lengthText.trim();
+  const lengthText = text === '' || hasLengthUnit(text) ? text : text + getUnitSuffix(unitSystem);
+  return { ...project, pieceDraft: { ...draft, lengthText } };
+}
+
+/**
+ * Returns the stored draft, whose length names its unit only where `unitSystem` implies another.
+ * While it has no length, its mark skips those added elsewhere.
+ */
+export function resumePieceDraft(project: Project, unitSystem: UnitSystem): PieceDraft {
   const draft = project.pieceDraft ?? createPieceDraft(project);
-  return draft.lengthText ? draft : { ...draft, mark: findUnusedMark(project, draft.mark) };
+  if (!draft.lengthText) return { ...draft, mark: findUnusedMark(project, draft.mark) };
+
+  const suffix = getUnitSuffix(unitSystem);
+  return draft.lengthText.endsWith(suffix)
+    ? { ...draft, lengthText: draft.lengthText.slice(0, -suffix.length) }
+    : draft;
 }
 
 /** Starts the row that follows `draft`. The material and the angles carry over. */
