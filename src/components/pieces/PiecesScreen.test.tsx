@@ -165,6 +165,29 @@ describe('many rows', () => {
     expect(screen.getByLabelText(/^More actions for/)).toHaveTextContent(/4 pieces · 7.0 m/);
   });
 
+  test("Undo of a group's profile change returns the entry form to the old profile", async () => {
+    await openPieces(buildProject([[1000]]));
+    await typeText('Length', '800');
+    await pressControl('More actions for IPE200');
+    await pressControl('Change profile or grade');
+    await typeText('Profile', 'HEA200');
+    await pressControl('Save');
+    await pressControl('Undo');
+    await pressControl('Add piece');
+
+    expect(listRows()).toEqual(['P1, 1000 mm, 1 piece, IPE200', 'P2, 800 mm, 1 piece, IPE200']);
+  });
+
+  test("opening a group's menu withdraws the toast whose Undo would change the group", async () => {
+    await openPieces(MIXED_PROJECT);
+    await pressControl(/^P1,/);
+    await pressControl('Delete');
+    expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+    await pressControl('More actions for IPE200');
+
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+  });
+
   test('Select all after a search reaches only the matching rows', async () => {
     await openPieces(MIXED_PROJECT);
     await pressControl('Search');

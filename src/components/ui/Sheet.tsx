@@ -5,10 +5,11 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
 import X from 'lucide-react-native/icons/x';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { hideToast } from '@/hooks/toast';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { useLocalizer } from '@/hooks/useLocalizer';
@@ -123,6 +124,8 @@ export function Sheet(props: SheetProps): ReactElement {
 
   useSheetRegistration();
   useBackButton(onClose);
+  // The Undo button of an earlier toast would change the data that the sheet was opened for.
+  useEffect(hideToast, []);
 
   return (
     <Portal>

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 
+import { hideToast } from '@/hooks/toast';
 import { useProjectEditor } from '@/hooks/useProject';
 import { useServices } from '@/hooks/useServices';
 import { useStores } from '@/hooks/useStores';
@@ -37,7 +38,9 @@ export function useSawControls(plan: Plan): SawControls {
   // Undo on another material's screen must not take back the cuts of this one.
   useEffect(
     () => () => {
-      if (projectStore.getState().history?.kind === 'cut') projectStore.setState({ history: null });
+      if (projectStore.getState().history?.kind !== 'cut') return;
+      projectStore.setState({ history: null });
+      hideToast();
     },
     [projectStore],
   );
