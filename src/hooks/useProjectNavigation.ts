@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 
 import { getMaterialKey, type Material } from '@/services/model/material';
 
@@ -6,6 +6,7 @@ import { getProjectHref, type ProjectScreen } from './navigation';
 import { useProject } from './useProject';
 
 interface ProjectNavigation {
+  /** Adds no screen when that one is already on top, as after a double tap. */
   pushScreen: (screen: ProjectScreen, material?: Material) => void;
   replaceScreen: (screen: ProjectScreen, material?: Material) => void;
   /** Goes back to Results if it is on the stack, and otherwise replaces this screen with it. */
@@ -19,10 +20,19 @@ function getParams(material: Material | undefined): Record<string, string> {
 /** Navigates between the screens of the open project. */
 export function useProjectNavigation(): ProjectNavigation {
   const { id } = useProject();
+  const navigation = useNavigation();
+
+  function showResults(material: Material): void {
+    // Compare opens above Algorithm, and a plan from either ends both.
+    if (navigation.getState()?.routes.at(-2)?.name === 'algorithm') router.back();
+    router.dismissTo(getProjectHref(id, 'results', getParams(material)));
+  }
+
   return {
-    pushScreen: (screen, material) => router.push(getProjectHref(id, screen, getParams(material))),
+    pushScreen: (screen, material) =>
+      router.navigate(getProjectHref(id, screen, getParams(material))),
     replaceScreen: (screen, material) =>
       router.replace(getProjectHref(id, screen, getParams(material))),
-    showResults: (material) => router.dismissTo(getProjectHref(id, 'results', getParams(material))),
+    showResults,
   };
 }

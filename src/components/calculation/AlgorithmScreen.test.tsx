@@ -116,3 +116,13 @@ test('Compare adopts the chosen plan', async () => {
 
   expect(await screen.findByText('Best found · at most 1 bar above the minimum')).toBeVisible();
 });
+
+test('Back leads to Pieces from a first plan that was adopted in Compare', async () => {
+  const project = buildProject(ROWS);
+  await openScreen(project, 'pieces');
+  for (const name of ['Calculate', 'Compare algorithms', 'Use Optimized Plus', 'Back']) {
+    await pressControl(name);
+  }
+
+  expect(screen).toHavePathname(`/project/${project.id}/pieces`);
+});

@@ -23,7 +23,7 @@ export function JobSetupLink(): ReactElement {
   const kerf = t('pieces.kerfSummary', { kerf: formatLengthWithUnit(settings.saw.kerfMm) });
   return (
     <Pressable
-      onPress={() => router.push(getProjectHref(id, 'setup', { mode: 'edit' }))}
+      onPress={() => router.navigate(getProjectHref(id, 'setup', { mode: 'edit' }))}
       style={styles.link}
     >
       <Icon glyph={SlidersHorizontal} size={18} />

@@ -53,7 +53,7 @@ export function ProgramList({ material, search }: ProgramListProps): ReactElemen
   const openDrawing = useCallback(
     (pieceId: string) => {
       const params = { pieceId, ...(from !== null && { from }), ...(to !== null && { to }) };
-      router.push(getProjectHref(project.id, 'drawing', params));
+      router.navigate(getProjectHref(project.id, 'drawing', params));
     },
     [project.id, from, to],
   );

@@ -46,7 +46,7 @@ function ResultsMenu({ material, onClose }: ResultsMenuProps): ReactElement {
         {
           icon: SlidersHorizontal,
           label: t('results.menu.setup'),
-          onPress: () => router.push(getProjectHref(project.id, 'setup', { mode: 'edit' })),
+          onPress: () => router.navigate(getProjectHref(project.id, 'setup', { mode: 'edit' })),
         },
         {
           icon: Coins,

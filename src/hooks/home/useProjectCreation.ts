@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 
 import { getProjectHref } from '@/hooks/navigation';
 import { useLocalizer } from '@/hooks/useLocalizer';
@@ -19,8 +19,11 @@ export function useProjectCreation(): ProjectCreation {
   const settings = useSettings();
   const { projectStore } = useStores();
   const { runTask, isRunning } = useSolverTask();
+  const navigation = useNavigation();
 
   function startCalculation(): void {
+    // The second tap of a double tap arrives while Job setup slides in.
+    if (!navigation.isFocused()) return;
     const project = createProject(settings);
     projectStore.getState().startProject(project);
     router.push(getProjectHref(project.id, 'setup'));
@@ -29,7 +32,7 @@ export function useProjectCreation(): ProjectCreation {
   async function openExample(): Promise<void> {
     const name = t('home.exampleName');
     const project = await runTask((solver) => createExampleProject(settings, name, solver));
-    if (!project) return;
+    if (!project || !navigation.isFocused()) return;
     projectStore.getState().putProject(project);
     router.push(getProjectHref(project.id, 'results'));
   }
