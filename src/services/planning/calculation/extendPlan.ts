@@ -3,12 +3,39 @@ import type { CutRun, Plan, Program } from '@/services/model/plan';
 
 import { getProgramsCost, setLowerBound, setUsableRemnants } from './proof';
 import { solveDemands, type SolveProblem } from './solveDemands';
-import { listOffcutOptions, listStockOptions, takeRemainingBars } from './stockOptions';
+import {
+  hasWiderKerf,
+  listOffcutOptions,
+  listStockOptions,
+  takeRemainingBars,
+} from './stockOptions';
+import { fillOffcuts } from '../editing/fillOffcuts';
 import { isStarted } from '../programs/bars';
 import { mergePrograms } from '../programs/mergePrograms';
 
 function isStartedProgram({ barGroups }: Program): boolean {
   return isStarted(barGroups[0]);
+}
+
+/**
+ * Fills the bars that were started with a wider blade by best fit, because the solver cannot use
+ * them. Returns `null` when none of them takes a cut.
+ */
+function fillWideKerfBars(
+  plan: Plan,
+  demands: readonly CutRun[],
+): { programs: Program[]; demands: CutRun[] } | null {
+  const wideKerfPrograms = plan.programs.filter((program) => hasWiderKerf(program, plan.saw));
+  const otherPrograms = plan.programs.filter((program) => !hasWiderKerf(program, plan.saw));
+  const { groups, remainingDemands } = fillOffcuts(
+    { ...plan, programs: wideKerfPrograms },
+    demands,
+  );
+  if (groups.every(({ addedRuns }) => addedRuns.length === 0)) return null;
+  return {
+    programs: [...groups.map(({ bars }) => bars), ...otherPrograms],
+    demands: remainingDemands,
+  };
 }
 
 /**
@@ -21,9 +48,10 @@ export async function extendPlan(
   remnants: readonly Remnant[],
   solve: SolveProblem,
 ): Promise<{ plan: Plan; isComplete: boolean }> {
-  const offcutOptions = listOffcutOptions(basePlan.programs, basePlan.saw);
+  const filled = fillWideKerfBars(basePlan, demands);
+  const offcutOptions = listOffcutOptions(filled?.programs ?? basePlan.programs, basePlan.saw);
   const options = [...offcutOptions, ...listStockOptions(basePlan, remnants)];
-  const solved = await solveDemands(demands, options, basePlan, solve);
+  const solved = await solveDemands(filled?.demands ?? demands, options, basePlan, solve);
 
   const programs = mergePrograms([
     ...takeRemainingBars(offcutOptions),
@@ -33,7 +61,8 @@ export async function extendPlan(
   const assumesStartedBars = basePlan.programs.length > 0;
   const plan = setLowerBound(
     setUsableRemnants({ ...basePlan, programs, assumesStartedBars }, remnants),
-    getProgramsCost(basePlan.programs) + solved.lowerBound,
+    // The solver's bound takes the best-fit filling as given, which another plan need not.
+    getProgramsCost(basePlan.programs) + (filled ? 0 : solved.lowerBound),
   );
   return { plan, isComplete: solved.isComplete };
 }

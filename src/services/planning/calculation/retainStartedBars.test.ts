@@ -26,6 +26,16 @@ describe('recalculating', () => {
     ]);
   });
 
+  test('uses the room on a bar that was started with a wider blade', async () => {
+    const project = addPieces(await buildStartedProject(5), buildPieces([[2900]]));
+    const saw = { ...project.settings.saw, kerfMm: 2 };
+    const { plans } = await calculateProject(updateJobSettings(project, { saw }));
+    expect(describePrograms(plans[0])).toEqual([
+      '2 × [3500 2400] + 94',
+      '1 × [2000 2900 1000] + 91',
+    ]);
+  });
+
   test('rejects a completed cut whose piece has changed', async () => {
     const project = await buildStartedProject(1);
     const changedProject = updatePieces(project, [project.pieces[0].id], () => ({

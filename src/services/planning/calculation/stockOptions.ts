@@ -68,11 +68,15 @@ export function listStockOptions(plan: Plan, remnants: readonly Remnant[]): Stoc
   return options.filter(({ availableCount }) => availableCount > 0);
 }
 
+/** On a bar started with a wider blade, a cut has another size than the solver is given. */
+export function hasWiderKerf(program: Program, planSaw: SawSettings): boolean {
+  return program.saw.kerfMm > planSaw.kerfMm;
+}
+
 /** Offers the room on each bar of `programs`, which are already paid for. */
 export function listOffcutOptions(programs: readonly Program[], saw: SawSettings): StockOption[] {
   return splitByBarGroup(programs).map((bars) => {
-    // On a bar started with a wider blade, a cut has another size than the solver is given.
-    const isClosed = bars.barGroups[0].offcutDisposal !== null || bars.saw.kerfMm > saw.kerfMm;
+    const isClosed = bars.barGroups[0].offcutDisposal !== null || hasWiderKerf(bars, saw);
     const capacity = isClosed ? 0 : getFreeSize(bars, saw);
     return { bars, availableCount: getRepeatCount(bars), capacity, cost: 0 };
   });
