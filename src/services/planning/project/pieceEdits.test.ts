@@ -1,8 +1,10 @@
-import { addPieces, removePieces } from './pieceEdits';
+import { addPieces, removePieces, updatePieces } from './pieceEdits';
+import { setPlanProgress } from './projectEdits';
 import {
   buildPieces,
   buildStartedProject,
   calculateProject,
+  completeCuts,
 } from '../../../../dev/testing/projects';
 import { countLostCuts } from '../cutting/cutPieces';
 import { NO_INVENTORY } from '../inventory';
@@ -32,6 +34,18 @@ describe('a row that is added again after a recalculation rejected its cuts', ()
   test('makes the plan out of date', async () => {
     const restored = await restoreRejectedRow(await buildStartedProject(1));
     expect(listStaleReasons(restored, restored.plans[0], NO_INVENTORY)).toEqual(['PIECE_CHANGED']);
+  });
+
+  test('gets those of its last length back, when it was cut in two lengths', async () => {
+    const started = await buildStartedProject(1);
+    const changed = await calculateProject(
+      updatePieces(started, [started.pieces[0].id], () => ({ lengthMm: 50 })),
+    );
+    const project = setPlanProgress(changed, completeCuts(changed.plans[0], 2));
+    const deleted = await calculateProject(removeFirstRow(project));
+    const restored = await calculateProject(addPieces(deleted, buildPieces([[50, 2]])));
+    expect(countLostCuts(project, deleted)).toBe(1);
+    expect(countLostCuts(project, restored)).toBe(0);
   });
 
   test('gets them back with the next recalculation', async () => {

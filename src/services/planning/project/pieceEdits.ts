@@ -10,7 +10,7 @@ import { PIECE_COLORS } from '@/services/model/pieceColors';
 import type { CutRun, Plan, Program } from '@/services/model/plan';
 import type { Project } from '@/services/model/project';
 import { findSection } from '@/services/sections/findSection';
-import { dedupeBy } from '@/utils/collections';
+import { groupBy } from '@/utils/collections';
 import { createId } from '@/utils/id';
 
 import { getMaterialPieces } from './materials';
@@ -26,9 +26,9 @@ export function getRemainingRowCount(project: Project): number {
 /** A cut whose piece was deleted, with the material of its plan. */
 type OrphanCut = CutRun & Material;
 
-/** Lists one cut for each deleted piece that a plan still holds, if possible one not rejected. */
-function listOrphanCuts({ pieces, plans }: Project): OrphanCut[] {
-  if (plans.length === 0) return [];
+/** Maps the id of each deleted piece to the cuts that plans still hold, rejected ones included. */
+function groupOrphanCuts({ pieces, plans }: Project): Map<string, OrphanCut[]> {
+  if (plans.length === 0) return new Map();
   const pieceIds = new Set(pieces.map(({ id }) => id));
   const orphanCuts = plans.flatMap((plan) =>
     plan.programs
@@ -36,16 +36,25 @@ function listOrphanCuts({ pieces, plans }: Project): OrphanCut[] {
       .filter(({ pieceId }) => !pieceIds.has(pieceId))
       .map((cutRun) => ({ ...cutRun, ...getMaterial(plan) })),
   );
-  const acceptedCuts = orphanCuts.filter(({ rejection }) => !rejection);
-  return dedupeBy([...acceptedCuts, ...orphanCuts], ({ pieceId }) => pieceId);
+  return groupBy(orphanCuts, ({ pieceId }) => pieceId);
 }
 
-/** Removes the cut that matches `piece` from `orphanCuts`, which it mutates, and returns it. */
-function takeOrphanCut(orphanCuts: OrphanCut[], piece: NewPiece): OrphanCut | null {
-  const index = orphanCuts.findIndex(
-    (cut) => cut.mark === piece.mark && isSameMaterial(cut, piece) && hasSameGeometry(cut, piece),
-  );
-  return index < 0 ? null : orphanCuts.splice(index, 1)[0];
+/** Returns a cut that matches `piece`, and removes its id from `orphanCutsById`. */
+function takeOrphanCut(
+  orphanCutsById: Map<string, OrphanCut[]>,
+  piece: NewPiece,
+): OrphanCut | null {
+  const isMatch = (cut: OrphanCut): boolean =>
+    cut.mark === piece.mark && isSameMaterial(cut, piece) && hasSameGeometry(cut, piece);
+
+  for (const orphanCuts of orphanCutsById.values()) {
+    const cut = orphanCuts.find(isMatch);
+    if (cut) {
+      orphanCutsById.delete(cut.pieceId);
+      return cut;
+    }
+  }
+  return null;
 }
 
 /** Appends rows. A known mark keeps its colour; a new one takes the next colour of its material. */
@@ -54,14 +63,14 @@ export function addPieces(project: Project, newPieces: readonly NewPiece[]): Pro
     throw new RangeError(`${newPieces.length} more rows exceed MAX_ROW_COUNT ${MAX_ROW_COUNT}`);
   }
   const colorIndexByMark = new Map(project.pieces.map((piece) => [piece.mark, piece.colorIndex]));
-  const orphanCuts = listOrphanCuts(project);
+  const orphanCutsById = groupOrphanCuts(project);
   const rowCountByMaterial = new Map<string, number>();
   const pieces = newPieces.map((newPiece): Piece => {
     const key = getMaterialKey(newPiece);
     const rowIndex = rowCountByMaterial.get(key) ?? getMaterialPieces(project, newPiece).length;
     const knownColorIndex = newPiece.mark ? colorIndexByMark.get(newPiece.mark) : undefined;
     // A row that was deleted and comes back unchanged gets its id back, and with it what was cut.
-    const orphanCut = takeOrphanCut(orphanCuts, newPiece);
+    const orphanCut = takeOrphanCut(orphanCutsById, newPiece);
     const colorIndex = orphanCut?.colorIndex ?? knownColorIndex ?? rowIndex % PIECE_COLORS.length;
     rowCountByMaterial.set(key, rowIndex + 1);
     colorIndexByMark.set(newPiece.mark, colorIndex);

@@ -8,19 +8,25 @@ import {
   findPlan,
   getMaterialPieces,
   getMaterialSettings,
+  resolveMaterial,
   updateMaterialSettings,
 } from './materials';
 import { updatePieces } from './pieceEdits';
 import { setPlans } from './projectEdits';
 import { setLowerBound } from '../calculation/proof';
-import { splitByBarGroup } from '../programs/bars';
+import { isStarted, listBarGroups, listRemnantIds, splitByBarGroup } from '../programs/bars';
 import { mergePrograms } from '../programs/mergePrograms';
 import { setPendingCuts } from '../programs/pendingCuts';
 
 /** The pending cuts of `source` become available, because its settings may differ from `target`'s. */
 function mergeCompletedCuts(source: Plan, target: Plan): Plan {
   const completedParts = splitByBarGroup(source.programs).map((bars) => setPendingCuts(bars, []));
-  const programs = mergePrograms([...completedParts, ...target.programs]);
+  // An out-of-date `target` can still reserve a remnant that `source` has cut.
+  const cutRemnantIds = listRemnantIds(listBarGroups(source).filter(isStarted));
+  const targetBars = splitByBarGroup(target.programs).filter(
+    ({ barGroups }) => !listRemnantIds(barGroups).some((id) => cutRemnantIds.includes(id)),
+  );
+  const programs = mergePrograms([...completedParts, ...targetBars]);
   const usableRemnantMm = source.usableRemnantMm + target.usableRemnantMm;
   return setLowerBound(
     { ...target, programs, usableRemnantMm, greedyBarCount: null, nearMiss: null },
@@ -38,19 +44,27 @@ function renamePieces(project: Project, source: Material, target: Material): Pro
   }));
 }
 
-/** Gives the same steel another name. Unlike a change of material, it keeps what is cut. */
-export function renameMaterial(project: Project, source: Material, target: Material): Project {
-  const isTargetListed = getMaterialPieces(project, target).length > 0;
-  const { stockItems, weightPerMetreKg, pricePerKg } = getMaterialSettings(
-    project,
-    isTargetListed ? target : source,
-  );
+/** A `target` that already has pieces keeps its own stock, weight and price. */
+function renamePiecesAndSettings(project: Project, source: Material, target: Material): Project {
+  const owner = getMaterialPieces(project, target).length > 0 ? target : source;
+  const { stockItems, weightPerMetreKg, pricePerKg } = getMaterialSettings(project, owner);
   const renamedProject = updateMaterialSettings(renamePieces(project, source, target), target, {
     stockItems,
     weightPerMetreKg,
     pricePerKg,
   });
+  const hasWeight = resolveMaterial(renamedProject, target).weightPerMetreKg !== null;
+  if (hasWeight || target.grade !== source.grade) return renamedProject;
 
+  // The designation of `target` gives no weight, so that of `source` is kept as a typed one.
+  return updateMaterialSettings(renamedProject, target, {
+    weightPerMetreKg: resolveMaterial(project, source).weightPerMetreKg,
+  });
+}
+
+/** Gives the same steel another name. Unlike a change of material, it keeps what is cut. */
+export function renameMaterial(project: Project, source: Material, target: Material): Project {
+  const renamedProject = renamePiecesAndSettings(project, source, target);
   const sourcePlan = findPlan(project, source);
   const targetPlan = findPlan(project, target);
   if (!sourcePlan) return renamedProject;
