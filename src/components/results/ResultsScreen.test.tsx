@@ -68,6 +68,15 @@ describe('notices', () => {
     expect(screen.getByText('bar of 6006')).toBeVisible();
   });
 
+  test('Undo of a near miss restores the bar length in an open form', async () => {
+    await openResults(await buildPlannedProject([[2000, 3]]));
+    await pressControl('Recalculate with 6006 mm');
+    await pressControl('Add a price to see the cost');
+    await pressControl('Undo');
+
+    expect(screen.getByLabelText('Stock bar length')).toHaveDisplayValue('6000');
+  });
+
   test('Keep searching replaces a plan that is not minimal', async () => {
     await openResults(
       await buildGreedyProject([

@@ -6,7 +6,7 @@ import { useProjectInventory } from '@/hooks/useProjectInventory';
 import type { Plan } from '@/services/model/plan';
 import { improvePlan } from '@/services/planning/calculation/improvePlan';
 import { getPlanProof } from '@/services/planning/calculation/proof';
-import { setPlanProgress, setPlans } from '@/services/planning/project/projectEdits';
+import { replacePlans, setPlans } from '@/services/planning/project/projectEdits';
 
 const MAX_SEED = 2 ** 31 - 1;
 
@@ -24,7 +24,7 @@ export function useImprovement(plan: Plan): { task: PlanningTask; startSearch: (
     }
     // The bars are the same, so printed pages keep their revision.
     if (result.lowerBoundMm > plan.lowerBoundMm) {
-      editProject((project) => setPlanProgress(project, result));
+      editProject((project) => replacePlans(project, [result]));
     }
     const outcome = getPlanProof(result).isOptimal ? 'proved' : 'unchanged';
     showToast({ message: t(`results.improvement.${outcome}`) });

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
-import { useProjectEditor } from '@/hooks/useProject';
+import { useProject, useProjectEditor } from '@/hooks/useProject';
 import { getMaterialKey, type Material } from '@/services/model/material';
 import type { Project } from '@/services/model/project';
 import { isSameStock } from '@/services/model/stock';
@@ -27,6 +27,7 @@ interface SetupFormOptions {
  */
 export function useSetupForm(options: SetupFormOptions): UseFormReturn<SetupValues> {
   const { material, storedValues, setValues } = options;
+  const { plans } = useProject();
   const { editProject } = useProjectEditor();
   const rememberStock = useRememberStock();
   const returnCount = useReturnCount();
@@ -64,7 +65,8 @@ export function useSetupForm(options: SetupFormOptions): UseFormReturn<SetupValu
         if (invalidNames.length > 0) void trigger(invalidNames);
       },
     });
-  }, [materialKey, returnCount, reset, subscribe, trigger]);
+    // Undo of a recalculation changes `plans`, and can change the stock with them.
+  }, [materialKey, returnCount, plans, reset, subscribe, trigger]);
 
   return form;
 }

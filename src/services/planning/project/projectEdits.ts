@@ -43,7 +43,8 @@ export function updateJobSettings(project: Project, changes: Partial<JobSettings
   return { ...project, settings: { ...project.settings, ...changes } };
 }
 
-function replacePlans(project: Project, newPlans: readonly Plan[]): Project {
+/** Stores plans under the revisions that they have. */
+export function replacePlans(project: Project, newPlans: readonly Plan[]): Project {
   for (const plan of newPlans) validatePlan(plan);
   const plansByKey = new Map(
     [...project.plans, ...newPlans].map((plan) => [getMaterialKey(plan), plan]),
