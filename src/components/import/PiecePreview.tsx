@@ -15,7 +15,7 @@ import { hasAngledEnd } from '@/services/model/angles';
 import type { NewPiece } from '@/services/model/piece';
 import { findSection } from '@/services/sections/findSection';
 
-function PieceLine({ piece }: { piece: NewPiece }): ReactElement {
+function PreviewRow({ piece }: { piece: NewPiece }): ReactElement {
   const { t, formatMark, formatMaterial, formatLengthWithUnit } = useLocalizer();
   const section = piece.section ?? findSection(piece.profile)?.section;
   const isMachined = piece.machining.length > 0 || hasAngledEnd(piece.angles);
@@ -57,7 +57,7 @@ export function PiecePreview({ pieces }: { pieces: readonly NewPiece[] }): React
   return (
     <RowCard>
       {pieces.map((piece, index) => (
-        <PieceLine key={index} piece={piece} />
+        <PreviewRow key={index} piece={piece} />
       ))}
     </RowCard>
   );

@@ -14,7 +14,7 @@ export interface PieceDescription {
   detail: string;
 }
 
-function describeProgress(quantities: PieceQuantities, { t }: Localizer): PieceDescription {
+function describeQuantities(quantities: PieceQuantities, { t }: Localizer): PieceDescription {
   const { plannedQuantity, completedQuantity, unplannedQuantity } = quantities;
   const pendingQuantity = plannedQuantity - completedQuantity;
   const detail = joinDetails(
@@ -44,6 +44,6 @@ export function describePiece(
 
   const angles = hasAngledEnd(piece.angles) && formatEndAngles(piece.angles, localizer);
   if (!group.plan) return { status: 'NORMAL', detail: joinDetails(formatMaterial(piece), angles) };
-  const { status, detail } = describeProgress(quantities, localizer);
+  const { status, detail } = describeQuantities(quantities, localizer);
   return { status, detail: joinDetails(detail, angles) };
 }

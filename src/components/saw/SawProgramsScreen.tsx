@@ -16,7 +16,7 @@ import { setPlanProgress } from '@/services/planning/project/projectEdits';
 import { CorrectionMenu } from './CorrectionMenu';
 import { SawProgramCard } from './SawProgramCard';
 
-function ProgramList({ plan }: { plan: Plan }): ReactElement {
+function SawProgramList({ plan }: { plan: Plan }): ReactElement {
   const { editProject } = useProjectEditor('cut');
   const [correctedIndex, setCorrectedIndex] = useState<number | null>(null);
   const currentIndex = getSawPosition(plan)?.programIndex;
@@ -59,7 +59,7 @@ export function SawProgramsScreen(): ReactElement {
   if (!plan) return <Redirect href="/" />;
   return (
     <Screen header={<Header title={t('saw.programs')} subtitle={t('saw.programsHint')} />}>
-      <ProgramList plan={plan} />
+      <SawProgramList plan={plan} />
     </Screen>
   );
 }
