@@ -3,11 +3,11 @@
 // Linear grouping, after Fernandez de la Vega and Lueker. Rounding each run of similar sizes up to
 // its largest gives a much smaller instance, whose solutions also hold the original items.
 
-import { createResidual } from '../heuristics/residual';
 import { getDemandValue } from './farleyBound';
 import { cutBars } from './patterns';
 import type { Column, CostInstance } from './types';
 import { spendWork, type WorkMeter } from './workMeter';
+import { createResidual } from '../heuristics/residual';
 
 export interface Grouping {
   instance: CostInstance;

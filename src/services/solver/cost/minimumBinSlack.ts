@@ -4,10 +4,10 @@
 // remaining item, and the fullest completion that a short depth-first search finds. Unlike an exact
 // subset sum, it keeps the small items for the last bars.
 
-import { findLargestFitting, type Residual } from '../heuristics/residual';
-import { buildSequentially } from '../heuristics/sequentialHeuristic';
 import type { Column, CostInstance } from './types';
 import { spendWork, type WorkMeter } from './workMeter';
+import { findLargestFitting, type Residual } from '../heuristics/residual';
+import { buildSequentially } from '../heuristics/sequentialHeuristic';
 
 export interface SlackSettings {
   /** The search for one bar ends at an offcut of this size or less. */

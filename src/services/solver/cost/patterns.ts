@@ -3,8 +3,8 @@
 // Operations that adapt the pattern of one bar to the remaining demand.
 
 import { copyWithRepeatCount, getUsedSize } from '../columns';
-import { getMaxRepeatCount, type Residual, subtractColumn } from '../heuristics/residual';
 import type { Column, CostInstance } from './types';
+import { getMaxRepeatCount, type Residual, subtractColumn } from '../heuristics/residual';
 
 /** Whether the pattern holds no more of any item than `demands`. */
 export function isProper(column: Column, demands: number[]): boolean {
