@@ -45,18 +45,18 @@ export function runCostPhase(normalized: NormalizedProblem, control: CostControl
   const { bySize } = normalized;
   const { seed, shouldStop, reportProgress } = control;
   let pollCount = 0;
-  const brief = minimizeCost(bySize, packFirstFitDecreasing(bySize), {
+  const briefResult = minimizeCost(bySize, packFirstFitDecreasing(bySize), {
     seed,
     shouldStop: () => ++pollCount > BRIEF_SEARCH_POLL_COUNT || shouldStop(),
     reportProgress,
   });
-  if (brief.isOptimal || shouldStop()) return brief;
+  if (briefResult.isOptimal || shouldStop()) return briefResult;
 
-  const startColumns = selectBestHeuristic(normalized, brief.columns, shouldStop);
+  const startColumns = selectBestHeuristic(normalized, briefResult.columns, shouldStop);
   const { columns, lowerBound } = minimizeCost(bySize, startColumns, {
     seed,
     shouldStop,
-    reportProgress: (best, bound) => reportProgress(best, Math.max(bound, brief.lowerBound)),
+    reportProgress: (best, bound) => reportProgress(best, Math.max(bound, briefResult.lowerBound)),
   });
-  return { columns, lowerBound: Math.max(lowerBound, brief.lowerBound) };
+  return { columns, lowerBound: Math.max(lowerBound, briefResult.lowerBound) };
 }

@@ -77,12 +77,12 @@ function runGoalPhase(run: Run, { columns, lowerBound }: BoundedColumns): Bounde
 }
 
 function runOptimized(run: Run): BoundedColumns {
-  const cheapest = runCostPhase(run.normalized, {
+  const costResult = runCostPhase(run.normalized, {
     seed: run.options.seed,
     shouldStop: () => run.control.shouldStop('cost'),
     reportProgress: (columns, lowerBound) => reportColumns(run, 'cost', columns, lowerBound),
   });
-  return runGoalPhase(run, cheapest);
+  return runGoalPhase(run, costResult);
 }
 
 /** `problem.items` must have distinct sizes, in any order. */

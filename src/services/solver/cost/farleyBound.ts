@@ -8,7 +8,7 @@ import { getUsedSize } from '../columns';
 import { getRepeatLimit } from './dominance';
 import { isProper } from './patterns';
 import { getCommittedCost, getCostStep, type SearchNode } from './searchNode';
-import type { CostInstance } from './types';
+import type { Instance } from '../instance';
 
 /**
  * A sum of 10,000 nonnegative products has a relative rounding error below 2e-12. Giving up more
@@ -38,7 +38,7 @@ function getExcessValue(node: SearchNode, itemValues: number[], barValues: numbe
  * No pattern of stock item `j` that the node leaves unlimited may exceed `barValues[j]` in value.
  */
 export function computeFarleyBound(
-  instance: CostInstance,
+  instance: Instance,
   node: SearchNode,
   itemValues: number[],
   barValues: number[],
@@ -71,7 +71,7 @@ export function computeFarleyBound(
 }
 
 /** The continuous bound: Farley's bound with the sizes as values. */
-export function computeSizeBound(instance: CostInstance, node: SearchNode): number {
+export function computeSizeBound(instance: Instance, node: SearchNode): number {
   const capacities = instance.stockItems.map((stockItem) => stockItem.capacity);
   return computeFarleyBound(instance, node, instance.sizes, capacities);
 }

@@ -3,10 +3,11 @@
 // The incumbent: the best columns so far, and the best bound so far.
 
 import { getTotalCost, getUnplannedSize } from '../columns';
-import type { Column, CostControl, CostInstance } from './types';
+import type { Instance } from '../instance';
+import type { Column, CostControl } from './types';
 
 export interface Incumbent {
-  instance: CostInstance;
+  instance: Instance;
   columns: Column[];
   unplannedSize: number;
   /** The cost of `columns` when they meet every demand, otherwise `Infinity`. */
@@ -17,7 +18,7 @@ export interface Incumbent {
 }
 
 export function createIncumbent(
-  instance: CostInstance,
+  instance: Instance,
   columns: Column[],
   reportProgress: CostControl['reportProgress'],
 ): Incumbent {
@@ -27,7 +28,7 @@ export function createIncumbent(
 }
 
 /** Adopts `columns` when they plan a larger total size, or the same size at a lower cost. */
-export function offerColumns(incumbent: Incumbent, columns: Column[]): void {
+export function updateIncumbent(incumbent: Incumbent, columns: Column[]): void {
   const { instance } = incumbent;
   const cost = getTotalCost(instance, columns);
   if (cost >= incumbent.upperBound) return;

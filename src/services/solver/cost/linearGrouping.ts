@@ -5,12 +5,13 @@
 
 import { getDemandValue } from './farleyBound';
 import { cutBars } from './patterns';
-import type { Column, CostInstance } from './types';
+import type { Instance } from '../instance';
+import type { Column } from './types';
 import { spendWork, type WorkMeter } from './workMeter';
 import { createResidual } from '../heuristics/residual';
 
 export interface Grouping {
-  instance: CostInstance;
+  instance: Instance;
   /** Per group, the original index of its largest item. */
   firstIndices: number[];
 }
@@ -18,7 +19,7 @@ export interface Grouping {
 const WORK_PER_COLUMN = 200;
 
 /** Forms at most `groupCount` groups of about equal total size. */
-export function groupItems(instance: CostInstance, groupCount: number): Grouping {
+export function groupItems(instance: Instance, groupCount: number): Grouping {
   const { sizes, demands, stockItems } = instance;
   const groupSize = getDemandValue(demands, sizes) / groupCount;
   const firstIndices: number[] = [];
@@ -40,7 +41,7 @@ export function groupItems(instance: CostInstance, groupCount: number): Grouping
 
 /** Translates columns of the grouped instance into columns of `instance`, until `meter` stops. */
 export function ungroupColumns(
-  instance: CostInstance,
+  instance: Instance,
   { firstIndices }: Grouping,
   columns: Column[],
   meter: WorkMeter,

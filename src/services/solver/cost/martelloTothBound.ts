@@ -6,7 +6,7 @@
 import { computeFarleyBound } from './farleyBound';
 import type { SearchNode } from './searchNode';
 import { getMaxCapacity } from './stock';
-import type { CostInstance } from './types';
+import type { Instance } from '../instance';
 
 /** The threshold that gives the demand its largest value. */
 function selectThreshold(sizes: number[], demands: number[], capacity: number): number {
@@ -28,7 +28,7 @@ function selectThreshold(sizes: number[], demands: number[], capacity: number): 
   return bestThreshold;
 }
 
-export function computeMartelloTothBound(instance: CostInstance, node: SearchNode): number {
+export function computeMartelloTothBound(instance: Instance, node: SearchNode): number {
   const maxCapacity = getMaxCapacity(instance);
   const threshold = selectThreshold(instance.sizes, node.demands, maxCapacity);
   const getValue = (size: number): number => {

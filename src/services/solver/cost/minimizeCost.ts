@@ -3,25 +3,26 @@
 // The minimum-cost search: cheap bounds and a heuristic, which settle many jobs, then branch and
 // price. docs/solver-performance.md gives an overview.
 
-import { mergeEqualColumns } from '../columns';
+import { getPlannedDemands, mergeEqualColumns } from '../columns';
 import { packFirstFitDecreasing } from '../heuristics/firstFitDecreasing';
+import { packMinimumSlack } from '../heuristics/minimumBinSlack';
 import { createRandom, type Random } from '../random';
 import { computeSizeBound, getDemandValue } from './farleyBound';
 import {
   createIncumbent,
   type Incumbent,
   isGapClosed,
-  offerColumns,
+  updateIncumbent,
   raiseLowerBound,
 } from './incumbent';
 import { groupItems, ungroupColumns } from './linearGrouping';
 import { computeMartelloTothBound } from './martelloTothBound';
-import { packMinimumSlack } from './minimumBinSlack';
 import { maximizeCoverage } from './search/coverageSearch';
 import { diveOnce, searchWithRestarts } from './search/restartSearch';
 import { createSearchContext } from './search/searchContext';
-import { createRootNode, fixColumns } from './searchNode';
-import type { Column, CostControl, CostInstance, CostResult } from './types';
+import { createRootNode } from './searchNode';
+import type { Instance } from '../instance';
+import type { Column, CostControl, CostResult } from './types';
 import { createWorkMeter, spendWork, type WorkMeter } from './workMeter';
 
 const HEURISTIC_NODES_PER_ITEM = 3;
@@ -29,7 +30,7 @@ const MAX_HEURISTIC_NODES = 200;
 const FIRST_GROUP_COUNT = 60;
 const MIN_ITEMS_PER_GROUP = 4;
 
-function computeCheapBound(instance: CostInstance): number {
+function computeCheapBound(instance: Instance): number {
   const root = createRootNode(instance);
   return Math.max(computeSizeBound(instance, root), computeMartelloTothBound(instance, root));
 }
@@ -53,7 +54,7 @@ function diveOnGroupings(incumbent: Incumbent, meter: WorkMeter, random: Random)
     const grouped = createIncumbent(grouping.instance, initialColumns, () => {});
     diveOnce(createSearchContext(grouped, meter, random));
     if (grouped.upperBound < incumbent.upperBound && !meter.isStopped) {
-      offerColumns(incumbent, ungroupColumns(instance, grouping, grouped.columns, meter));
+      updateIncumbent(incumbent, ungroupColumns(instance, grouping, grouped.columns, meter));
     }
   }
 }
@@ -64,8 +65,8 @@ function closeGap(incumbent: Incumbent, meter: WorkMeter, random: Random): void 
   raiseLowerBound(incumbent, computeCheapBound(instance));
   if (isGapClosed(incumbent) || meter.isStopped) return;
   const nodeLimit = Math.min(MAX_HEURISTIC_NODES, HEURISTIC_NODES_PER_ITEM * instance.sizes.length);
-  const settings = { allowedSlack: getAllowedSlack(incumbent), nodeLimit };
-  offerColumns(incumbent, packMinimumSlack(instance, settings, meter));
+  const settings = { allowedSlack: getAllowedSlack(incumbent), nodeLimit, isLargestRequired: true };
+  updateIncumbent(incumbent, packMinimumSlack(instance, settings, meter));
   diveOnGroupings(incumbent, meter, random);
   if (isGapClosed(incumbent) || meter.isStopped) return;
   searchWithRestarts(createSearchContext(incumbent, meter, random));
@@ -76,7 +77,7 @@ function coverDemand(incumbent: Incumbent, meter: WorkMeter, random: Random): vo
   const { instance } = incumbent;
   const stockItems = instance.stockItems.map((stockItem) => ({ ...stockItem, cost: 0 }));
   const coverage = createIncumbent({ ...instance, stockItems }, incumbent.columns, (columns) =>
-    offerColumns(incumbent, columns),
+    updateIncumbent(incumbent, columns),
   );
   const context = createSearchContext(coverage, meter, random);
   searchWithRestarts(context);
@@ -86,16 +87,15 @@ function coverDemand(incumbent: Incumbent, meter: WorkMeter, random: Random): vo
 /** Minimises the cost of the pieces that an incumbent with insufficient stock has planned. */
 function minimizePlannedCost(incumbent: Incumbent, meter: WorkMeter, random: Random): void {
   const { instance, columns } = incumbent;
-  const unmetDemands = fixColumns(instance, createRootNode(instance), columns).demands;
-  const demands = instance.demands.map((demand, index) => demand - unmetDemands[index]);
+  const demands = getPlannedDemands(instance, columns);
   const planned = createIncumbent({ ...instance, demands }, columns, (cheaperColumns) =>
-    offerColumns(incumbent, cheaperColumns),
+    updateIncumbent(incumbent, cheaperColumns),
   );
   closeGap(planned, meter, random);
 }
 
 /** A finite bound for an instance whose stock may be insufficient. */
-function computeUnlimitedStockBound(instance: CostInstance): number {
+function computeUnlimitedStockBound(instance: Instance): number {
   const stockItems = instance.stockItems.map((item) => ({ ...item, availableCount: null }));
   return computeCheapBound({ ...instance, stockItems });
 }
@@ -103,10 +103,11 @@ function computeUnlimitedStockBound(instance: CostInstance): number {
 /**
  * Returns columns that are no worse than `initialColumns`, with a proved lower bound. A larger
  * planned size comes before a lower cost. The search is complete: unless `control` stops it, it
- * ends with a proof, or with the finding that the stock is insufficient.
+ * ends with a proof, or with the finding that the stock is insufficient. `instance.sizes` must be
+ * distinct.
  */
 export function minimizeCost(
-  instance: CostInstance,
+  instance: Instance,
   initialColumns: Column[],
   control: CostControl,
 ): CostResult {

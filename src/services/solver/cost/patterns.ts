@@ -3,7 +3,8 @@
 // Operations that adapt the pattern of one bar to the remaining demand.
 
 import { copyWithRepeatCount, getUsedSize } from '../columns';
-import type { Column, CostInstance } from './types';
+import type { Instance } from '../instance';
+import type { Column } from './types';
 import { getMaxRepeatCount, type Residual, subtractColumn } from '../heuristics/residual';
 
 /** Whether the pattern holds no more of any item than `demands`. */
@@ -53,7 +54,7 @@ export function cutBars(residual: Residual, pattern: Column, barCount: number): 
 }
 
 /** Fills the offcut of a proper pattern with pieces that are in demand, largest first. */
-export function makeMaximal(instance: CostInstance, column: Column, demands: number[]): Column {
+export function makeMaximal(instance: Instance, column: Column, demands: number[]): Column {
   const { sizes, stockItems } = instance;
   const itemIndices: number[] = [];
   const counts: number[] = [];

@@ -5,7 +5,8 @@
 import { copyWithRepeatCount, getTotalCost } from '../columns';
 import { getGreatestCommonDivisor } from '../instance';
 import { isSamePattern } from './dominance';
-import type { Column, CostInstance } from './types';
+import type { Instance } from '../instance';
+import type { Column } from './types';
 
 /** Nodes share their arrays, so only `lowerBound` is ever assigned. */
 export interface SearchNode {
@@ -23,7 +24,7 @@ export interface SearchNode {
   lowerBound: number;
 }
 
-export function createRootNode({ demands, stockItems }: CostInstance): SearchNode {
+export function createRootNode({ demands, stockItems }: Instance): SearchNode {
   return {
     fixedColumns: [],
     fixedCost: 0,
@@ -36,11 +37,7 @@ export function createRootNode({ demands, stockItems }: CostInstance): SearchNod
 }
 
 /** Returns the child of `node` in which `columns` are cut. They must fit its demand and stock. */
-export function fixColumns(
-  instance: CostInstance,
-  node: SearchNode,
-  columns: Column[],
-): SearchNode {
+export function fixColumns(instance: Instance, node: SearchNode, columns: Column[]): SearchNode {
   const demands = node.demands.slice();
   const minBarCounts = node.minBarCounts.slice();
   const maxBarCounts = node.maxBarCounts.slice();
@@ -68,7 +65,7 @@ export function fixColumns(
 }
 
 /** The demand and the stock that the node's fixed columns leave. */
-export function getResidualInstance(instance: CostInstance, node: SearchNode): CostInstance {
+export function getResidualInstance(instance: Instance, node: SearchNode): Instance {
   const stockItems = instance.stockItems.map(({ capacity, cost }, index) => {
     const count = node.maxBarCounts[index];
     return { capacity, cost, availableCount: count === Infinity ? null : count };
@@ -77,7 +74,7 @@ export function getResidualInstance(instance: CostInstance, node: SearchNode): C
 }
 
 /** The cost of the fixed columns and of the further bars that are already paid for. */
-export function getCommittedCost(instance: CostInstance, node: SearchNode): number {
+export function getCommittedCost(instance: Instance, node: SearchNode): number {
   return instance.stockItems.reduce(
     (cost, stockItem, index) => cost + stockItem.cost * node.minBarCounts[index],
     node.fixedCost,
@@ -85,7 +82,7 @@ export function getCommittedCost(instance: CostInstance, node: SearchNode): numb
 }
 
 /** Every solution below `node` costs the committed cost plus a multiple of this step. */
-export function getCostStep(instance: CostInstance, node: SearchNode): number {
+export function getCostStep(instance: Instance, node: SearchNode): number {
   const costs = instance.stockItems.map((stockItem, index) =>
     node.maxBarCounts[index] > node.minBarCounts[index] ? stockItem.cost : 0,
   );
@@ -93,7 +90,7 @@ export function getCostStep(instance: CostInstance, node: SearchNode): number {
 }
 
 /** The least total that is at least `cost` and that the bars below `node` could add up to. */
-export function roundUpCost(instance: CostInstance, node: SearchNode, cost: number): number {
+export function roundUpCost(instance: Instance, node: SearchNode, cost: number): number {
   const committedCost = getCommittedCost(instance, node);
   const step = getCostStep(instance, node);
   return committedCost + Math.ceil((cost - committedCost) / step) * step;

@@ -1,13 +1,3 @@
-import type { StockItem } from '../types';
-
-/** A cutting stock problem without marks. All values are integers. */
-export interface CostInstance {
-  /** Distinct and descending. Each fits some stock item. */
-  sizes: number[];
-  demands: number[];
-  stockItems: StockItem[];
-}
-
 /** The items on one bar, and the number of bars that are cut this way. */
 export interface Column {
   stockIndex: number;

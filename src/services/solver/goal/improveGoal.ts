@@ -55,7 +55,7 @@ const MAX_CONVERGENCE_WORK = 60_000_000;
 const MAX_REASSIGNED_MARK_COUNT = 500;
 
 /** Adopts `columns` when they are better than the best plan. Returns their penalty. */
-function offerPlan(run: GoalRun, columns: Column[]): number {
+function updateBestPlan(run: GoalRun, columns: Column[]): number {
   const { best } = run;
   const cost = getTotalCost(run.instance, columns);
   const penalty = computePenalty(run, columns);
@@ -107,7 +107,7 @@ function searchLocally(run: GoalRun, startColumns: Column[]): void {
   do {
     if (failedCount > 0) columns = runExploration(run, columns);
     columns = runDescent(run, columns);
-    const penalty = offerPlan(run, columns);
+    const penalty = updateBestPlan(run, columns);
     failedCount = penalty <= lowestPenalty - NOTICEABLE_PENALTY ? 0 : failedCount + 1;
     lowestPenalty = Math.min(lowestPenalty, penalty);
   } while (failedCount <= MAX_FAILED_ROUND_COUNT && !isFinished(run));
@@ -128,7 +128,7 @@ function maximizeLongestOffcut(run: GoalRun): Column[] {
     else low = middle;
     // A descent after every step keeps the run improving while reservations fail.
     columns = runDescent(run, reserved === null ? columns : assignMarks(normalized, reserved));
-    offerPlan(run, columns);
+    updateBestPlan(run, columns);
     low = Math.max(low, getLongestOffcutSize(instance, columns));
   }
   return columns;
@@ -138,7 +138,7 @@ function maximizeLongestOffcut(run: GoalRun): Column[] {
 function reassignMarks(run: GoalRun): void {
   const { normalized, best } = run;
   if (!hasSharedSizes(normalized) || normalized.marks.length > MAX_REASSIGNED_MARK_COUNT) return;
-  offerPlan(run, assignMarks(normalized, removeMarks(normalized, best.columns)));
+  updateBestPlan(run, assignMarks(normalized, removeMarks(normalized, best.columns)));
 }
 
 function searchUntilConverged(run: GoalRun): void {
@@ -180,7 +180,7 @@ export function improveGoal(
     },
     improvementWork: 0,
   };
-  if (!isFinished(run)) offerPlan(run, runShortDescent(run, columns));
+  if (!isFinished(run)) updateBestPlan(run, runShortDescent(run, columns));
   reassignMarks(run);
   if (options.algorithm === 'OPTIMIZED_PLUS') searchUntilConverged(run);
   return run.best.columns;

@@ -42,21 +42,21 @@ function countRepeats(fill: ValueFill, barCount: number, remainingOffcut: number
   );
 }
 
-/** Returns the best choice for one stock item if it beats `rival`, and otherwise `rival`. */
+/** Returns the best choice for one stock item if it beats `incumbent`, and otherwise `incumbent`. */
 function chooseForStock(
   { instance, random, meter }: GoalSearch,
   construction: Construction,
   stockIndex: number,
-  rival: Choice | null,
+  incumbent: Choice | null,
 ): Choice | null {
   const { items, setupSize, nodeLimit, remainingCost, remainingOffcut } = construction;
   const { capacity, cost } = instance.stockItems[stockIndex];
   const affordableCount = cost > 0 ? Math.floor(remainingCost / cost) : Infinity;
   const barCount = Math.min(construction.stockCounts[stockIndex], affordableCount);
-  if (barCount === 0) return rival;
+  if (barCount === 0) return incumbent;
 
   const maxDemand = items.reduce((max, item) => Math.max(max, item.demand), 0);
-  let best = rival;
+  let best = incumbent;
   let count = Math.min(barCount, maxDemand);
   while (count > 0 && !meter.isStopped) {
     const minValue = (best?.score ?? 0) * (capacity + setupSize / count);

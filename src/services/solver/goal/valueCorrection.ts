@@ -27,7 +27,7 @@ interface Series {
 const BASE_NODE_LIMIT = 30;
 const LONG_ITEM_BONUS = 0.08;
 const DENSITY_NOISE = 0.02;
-const UNPLACED_BONUS = 0.5;
+const UNPLANNED_BONUS = 0.5;
 const MAX_CORRECTION = 0.3;
 const CORRECTION_RATE = 0.3;
 const MAX_SETUP_BAR_COUNT = 2;
@@ -96,15 +96,15 @@ function startConstruction({ instance, random }: GoalSearch, series: Series): Co
 function correctDensities(instance: Instance, series: Series, columns: Column[]): void {
   const { demands, densities } = series;
   const values = instance.sizes.map((size, index) => size * densities[index]);
-  const unplacedRatio = 1 + series.scale * UNPLACED_BONUS;
+  const unplannedRatio = 1 + series.scale * UNPLANNED_BONUS;
   const maxRatio = 1 + series.scale * MAX_CORRECTION;
-  const meanRatios = demands.map(() => unplacedRatio);
+  const meanRatios = demands.map(() => unplannedRatio);
   columns.forEach((column) => {
     const { capacity } = instance.stockItems[column.stockIndex];
     const ratio = Math.min(maxRatio, capacity / getUsedSize(values, column));
     column.itemIndices.forEach((index, position) => {
       const share = (column.counts[position] * column.repeatCount) / demands[index];
-      meanRatios[index] += share * (ratio - unplacedRatio);
+      meanRatios[index] += share * (ratio - unplannedRatio);
     });
   });
   meanRatios.forEach((ratio, index) => (densities[index] *= 1 + CORRECTION_RATE * (ratio - 1)));

@@ -16,6 +16,9 @@ import { solveSubsetSum } from '../knapsack/solveSubsetSum';
 /** With more items to choose from, an exact search is slow and a short one comes very close. */
 const MAX_EXACT_ITEM_COUNT = 32;
 const EXACT_FILL_WORK_PER_ITEM = 1000;
+/** A plan has about one column per item, so the items share this limit on the short searches. */
+const PLAN_NODE_LIMIT = 200_000;
+const MIN_NODE_LIMIT = 40;
 
 /** Returns up to `maxCount` indices of remaining items that fit `space`, largest item first. */
 function listLargestFitting(residual: Residual, space: number, maxCount: number): number[] {
@@ -28,9 +31,20 @@ function listLargestFitting(residual: Residual, space: number, maxCount: number)
   return indices;
 }
 
+function approximateFullestFill(
+  residual: Residual,
+  space: number,
+  meter: WorkMeter,
+): Map<number, number> {
+  const nodeLimit = Math.max(MIN_NODE_LIMIT, PLAN_NODE_LIMIT / residual.sizes.length);
+  const settings = { allowedSlack: 0, nodeLimit, isLargestRequired: false };
+  const { itemIndices, counts } = minimizeBinSlack(residual, space, settings, meter);
+  return new Map(itemIndices.map((index, position) => [index, counts[position]]));
+}
+
 function findFullestFill(residual: Residual, space: number, meter: WorkMeter): Map<number, number> {
   const indices = listLargestFitting(residual, space, MAX_EXACT_ITEM_COUNT + 1);
-  if (indices.length > MAX_EXACT_ITEM_COUNT) return minimizeBinSlack(residual, space, meter);
+  if (indices.length > MAX_EXACT_ITEM_COUNT) return approximateFullestFill(residual, space, meter);
 
   const sizes = indices.map((index) => residual.sizes[index]);
   const demands = indices.map((index) => residual.demands[index]);

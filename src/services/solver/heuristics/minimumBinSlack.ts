@@ -1,52 +1,79 @@
 'worklet';
 
-// Minimum bin slack: a depth-first search for the remaining items that leave the least space.
-// Its time depends on the node limit and not on the item count, which suits long piece lists.
+// Minimum bin slack, truncated: a depth-first search for the remaining items that leave the least
+// space. Its time depends on the node limit and not on the item count. Unlike an exact subset sum,
+// it keeps the small items for the last bars.
 
 import { findLargestFitting, type Residual } from './residual';
+import { buildSequentially } from './sequentialHeuristic';
+import type { Column } from '../cost/types';
 import { spendWork, type WorkMeter } from '../cost/workMeter';
+import type { Instance } from '../instance';
 
-/** A plan has about one column per item, so the items share this budget. */
-const PLAN_NODE_LIMIT = 200_000;
-const MIN_NODE_LIMIT = 40;
-const NODE_WORK = 12;
+export interface SlackSettings {
+  /** The search for one bar ends at an offcut of this size or less. */
+  allowedSlack: number;
+  nodeLimit: number;
+  /** Whether each fill must hold the largest item that fits, as in Fleszar and Hindi's MBS'. */
+  isLargestRequired: boolean;
+}
 
-/** Returns the count of each item in the fullest fill of `capacity` that the search reaches. */
+type Fill = Pick<Column, 'itemIndices' | 'counts'>;
+
+const WORK_PER_NODE = 12;
+
+/** Returns the fullest fill of `capacity` that the search reaches. It is empty after a stop. */
 export function minimizeBinSlack(
   residual: Residual,
   capacity: number,
+  { allowedSlack, nodeLimit, isLargestRequired }: SlackSettings,
   meter: WorkMeter,
-): Map<number, number> {
+): Fill {
   const { sizes, demands } = residual;
-  const nodeLimit = Math.max(MIN_NODE_LIMIT, PLAN_NODE_LIMIT / sizes.length);
-  const indices: number[] = [];
+  const itemIndices: number[] = [];
   const counts: number[] = [];
-  let best = { indices, counts, space: capacity };
-  let depth = 0;
+  const bestFill: Fill = { itemIndices: [], counts: [] };
   let space = capacity;
+  let bestSpace = capacity;
+  let depth = 0;
   let nextIndex = 0;
   let nodeCount = 0;
-  for (; ; nodeCount++) {
+  for (; !meter.isStopped; nodeCount++) {
     const index = findLargestFitting(residual, nextIndex, space);
     if (index < sizes.length) {
-      indices[depth] = index;
-      counts[depth] = Math.min(demands[index], Math.floor(space / sizes[index]));
-      space -= counts[depth] * sizes[index];
+      const count = Math.min(demands[index], Math.floor(space / sizes[index]));
       nextIndex = index + 1;
-      if (counts[depth] > 0) depth++;
+      if (count === 0) continue;
+      itemIndices[depth] = index;
+      counts[depth++] = count;
+      space -= count * sizes[index];
       continue;
     }
-    if (space < best.space) {
-      best = { indices: indices.slice(0, depth), counts: counts.slice(0, depth), space };
+    if (space < bestSpace) {
+      bestSpace = space;
+      bestFill.itemIndices = itemIndices.slice(0, depth);
+      bestFill.counts = counts.slice(0, depth);
     }
-    if (depth === 0 || space === 0 || nodeCount >= nodeLimit) break;
+    const isExhausted = depth === 0 || (isLargestRequired && depth === 1 && counts[0] === 1);
+    if (isExhausted || bestSpace <= allowedSlack || nodeCount >= nodeLimit) break;
     // Backtrack by one piece of the last item, and go on with the smaller items.
-    space += sizes[indices[depth - 1]];
-    nextIndex = indices[depth - 1] + 1;
-    counts[depth - 1]--;
-    if (counts[depth - 1] === 0) depth--;
+    space += sizes[itemIndices[depth - 1]];
+    nextIndex = itemIndices[depth - 1] + 1;
+    if (--counts[depth - 1] === 0) depth--;
   }
-  spendWork(meter, nodeCount * NODE_WORK);
-  if (best.space === capacity) return new Map();
-  return new Map(best.indices.map((index, position) => [index, best.counts[position]]));
+  spendWork(meter, nodeCount * WORK_PER_NODE);
+  return bestFill;
+}
+
+/** The columns fall short of the demand when the stock runs out or `meter` stops. */
+export function packMinimumSlack(
+  instance: Instance,
+  settings: SlackSettings,
+  meter: WorkMeter,
+): Column[] {
+  return buildSequentially(instance, (residual, stockIndex) => {
+    const { capacity } = instance.stockItems[stockIndex];
+    const { itemIndices, counts } = minimizeBinSlack(residual, capacity, settings, meter);
+    return { stockIndex, itemIndices, counts, repeatCount: 1 };
+  });
 }

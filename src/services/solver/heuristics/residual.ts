@@ -47,7 +47,10 @@ export function findLargestFitting(residual: Residual, firstIndex: number, space
 }
 
 /** The number of times that the remaining demand and stock allow the bar of `column`. */
-export function getMaxRepeatCount(residual: Residual, column: Column): number {
+export function getMaxRepeatCount(
+  residual: Pick<Residual, 'demands' | 'stockCounts'>,
+  column: Column,
+): number {
   const { itemIndices, counts } = column;
   let repeatCount = residual.stockCounts[column.stockIndex];
   for (let position = 0; position < counts.length; position++) {

@@ -2,9 +2,10 @@
 
 // The pricing problem: a bounded knapsack whose item values are the duals of the master problem.
 
+import type { Instance } from '../../instance';
 import type { SearchNode } from '../searchNode';
 import { getMaxCapacity } from '../stock';
-import type { Column, CostInstance } from '../types';
+import type { Column } from '../types';
 
 /** Items form a linked list, because Hermes reads a property faster than an array element. */
 export interface KnapsackItem {
@@ -80,7 +81,7 @@ function linkItems(items: KnapsackItem[]): void {
  * no value, or when the smaller items of its value are so many that one can always replace it.
  */
 export function listKnapsackItems(
-  instance: CostInstance,
+  instance: Instance,
   { demands, limits }: SearchNode,
   values: number[],
 ): KnapsackItem[] {

@@ -3,8 +3,9 @@
 // Multiple pricing: each round finds several patterns per stock item. They share no item, because
 // patterns with the same overvalued item stop being useful after a single simplex step.
 
+import type { Instance } from '../../instance';
 import type { SearchNode } from '../searchNode';
-import type { Column, CostInstance } from '../types';
+import type { Column } from '../types';
 import { spendWork, type WorkMeter } from '../workMeter';
 import { solveByBranchAndBound } from './horowitzSahni';
 import { type Knapsack, type KnapsackItem, listKnapsackItems } from './knapsack';
@@ -82,7 +83,7 @@ function solveKnapsack(round: PricingRound, knapsack: Knapsack, stepLimit: numbe
 
 /** Searches with a growing step limit until it finds patterns or proves that there are none. */
 export function findImprovingColumns(
-  instance: CostInstance,
+  instance: Instance,
   node: SearchNode,
   { itemValues, barValues, maxStepLimit }: PricingRequest,
   meter: WorkMeter,

@@ -6,7 +6,7 @@
 // and then Farley's bound excludes it.
 
 import { computeFarleyBound, computeSizeBound, getDemandValue } from '../farleyBound';
-import { type Incumbent, offerColumns } from '../incumbent';
+import { type Incumbent, updateIncumbent } from '../incumbent';
 import { findImprovingColumns } from '../pricing/multiplePricing';
 import { getCostStep, roundUpCost, type SearchNode } from '../searchNode';
 import { getObjective } from '../simplex/linearProgram';
@@ -95,7 +95,7 @@ export function solveRelaxation(
   for (let round = 0; round < MAX_ROUNDS_PER_ROW * program.basis.length; round++) {
     const isSolved = runPrimalSimplex(program, iterationLimit);
     if (meter.spentWork > nextRoundingWork) {
-      offerColumns(incumbent, roundSolution(master, node));
+      updateIncumbent(incumbent, roundSolution(master, node));
       nextRoundingWork = meter.spentWork + roundingInterval;
     }
     if (meter.isStopped || node.lowerBound >= incumbent.upperBound) return false;

@@ -10,6 +10,7 @@
 // position. These are the dual cuts of Valério de Carvalho, which keep the duals in order of size
 // and so shorten column generation. A shortfall keeps the program feasible at a high cost.
 
+import type { Instance } from '../../instance';
 import { getRepeatLimit, isSamePattern } from '../dominance';
 import { isProper, makeProper } from '../patterns';
 import type { SearchNode } from '../searchNode';
@@ -23,7 +24,7 @@ import {
   type Variable,
 } from '../simplex/linearProgram';
 import { getMaxCapacity, getMaxCost } from '../stock';
-import type { Column, CostInstance } from '../types';
+import type { Column } from '../types';
 import { spendWork, type WorkMeter } from '../workMeter';
 
 interface PoolEntry {
@@ -32,7 +33,7 @@ interface PoolEntry {
 }
 
 export interface MasterProblem {
-  instance: CostInstance;
+  instance: Instance;
   program: LinearProgram;
   /** The cost that the program counts as 1. */
   costUnit: number;
@@ -53,7 +54,7 @@ const MIN_SHORTFALL_COST = 10;
 const MAX_USABLE_PER_ROW = 3;
 const MAX_UNUSABLE_PER_ROW = 8;
 
-export function createMasterProblem(instance: CostInstance, meter: WorkMeter): MasterProblem {
+export function createMasterProblem(instance: Instance, meter: WorkMeter): MasterProblem {
   const { sizes, stockItems } = instance;
   const itemCount = sizes.length;
   const maxCapacity = getMaxCapacity(instance);

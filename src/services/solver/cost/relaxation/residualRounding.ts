@@ -2,8 +2,8 @@
 
 // Residual rounding: round the fractional solution down, and pack what is left heuristically.
 
+import { packMinimumSlack } from '../../heuristics/minimumBinSlack';
 import { createResidual } from '../../heuristics/residual';
-import { packMinimumSlack } from '../minimumBinSlack';
 import { cutBars } from '../patterns';
 import { fixColumns, getResidualInstance, type SearchNode } from '../searchNode';
 import type { Column } from '../types';
@@ -31,7 +31,7 @@ export function roundSolution(master: MasterProblem, node: SearchNode): Column[]
   const roundedNode = roundDown(master, node, 0);
   const residualColumns = packMinimumSlack(
     getResidualInstance(master.instance, roundedNode),
-    { allowedSlack: 0, nodeLimit: RESIDUAL_NODE_LIMIT },
+    { allowedSlack: 0, nodeLimit: RESIDUAL_NODE_LIMIT, isLargestRequired: true },
     master.program.meter,
   );
   return roundedNode.fixedColumns.concat(residualColumns);

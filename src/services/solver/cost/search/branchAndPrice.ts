@@ -4,7 +4,7 @@
 // above the relaxation's bound, a few items are usually the cause. Branches that fail raise the
 // scores of their items, so each restart decides those items nearer the root, in a smaller tree.
 
-import { offerColumns } from '../incumbent';
+import { updateIncumbent } from '../incumbent';
 import { solveRelaxation } from '../relaxation/columnGeneration';
 import { getFractionality } from '../relaxation/masterProblem';
 import { roundSolution } from '../relaxation/residualRounding';
@@ -55,7 +55,7 @@ function searchDepthFirst(context: SearchContext, start: SearchNode, effort: Eff
     let children: SearchNode[] = [];
     if (meter.spentWork < endWork && !isFinished(context)) {
       if (solveRelaxation(master, node, incumbent, effort.pricingStepLimit)) {
-        offerColumns(incumbent, roundSolution(master, node));
+        updateIncumbent(incumbent, roundSolution(master, node));
         children = branchOnConflicts(context, node);
       } else if (branchColumn) {
         recordConflict(context, branchColumn);
@@ -77,7 +77,7 @@ export function boundNode(context: SearchContext, node: SearchNode, effort: Effo
   const { master, incumbent } = context;
   const stepLimit = START_PRICING_FACTOR * effort.pricingStepLimit;
   if (!solveRelaxation(master, node, incumbent, stepLimit)) return false;
-  offerColumns(incumbent, roundSolution(master, node));
+  updateIncumbent(incumbent, roundSolution(master, node));
   return node.lowerBound < incumbent.upperBound;
 }
 

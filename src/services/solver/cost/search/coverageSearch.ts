@@ -4,7 +4,7 @@
 // looks for the columns that plan the largest total size. The stock must be free of cost, so that
 // the master problem minimises the size of its shortfalls alone.
 
-import { offerColumns } from '../incumbent';
+import { updateIncumbent } from '../incumbent';
 import { approximateRelaxation } from '../relaxation/columnGeneration';
 import { roundSolution } from '../relaxation/residualRounding';
 import { createRootNode } from '../searchNode';
@@ -30,7 +30,7 @@ export function maximizeCoverage(context: SearchContext): void {
     if (meter.spentWork > endWork) return;
     approximateRelaxation(master, node, OBJECTIVE_GAP);
     if (getShortfallSize(context) > incumbent.unplannedSize - 0.5) continue;
-    offerColumns(incumbent, roundSolution(master, node));
+    updateIncumbent(incumbent, roundSolution(master, node));
     const children = branchOnLargestFraction(context, node);
     if (children.length === 0) continue;
     if (discrepancy < MAX_DISCREPANCY)

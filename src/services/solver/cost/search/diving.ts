@@ -4,7 +4,7 @@
 // whole repeat count, solves the relaxation again, and repeats. It backtracks only along paths that
 // depart from that choice a few times. It finds solutions and proves nothing.
 
-import { offerColumns } from '../incumbent';
+import { updateIncumbent } from '../incumbent';
 import { solveRelaxation } from '../relaxation/columnGeneration';
 import { INTEGRALITY_TOLERANCE } from '../relaxation/masterProblem';
 import { roundDown, roundSolution } from '../relaxation/residualRounding';
@@ -35,7 +35,7 @@ export function runDive(context: SearchContext, start: SearchNode, effort: Effor
     const { node, discrepancy } = entry;
     if (discrepancy > 0 && meter.spentWork > endWork) return;
     if (!solveRelaxation(master, node, incumbent, effort.pricingStepLimit)) continue;
-    offerColumns(incumbent, roundSolution(master, node));
+    updateIncumbent(incumbent, roundSolution(master, node));
     const children = branchOnLargestFraction(context, node);
     if (children.length === 0) continue;
     if (discrepancy < effort.level) stack.push({ node: children[1], discrepancy: discrepancy + 1 });

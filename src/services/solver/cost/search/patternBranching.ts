@@ -4,6 +4,7 @@
 // k - 1. The first child fixes those bars, and the second limits the pattern.
 
 import { copyWithRepeatCount } from '../../columns';
+import { getMaxRepeatCount } from '../../heuristics/residual';
 import { isSamePattern } from '../dominance';
 import { makeMaximal } from '../patterns';
 import {
@@ -16,13 +17,9 @@ import type { Column } from '../types';
 
 /** Rounds the repeat count up, as far as the node's demand and stock allow. */
 function roundUp(master: MasterProblem, node: SearchNode, column: Column): Column {
-  const repeatCount = column.counts.reduce(
-    (min, count, position) =>
-      Math.min(min, Math.floor(node.demands[column.itemIndices[position]] / count)),
-    Math.min(
-      Math.ceil(column.repeatCount - INTEGRALITY_TOLERANCE),
-      node.maxBarCounts[column.stockIndex],
-    ),
+  const repeatCount = Math.min(
+    Math.ceil(column.repeatCount - INTEGRALITY_TOLERANCE),
+    getMaxRepeatCount({ demands: node.demands, stockCounts: node.maxBarCounts }, column),
   );
   // A fuller bar loses no solution in the first child, and forbids more in the second.
   if (repeatCount === 1) return makeMaximal(master.instance, column, node.demands);

@@ -2,14 +2,14 @@
 
 // The state that all tree searches over one instance share, and the effort that each may spend.
 
+import type { Instance } from '../../instance';
 import type { Random } from '../../random';
 import { type Incumbent, isGapClosed } from '../incumbent';
 import { addToPool, createMasterProblem, type MasterProblem } from '../relaxation/masterProblem';
-import type { CostInstance } from '../types';
 import type { WorkMeter } from '../workMeter';
 
 export interface SearchContext {
-  instance: CostInstance;
+  instance: Instance;
   incumbent: Incumbent;
   master: MasterProblem;
   /** Per item, how often it took part in a recently failed branch. */
