@@ -116,6 +116,25 @@ describe('the Optimized pair', () => {
     });
   });
 
+  it('plans a remaining item on a bar that the goal phase frees', () => {
+    const stockItems = [
+      buildStockItem(1000, 3, 2),
+      buildStockItem(1152, 0, 3),
+      buildStockItem(267, 3, 3),
+      buildStockItem(251, 0, 2),
+    ];
+    const problem = buildProblem(stockItems, [
+      [148, 1, 5, 1],
+      [854, 1, 3, 2],
+      [200, 1, 2],
+      [336, 1],
+      [166, 1],
+      [500, 1],
+    ]);
+    const solution = solveWithLimits(problem, 'OPTIMIZED', 'CHANGES', { cost: 0, goal: 3 });
+    expect(listViolations(problem, solution)).toEqual([]);
+  });
+
   it('never costs less than the bound of a heuristic', () => {
     checkProblems(mixedStockArbitrary, 30, (problem) => {
       const { cost, unplannedSize } = measureRun(problem, 'OPTIMIZED', 'WASTE');

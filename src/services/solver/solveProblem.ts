@@ -9,7 +9,7 @@ import { createWorkMeter } from './cost/workMeter';
 import { type BoundedColumns, runCostPhase } from './costPhase';
 import { sortForCutting } from './cuttingOrder';
 import { improveGoal } from './goal/improveGoal';
-import { packFirstFitDecreasing } from './heuristics/firstFitDecreasing';
+import { fillUnusedStock, packFirstFitDecreasing } from './heuristics/firstFitDecreasing';
 import { packGrouped } from './heuristics/grouped';
 import { packHybridKnapsack, packPureKnapsack } from './heuristics/knapsackHeuristics';
 import { fillOffcuts } from './heuristics/offcutFilling';
@@ -70,8 +70,8 @@ function runGoalPhase(run: Run, { columns, lowerBound }: BoundedColumns): Bounde
   if (best.length > 0 && !shouldStop()) {
     best = improveGoal(normalized, best, options, { shouldStop, reportProgress });
   }
-  // When the stock ran out, a gathered offcut may now hold an unplanned item.
-  best = fillOffcuts(normalized.byMark, best);
+  // When the stock ran out, a gathered offcut or a freed bar may now hold an unplanned item.
+  best = fillUnusedStock(normalized.byMark, fillOffcuts(normalized.byMark, best));
   reportProgress(best);
   return { columns: best, lowerBound };
 }

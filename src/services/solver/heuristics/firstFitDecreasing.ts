@@ -3,10 +3,11 @@
 // First-fit decreasing. Filling one bar at a time with the largest items that fit gives the same
 // bars as placing one piece at a time, and lets equal bars be counted instead of rebuilt.
 
+import { mergeEqualColumns } from '../columns';
 import type { Column } from '../cost/types';
 import type { Instance } from '../instance';
-import { findLargestFitting, type Residual } from './residual';
-import { buildSequentially } from './sequentialHeuristic';
+import { createResidual, findLargestFitting, type Residual, subtractColumn } from './residual';
+import { buildSequentially, completeSequentially } from './sequentialHeuristic';
 
 export function fillLargestFirst(residual: Residual, stockIndex: number): Column {
   const { sizes, demands } = residual;
@@ -26,4 +27,12 @@ export function fillLargestFirst(residual: Residual, stockIndex: number): Column
 
 export function packFirstFitDecreasing(instance: Instance): Column[] {
   return buildSequentially(instance, fillLargestFirst);
+}
+
+/** Returns `columns`, followed by bars of the unused stock that hold their unplanned items. */
+export function fillUnusedStock(instance: Instance, columns: Column[]): Column[] {
+  const residual = createResidual(instance);
+  for (const column of columns) subtractColumn(residual, column);
+  const addedColumns = completeSequentially(residual, fillLargestFirst);
+  return addedColumns.length === 0 ? columns : mergeEqualColumns(columns.concat(addedColumns));
 }
