@@ -35,6 +35,7 @@ function selectColumn(
   residual: Residual,
   requiredIndices: number[],
   completeBar: BarCompleter,
+  meter: WorkMeter,
 ): Column | null {
   const requiredSize = requiredIndices.reduce((size, index) => size + residual.sizes[index], 0);
   let bestColumn: Column | null = null;
@@ -46,6 +47,7 @@ function selectColumn(
     const space = capacity - requiredSize;
     completeBar(residual, { stockIndex, leadIndex: requiredIndices[0], countByIndex, space });
     const column = createColumn(stockIndex, countByIndex, 1);
+    spendWork(meter, WORK_PER_MARK * column.counts.length);
     const unitCost = cost / getUsedSize(residual.sizes, column);
     if (unitCost >= bestUnitCost) return;
     bestColumn = copyWithRepeatCount(column, getMaxRepeatCount(residual, column));
@@ -58,6 +60,7 @@ function selectNextColumn(
   residual: Residual,
   previousIndices: number[],
   completeBar: BarCompleter,
+  meter: WorkMeter,
 ): Column | null {
   const longestStockItem = residual.stockItems.find((_, index) => residual.stockCounts[index] > 0);
   const leadIndex = findLargestFitting(residual, 0, longestStockItem?.capacity ?? 0);
@@ -66,8 +69,8 @@ function selectNextColumn(
     (index) => index !== leadIndex && residual.demands[index] > 0,
   );
   return (
-    selectColumn(residual, [leadIndex].concat(openIndices), completeBar) ??
-    selectColumn(residual, [leadIndex], completeBar)
+    selectColumn(residual, [leadIndex].concat(openIndices), completeBar, meter) ??
+    selectColumn(residual, [leadIndex], completeBar, meter)
   );
 }
 
@@ -75,12 +78,11 @@ function selectNextColumn(
 function buildColumns(instance: Instance, completeBar: BarCompleter, meter: WorkMeter): Column[] {
   const residual = createResidual(instance);
   const columns: Column[] = [];
-  let column = selectNextColumn(residual, [], completeBar);
+  let column = selectNextColumn(residual, [], completeBar, meter);
   while (column !== null && !meter.isStopped) {
     columns.push(column);
     subtractColumn(residual, column);
-    spendWork(meter, WORK_PER_MARK * column.counts.length);
-    column = selectNextColumn(residual, column.itemIndices, completeBar);
+    column = selectNextColumn(residual, column.itemIndices, completeBar, meter);
   }
   return fillOffcuts(instance, columns.concat(completeSequentially(residual, fillLargestFirst)));
 }

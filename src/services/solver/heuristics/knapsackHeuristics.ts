@@ -49,7 +49,7 @@ function findFullestFill(residual: Residual, space: number, meter: WorkMeter): M
   const sizes = indices.map((index) => residual.sizes[index]);
   const demands = indices.map((index) => residual.demands[index]);
   const countByIndex = new Map<number, number>();
-  solveSubsetSum(sizes, demands, space).counts.forEach((count, position) => {
+  solveSubsetSum(sizes, demands, space, meter).counts.forEach((count, position) => {
     if (count > 0) countByIndex.set(indices[position], count);
   });
   spendWork(meter, indices.length * EXACT_FILL_WORK_PER_ITEM);

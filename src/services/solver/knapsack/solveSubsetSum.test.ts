@@ -1,6 +1,12 @@
 import fc from 'fast-check';
 
 import { solveSubsetSum } from './solveSubsetSum';
+import { createWorkMeter } from '../cost/workMeter';
+
+function solveToCompletion(sizes, maxCounts, capacity) {
+  const meter = createWorkMeter(() => false);
+  return solveSubsetSum(sizes, maxCounts, capacity, meter);
+}
 
 function findLargestSum(sizes, maxCounts, capacity) {
   const sums = new Set([0]);
@@ -30,7 +36,7 @@ const problemArbitrary = fc
 test('finds the largest sum within the capacity', () => {
   fc.assert(
     fc.property(problemArbitrary, ({ sizes, maxCounts, capacity }) => {
-      const { totalSize } = solveSubsetSum(sizes, maxCounts, capacity);
+      const { totalSize } = solveToCompletion(sizes, maxCounts, capacity);
 
       expect(totalSize).toBe(findLargestSum(sizes, maxCounts, capacity));
     }),
@@ -41,7 +47,7 @@ test('finds the largest sum within the capacity', () => {
 test('returns available counts that add up to the total size', () => {
   fc.assert(
     fc.property(problemArbitrary, ({ sizes, maxCounts, capacity }) => {
-      const { counts, totalSize } = solveSubsetSum(sizes, maxCounts, capacity);
+      const { counts, totalSize } = solveToCompletion(sizes, maxCounts, capacity);
 
       expect(counts.filter((count, index) => count > maxCounts[index])).toEqual([]);
       expect(counts.reduce((sum, count, index) => sum + count * sizes[index], 0)).toBe(totalSize);
@@ -51,11 +57,21 @@ test('returns available counts that add up to the total size', () => {
 });
 
 test('prefers larger sizes among equal sums', () => {
-  expect(solveSubsetSum([6, 5, 4, 2], [1, 2, 1, 5], 10).counts).toEqual([1, 0, 1, 0]);
+  expect(solveToCompletion([6, 5, 4, 2], [1, 2, 1, 5], 10).counts).toEqual([1, 0, 1, 0]);
 });
 
 test('is exact for sizes beyond 32 bits', () => {
-  const result = solveSubsetSum([6e9, 5e9 + 1, 5e9 - 1], [1, 2, 1], 1e10);
+  const result = solveToCompletion([6e9, 5e9 + 1, 5e9 - 1], [1, 2, 1], 1e10);
 
   expect(result).toEqual({ counts: [0, 1, 1], totalSize: 1e10 });
+});
+
+test('returns the fill of the depth-first search when stopped during dynamic programming', () => {
+  const sizes = Array.from({ length: 20 }, (_, index) => 200 - 2 * index);
+  const meter = createWorkMeter(() => true);
+
+  const { totalSize } = solveSubsetSum(sizes, new Array(20).fill(5), 1001, meter);
+
+  expect(meter.isStopped).toBe(true);
+  expect(totalSize).toBe(1000);
 });

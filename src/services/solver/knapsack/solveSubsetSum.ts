@@ -4,6 +4,7 @@
 // programming over a bitset of reachable sums.
 
 import { splitCount } from './binarySplitting';
+import { spendWork, type WorkMeter } from '../cost/workMeter';
 
 export interface SubsetSum {
   /** The chosen count of each size. */
@@ -51,8 +52,10 @@ function searchDepthFirst(
       if (sizes[index] > space) continue;
       const maxCount = Math.min(maxCounts[index], Math.floor(space / sizes[index]));
       for (let count = maxCount; count > 0; count--) {
+        const nextSpace = space - count * sizes[index];
+        if (nextSpace - suffixSizes[index + 1] >= bestSpace) break;
         counts[index] = count;
-        visitNode(index + 1, space - count * sizes[index]);
+        visitNode(index + 1, nextSpace);
         counts[index] = 0;
         if (bestSpace === 0 || nodeCount > nodeLimit) return;
       }
@@ -101,12 +104,20 @@ function uniteWithShifted(bitset: Int32Array, shift: number): Int32Array {
   return union;
 }
 
-function solveByBitset(bundles: Bundle[], itemCount: number, capacity: number): SubsetSum {
+/** Returns null when `meter` stops. */
+function solveByBitset(
+  bundles: Bundle[],
+  itemCount: number,
+  capacity: number,
+  meter: WorkMeter,
+): SubsetSum | null {
   // Bit s of rows[k] is set when some subset of the first k bundles sums to s.
   const rows: Int32Array[] = [new Int32Array(Math.floor(capacity / WORD_BITS) + 1)];
   rows[0][0] = 1;
   let usedCount = 0;
   while (usedCount < bundles.length && !hasBit(rows[usedCount], capacity)) {
+    spendWork(meter, rows[0].length);
+    if (meter.isStopped) return null;
     rows.push(uniteWithShifted(rows[usedCount], bundles[usedCount].size));
     usedCount++;
   }
@@ -127,18 +138,19 @@ function solveByBitset(bundles: Bundle[], itemCount: number, capacity: number): 
  * Returns the counts, each at most its entry of `maxCounts`, with the largest total size within
  * `capacity`. `sizes` are positive integers in descending order; ties favour the larger sizes.
  *
- * The result is exact unless the search passes `MAX_NODE_LIMIT` nodes and the bitset would also
- * pass `MAX_TABLE_WORDS`. It is then the best that the search has seen.
+ * The result is exact unless `meter` stops, or the search passes `MAX_NODE_LIMIT` nodes and the
+ * bitset would also pass `MAX_TABLE_WORDS`. It is then the best that the search has seen.
  */
 export function solveSubsetSum(
   sizes: ArrayLike<number>,
   maxCounts: ArrayLike<number>,
   capacity: number,
+  meter: WorkMeter,
 ): SubsetSum {
   const bundles = splitIntoBundles(sizes, maxCounts, capacity);
   const tableWords = (bundles.length * capacity) / WORD_BITS;
   const nodeLimit = Math.min(MAX_NODE_LIMIT, MIN_NODE_LIMIT + tableWords / 4);
   const { counts, totalSize, isComplete } = searchDepthFirst(sizes, maxCounts, capacity, nodeLimit);
   if (isComplete || tableWords > MAX_TABLE_WORDS) return { counts, totalSize };
-  return solveByBitset(bundles, sizes.length, capacity);
+  return solveByBitset(bundles, sizes.length, capacity, meter) ?? { counts, totalSize };
 }
