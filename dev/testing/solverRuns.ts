@@ -17,7 +17,7 @@ export const ALL_VARIANTS: [Algorithm, Goal][] = [
   ['OPTIMIZED_PLUS', 'CHANGES'],
 ];
 
-export const ITERATION_LIMITS = { cost: 300, goal: 20 };
+const ITERATION_LIMITS = { cost: 300, goal: 20 };
 
 /** Stops each phase after its limit of `shouldStop` calls. */
 export function solveWithLimits(
