@@ -20,13 +20,13 @@ module.exports = defineConfig([
   { ignores: ['**/dist/**', '**/.expo/**', 'test-results/**', 'playwright-report/**'] },
   expoConfig,
   {
+    settings: { 'import/internal-regex': '^@/' },
     rules: {
       eqeqeq: 'error',
       'import/order': [
         'error',
         {
-          groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
-          pathGroups: [{ pattern: '@/**', group: 'internal' }],
+          groups: ['builtin', 'external', 'internal', 'parent', ['sibling', 'index']],
           alphabetize: { order: 'asc', caseInsensitive: true },
           'newlines-between': 'always',
         },

@@ -1,8 +1,9 @@
 import '@expo/metro-runtime';
 
-import { App } from '@/App';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
+
+import { App } from '@/App';
 
 import { createBrowserServices } from './browser/browserServices';
 import './browser/preview.css';

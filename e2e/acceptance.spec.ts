@@ -1,5 +1,7 @@
 import Papa from 'papaparse';
 
+import { buildDstv } from '../dev/testing/importFixtures';
+
 import {
   addRow,
   getButton,
@@ -13,7 +15,6 @@ import {
 } from './support/actions';
 import { captureDownload } from './support/files';
 import { expect, test } from './support/test';
-import { buildDstv } from '../dev/testing/importFixtures';
 
 function getCut(page, mark) {
   return getButton(page, new RegExp(`^Cuts? .*\\b${mark}\\b`));

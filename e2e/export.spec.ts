@@ -1,6 +1,3 @@
-import { getButton, pressButtons } from './support/actions';
-import { captureDownload, capturePrintedHtml } from './support/files';
-import { expect, test } from './support/test';
 import { readPrintFonts } from '../dev/commands/printFonts';
 import { exportPlan, exportPurchaseList, exportSheets } from '../dev/testing/exportContent';
 import {
@@ -9,6 +6,10 @@ import {
   buildWorstCaseProject,
 } from '../dev/testing/exportProjects';
 import { buildPlannedProject } from '../dev/testing/projects';
+
+import { getButton, pressButtons } from './support/actions';
+import { captureDownload, capturePrintedHtml } from './support/files';
+import { expect, test } from './support/test';
 
 test.describe('the example job', () => {
   test.use({ viewport: { width: 320, height: 640 } });

@@ -1,6 +1,7 @@
+import { buildDstv, buildXlsx, buildZip } from '../dev/testing/importFixtures';
+
 import { importFiles, pressButtons } from './support/actions';
 import { expect, test } from './support/test';
-import { buildDstv, buildXlsx, buildZip } from '../dev/testing/importFixtures';
 
 test('a ZIP of 400 files is listed without drawing every row', async ({ page }) => {
   const entries = Array.from({ length: 400 }, (_, index) => [

@@ -1,9 +1,10 @@
 import Papa from 'papaparse';
 
+import { sumBy } from '../src/utils/collections';
+
 import { getField, importFiles, pressButtons } from './support/actions';
 import { captureDownload } from './support/files';
 import { expect, test } from './support/test';
-import { sumBy } from '../src/utils/collections';
 
 const BAR_MM = 12000;
 const PRICE_PER_KG = 1.25;

@@ -1,5 +1,6 @@
-import type { KeyValueStore } from '@/services/storage/keyValueStore';
 import { createStore, del, get, keys, set } from 'idb-keyval';
+
+import type { KeyValueStore } from '@/services/storage/keyValueStore';
 
 export function createIndexedDbStore(databaseName: string): KeyValueStore {
   const objectStore = createStore(databaseName, 'values');

@@ -1,8 +1,9 @@
-import type { OutputFile, PrintFonts, Printing } from '@/services/device/types';
 import { IBMPlexSans_400Regular } from '@expo-google-fonts/ibm-plex-sans/400Regular';
 import { IBMPlexSans_500Medium } from '@expo-google-fonts/ibm-plex-sans/500Medium';
 import { IBMPlexSans_600SemiBold } from '@expo-google-fonts/ibm-plex-sans/600SemiBold';
 import { Asset } from 'expo-asset';
+
+import type { OutputFile, PrintFonts, Printing } from '@/services/device/types';
 
 import { createBlobFile } from './blobFile';
 

@@ -19,9 +19,10 @@ import { listMaterials } from '@/services/planning/project/materials';
 import { addPieces } from '@/services/planning/project/pieceEdits';
 import { createProject, setPlans } from '@/services/planning/project/projectEdits';
 
+import { solveInThread } from '../benchmarks/generateProject';
+
 import { importPath } from './importPath';
 import { readPrintFonts } from './printFonts';
-import { solveInThread } from '../benchmarks/generateProject';
 
 const FORMATS = ['csv', 'xml', 'kiss', 'report', 'compact', 'sheets'] as const;
 const USAGE = `Usage: npm run -s export -- FILE... --format ${FORMATS.join('|')}`;

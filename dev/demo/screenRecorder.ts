@@ -5,7 +5,7 @@ import path from 'node:path';
 import type { Page } from '@playwright/test';
 
 const ENCODER_OPTIONS =
-  '-vf fps=20,scale=600:-2,format=yuv420p -c:v libx264 -preset veryslow -crf 27 -movflags +faststart';
+  '-vf fps=20,scale=600:-2,format=yuv420p -c:v libx264 -preset slow -crf 27 -movflags +faststart';
 
 /**
  * Takes screenshots of `page` as fast as it can until `performActions` ends, and encodes them with

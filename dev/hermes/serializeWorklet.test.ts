@@ -4,14 +4,15 @@ import path from 'node:path';
 
 import fc from 'fast-check';
 
-import { isHermesAvailable, runHermesScript } from './hermesVm';
-import { serializeWorklet } from './serializeWorklet';
 import {
   generateShopProblem,
   mixedStockArbitrary,
   singleStockArbitrary,
 } from '../testing/solverProblems';
 import { ALL_VARIANTS, solveWithLimits } from '../testing/solverRuns';
+
+import { isHermesAvailable, runHermesScript } from './hermesVm';
+import { serializeWorklet } from './serializeWorklet';
 
 const describeOnHermes = isHermesAvailable() ? describe : describe.skip;
 

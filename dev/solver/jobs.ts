@@ -2,9 +2,10 @@
 
 import { readFileSync } from 'node:fs';
 
-import type { Problem, Solution } from '@/services/solver/types';
 import Decimal from 'decimal.js';
 import { z } from 'zod';
+
+import type { Problem, Solution } from '@/services/solver/types';
 
 const stockItemSchema = z.object({
   lengthMm: z.number().positive(),

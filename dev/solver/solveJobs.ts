@@ -1,9 +1,10 @@
 import { runSolver } from '@/services/solver/runSolver';
 import type { Algorithm, Goal, Solution, SolverRequest } from '@/services/solver/types';
 
-import { createJobResult, createProblem, type Job, type JobResult } from './jobs';
 import { runHermesScript } from '../hermes/hermesVm';
 import { serializeWorklet } from '../hermes/serializeWorklet';
+
+import { createJobResult, createProblem, type Job, type JobResult } from './jobs';
 
 export type Engine = 'node' | 'hermes';
 

@@ -1,6 +1,7 @@
+import { strToU8 } from 'fflate';
+
 import { importFiles } from '@/services/import/importFiles';
 import type { FileResult, ImportContext } from '@/services/import/types';
-import { strToU8 } from 'fflate';
 
 export const IMPORT_CONTEXT: ImportContext = { preferredUnit: 'mm', yieldControl: async () => {} };
 

@@ -1,5 +1,6 @@
-import { SQUARE_ENDS } from '@/services/model/angles';
 import fc from 'fast-check';
+
+import { SQUARE_ENDS } from '@/services/model/angles';
 
 import { IPE200 } from './projects';
 

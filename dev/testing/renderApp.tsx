@@ -1,10 +1,11 @@
 import path from 'node:path';
 
+import { act } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
+
 import { ServicesProvider } from '@/hooks/useServices';
 import type { Project } from '@/services/model/project';
 import { createProjectRepository } from '@/services/storage/projectRepository';
-import { act } from '@testing-library/react-native';
-import { renderRouter } from 'expo-router/testing-library';
 
 import { createMemoryServices, type MemoryServices } from './memoryServices';
 

@@ -1,6 +1,8 @@
 // Applies random user actions to a project, and counts beside it the pieces that physically left
 // the saw, as a model to compare the plan with.
 
+import fc from 'fast-check';
+
 import {
   findUndoableCut,
   listCompletedCuts,
@@ -26,7 +28,6 @@ import { addPieces, updatePieces } from '@/services/planning/project/pieceEdits'
 import { setPlans, updateJobSettings } from '@/services/planning/project/projectEdits';
 import { summarizeProject } from '@/services/planning/project/summarizeProject';
 import { listStaleReasons } from '@/services/planning/staleness';
-import fc from 'fast-check';
 
 import { rowArbitrary } from './projectArbitraries';
 import { buildPieces, buildProject, calculateProject, IPE200, solveDirectly } from './projects';

@@ -1,6 +1,7 @@
+import fc from 'fast-check';
+
 import { createRandom } from '@/services/solver/random';
 import type { Problem, StockItem } from '@/services/solver/types';
-import fc from 'fast-check';
 
 export function buildStockItem(
   capacity: number,

@@ -3,9 +3,10 @@ import path from 'node:path';
 import { createLocalizer } from '@/services/i18n/localizer';
 import { createProjectRepository } from '@/services/storage/projectRepository';
 
+import { createMemoryStore } from '../../dev/testing/memoryStore';
+
 import { getField } from './actions';
 import { test as baseTest } from './test';
-import { createMemoryStore } from '../../dev/testing/memoryStore';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
 const ANIMATION_MS = 900;

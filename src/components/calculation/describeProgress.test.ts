@@ -1,8 +1,9 @@
 import type { RunProgress } from '@/hooks/useSolverTask';
 import { createLocalizer } from '@/services/i18n/localizer';
 
-import { describeProgress, getProgressFraction } from './describeProgress';
 import { IPE200 } from '../../../dev/testing/projects';
+
+import { describeProgress, getProgressFraction } from './describeProgress';
 
 const localizer = createLocalizer('en', 'MILLIMETRES');
 

@@ -1,8 +1,9 @@
 import { getStringAsync } from 'expo-clipboard';
 import { openBrowserAsync } from 'expo-web-browser';
 
-import { createDeviceServices } from './deviceServices';
 import { disk } from '../../../dev/testing/fakeFileSystem';
+
+import { createDeviceServices } from './deviceServices';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),

@@ -1,6 +1,7 @@
-import { showDirectoryDialog } from './directoryDialog';
 import { createCodedError } from '../../../dev/testing/codedError';
 import { Directory } from '../../../dev/testing/fakeFileSystem';
+
+import { showDirectoryDialog } from './directoryDialog';
 
 jest.mock('expo-file-system', () => jest.requireActual('../../../dev/testing/fakeFileSystem'));
 

@@ -1,9 +1,10 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Platform } from 'react-native';
 
-import { filePicker } from './filePicker';
 import { createCodedError } from '../../../dev/testing/codedError';
 import { addFile, Directory, resetDisk } from '../../../dev/testing/fakeFileSystem';
+
+import { filePicker } from './filePicker';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-file-system', () => jest.requireActual('../../../dev/testing/fakeFileSystem'));

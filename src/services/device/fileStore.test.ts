@@ -1,8 +1,9 @@
 import { Directory, Paths } from 'expo-file-system';
 import fc from 'fast-check';
 
-import { createFileStore } from './fileStore';
 import { disk, resetDisk } from '../../../dev/testing/fakeFileSystem';
+
+import { createFileStore } from './fileStore';
 
 jest.mock('expo-file-system', () => jest.requireActual('../../../dev/testing/fakeFileSystem'));
 

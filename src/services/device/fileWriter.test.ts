@@ -1,8 +1,9 @@
 import { Platform } from 'react-native';
 
-import { fileWriter } from './fileWriter';
 import { createCodedError } from '../../../dev/testing/codedError';
 import { addFile, Directory, disk, File, resetDisk } from '../../../dev/testing/fakeFileSystem';
+
+import { fileWriter } from './fileWriter';
 
 jest.mock('expo-file-system', () => jest.requireActual('../../../dev/testing/fakeFileSystem'));
 jest.mock('react-native', () => ({ Platform: { OS: 'ios' } }));

@@ -1,8 +1,9 @@
 import { printAsync, printToFileAsync } from 'expo-print';
 
-import { printing } from './printing';
 import { createCodedError } from '../../../dev/testing/codedError';
 import { addFile, File, resetDisk } from '../../../dev/testing/fakeFileSystem';
+
+import { printing } from './printing';
 
 jest.mock('@expo-google-fonts/ibm-plex-sans/400Regular', () => ({ IBMPlexSans_400Regular: 400 }));
 jest.mock('@expo-google-fonts/ibm-plex-sans/500Medium', () => ({ IBMPlexSans_500Medium: 500 }));

@@ -1,8 +1,9 @@
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
-import { sharing } from './sharing';
 import { createCodedError } from '../../../dev/testing/codedError';
+
+import { sharing } from './sharing';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('react-native', () => ({ Share: { share: jest.fn() } }));

@@ -5,9 +5,10 @@ import { LANGUAGES } from '@/services/model/appSettings';
 import { pieceSchema } from '@/services/model/piece';
 import { roundLength } from '@/utils/units';
 
-import { describeIssue } from './describeIssue';
 import { importContents } from '../../../dev/testing/importContent';
 import { buildFormatSamples } from '../../../dev/testing/importFixtures';
+
+import { describeIssue } from './describeIssue';
 
 const PARAMETERS = { seed: 20260325, numRuns: 150 };
 const LOCALIZERS = LANGUAGES.map((language) => createLocalizer(language, 'MILLIMETRES'));

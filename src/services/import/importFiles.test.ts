@@ -9,12 +9,13 @@ import {
   MAX_UNPACKED_BYTES,
 } from '@/services/model/limits';
 
-import { importFiles } from './importFiles';
 import { isHermesAvailable } from '../../../dev/hermes/hermesVm';
 import { runOnHermes } from '../../../dev/hermes/runOnHermes';
 import { IMPORT_CONTEXT, importContent, importContents } from '../../../dev/testing/importContent';
 import { buildDstv, buildFormatSamples, buildZip } from '../../../dev/testing/importFixtures';
 import { createInputFile } from '../../../dev/testing/memoryFiles';
+
+import { importFiles } from './importFiles';
 
 test('a corrupt file does not stop the files around it', async () => {
   const results = await importContents({

@@ -1,7 +1,8 @@
 import { createLocalizer } from '@/services/i18n/localizer';
 
-import { describeProof, describeSaving } from './describePlan';
 import { buildPlannedProject } from '../../../dev/testing/projects';
+
+import { describeProof, describeSaving } from './describePlan';
 
 const localizer = createLocalizer('en', 'MILLIMETRES');
 

@@ -4,14 +4,6 @@ import fc from 'fast-check';
 import { ALGORITHMS, GOALS } from '@/services/model/plan';
 import { projectSchema } from '@/services/model/project';
 
-import { improvePlan } from './calculation/improvePlan';
-import { getPlanProof } from './calculation/proof';
-import { getSawPosition } from './cutting/cuttingProgress';
-import { getProgramKey } from './programs/mergePrograms';
-import { summarizeProject } from './project/summarizeProject';
-import { getPieceQuantities, listUnplannedPieces } from './totals/quantities';
-import { getTotals } from './totals/totals';
-import { validatePlan } from './validatePlan';
 import { jobArbitrary } from '../../../dev/testing/projectArbitraries';
 import {
   buildProject,
@@ -27,6 +19,15 @@ import {
   listShopStaleReasons,
   recalculateShop,
 } from '../../../dev/testing/shopSimulation';
+
+import { improvePlan } from './calculation/improvePlan';
+import { getPlanProof } from './calculation/proof';
+import { getSawPosition } from './cutting/cuttingProgress';
+import { getProgramKey } from './programs/mergePrograms';
+import { summarizeProject } from './project/summarizeProject';
+import { getPieceQuantities, listUnplannedPieces } from './totals/quantities';
+import { getTotals } from './totals/totals';
+import { validatePlan } from './validatePlan';
 
 const PARAMETERS = { seed: 1, numRuns: 60 };
 const EDITS = [

@@ -1,10 +1,5 @@
 import { SQUARE_ENDS } from '@/services/model/angles';
 
-import { getProjectInventory, NO_INVENTORY } from './inventory';
-import { updateMaterialSettings } from './project/materials';
-import { addPieces, removePieces, updatePieces } from './project/pieceEdits';
-import { updateJobSettings } from './project/projectEdits';
-import { listStaleReasons } from './staleness';
 import {
   buildPieces,
   buildPlannedProject,
@@ -12,6 +7,12 @@ import {
   calculateProject,
   IPE200,
 } from '../../../dev/testing/projects';
+
+import { getProjectInventory, NO_INVENTORY } from './inventory';
+import { updateMaterialSettings } from './project/materials';
+import { addPieces, removePieces, updatePieces } from './project/pieceEdits';
+import { updateJobSettings } from './project/projectEdits';
+import { listStaleReasons } from './staleness';
 
 const REMNANT = { ...IPE200, id: 'remnant', lengthMm: 1500, sourceProjectId: null };
 

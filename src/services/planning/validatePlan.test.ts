@@ -1,5 +1,6 @@
-import { validatePlan } from './validatePlan';
 import { buildPlannedProject } from '../../../dev/testing/projects';
+
+import { validatePlan } from './validatePlan';
 
 test.each([
   ['an overfull bar', (program) => (program.cutRuns[0].count = 3), 'cuts need 6006 mm'],

@@ -1,5 +1,6 @@
-import { sortForCutting } from './cuttingOrder';
 import { buildStockItem } from '../../../dev/testing/solverProblems';
+
+import { sortForCutting } from './cuttingOrder';
 
 /** Sorts one column per `[size, repeatCount]` row, and returns the sizes. */
 function sortSizes(rows) {

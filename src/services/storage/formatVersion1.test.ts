@@ -6,10 +6,11 @@ import { countHoles } from '@/services/model/machining';
 import { listInventoryEntries } from '@/services/planning/inventory';
 import { getTotals } from '@/services/planning/totals/totals';
 
-import { parseKerfbarFile } from './kerfbarFile';
 import { createMemoryServices } from '../../../dev/testing/memoryServices';
 import { describePrograms } from '../../../dev/testing/projects';
 import { startStores } from '../../../dev/testing/startStores';
+
+import { parseKerfbarFile } from './kerfbarFile';
 
 const FIXTURE_DIRECTORY = path.join(__dirname, 'fixtures/v1');
 

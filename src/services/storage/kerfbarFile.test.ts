@@ -3,9 +3,10 @@ import { strToU8, zipSync } from 'fflate';
 
 import { setPlanProgress } from '@/services/planning/project/projectEdits';
 
+import { buildExampleProject, completeCuts } from '../../../dev/testing/projects';
+
 import { isKerfbarFile, parseKerfbarFile, serializeProjectFile } from './kerfbarFile';
 import { getRecordErrorCode } from './record';
-import { buildExampleProject, completeCuts } from '../../../dev/testing/projects';
 
 function readFile(bytes) {
   try {

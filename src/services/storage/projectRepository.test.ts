@@ -1,7 +1,6 @@
 import { addPieces, removePieces } from '@/services/planning/project/pieceEdits';
 import { setPlanProgress } from '@/services/planning/project/projectEdits';
 
-import { createProjectRepository } from './projectRepository';
 import { createMemoryStore } from '../../../dev/testing/memoryStore';
 import {
   buildExampleProject,
@@ -10,6 +9,8 @@ import {
   calculateProject,
   completeCuts,
 } from '../../../dev/testing/projects';
+
+import { createProjectRepository } from './projectRepository';
 
 async function storeProjects(...projects) {
   const store = createMemoryStore();

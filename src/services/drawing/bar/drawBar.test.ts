@@ -1,12 +1,13 @@
 import { SQUARE_ENDS } from '@/services/model/angles';
 import { getPieceColor } from '@/services/model/pieceColors';
 
-import { describeBar } from './describeBar';
-import { drawBar, drawCutPointer } from './drawBar';
-import { renderBarSvg } from './renderBarSvg';
 import { ENGLISH, listSubpaths, listTexts } from '../../../../dev/testing/drawings';
 import { buildProject } from '../../../../dev/testing/projects';
 import { getBounds } from '../shapes/paths';
+
+import { describeBar } from './describeBar';
+import { drawBar, drawCutPointer } from './drawBar';
+import { renderBarSvg } from './renderBarSvg';
 
 // One unit of width is 10 mm.
 const OPTIONS = { width: 600, height: 40, scaleLengthMm: 6000 };

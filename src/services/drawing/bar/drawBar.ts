@@ -3,7 +3,6 @@ import type { Program } from '@/services/model/plan';
 import { getCutLayout, getProgramLayout } from '@/services/planning/programs/programLayout';
 import { groupBy } from '@/utils/collections';
 
-import { type BarBlock, getBarBlocks, MIN_KERF_WIDTH } from './barBlocks';
 import { toRadians } from '../shapes/angles';
 import {
   createLine,
@@ -14,6 +13,8 @@ import {
 } from '../shapes/paths';
 import { createText, getTextBounds, measureText } from '../shapes/text';
 import type { Drawing, Polyline, Shape, Size, TextShape } from '../shapes/types';
+
+import { type BarBlock, getBarBlocks, MIN_KERF_WIDTH } from './barBlocks';
 
 export interface BarOptions extends Size {
   /** The length that fills `width`. The bars of one plan share it. */

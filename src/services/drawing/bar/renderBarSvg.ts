@@ -1,7 +1,8 @@
 import type { Program } from '@/services/model/plan';
 
-import { type BarOptions, drawBar } from './drawBar';
 import { renderSvg } from '../shapes/renderSvg';
+
+import { type BarOptions, drawBar } from './drawBar';
 
 /** Renders one bar for print as an `<svg>` element of exactly `width` × `height` CSS pixels. */
 export function renderBarSvg(

@@ -1,4 +1,3 @@
-import { buildPieceGeometry } from './buildPieceGeometry';
 import {
   buildBeam,
   buildContour,
@@ -7,6 +6,8 @@ import {
   COPED_WEB,
 } from '../../../../dev/testing/drawings';
 import { getBounds, getSubpathBounds } from '../shapes/paths';
+
+import { buildPieceGeometry } from './buildPieceGeometry';
 
 const buildGeometry = (fields) => buildPieceGeometry(buildBeam(fields));
 const findView = (fields, viewName) =>

@@ -2,6 +2,9 @@ import type { Face } from '@/services/model/machining';
 import type { NewPiece } from '@/services/model/piece';
 import { groupBy } from '@/utils/collections';
 
+import { createRectangle, getBounds, getExtremePoints, getSubpathBounds } from '../shapes/paths';
+import type { Point, Polyline } from '../shapes/types';
+
 import { getFaceOutline } from './faceOutlines';
 import {
   FACES,
@@ -26,8 +29,6 @@ import type {
   ViewName,
 } from './types';
 import { buildViewBody, type PieceFaces } from './viewBody';
-import { createRectangle, getBounds, getExtremePoints, getSubpathBounds } from '../shapes/paths';
-import type { Point, Polyline } from '../shapes/types';
 
 const GROUP_ORDER: FeatureSpec['type'][] = [
   'HOLE',

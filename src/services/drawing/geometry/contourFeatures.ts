@@ -1,11 +1,12 @@
+import { toDegrees } from '../shapes/angles';
+import { createPolygon, createPolyline, getBounds } from '../shapes/paths';
+import type { Bounds, Point, Polyline } from '../shapes/types';
+
 import { type Edge, flattenEdges, getMidpoint } from './arcs';
 import { dimensionEdges } from './edgeDimensions';
 import { ANGLE_TOLERANCE_DEG, createOutlineFeature, getExtent } from './feature';
 import { findSpans, isNear, TOLERANCE_MM } from './intervals';
 import type { Feature, PieceEnd, ViewName } from './types';
-import { toDegrees } from '../shapes/angles';
-import { createPolygon, createPolyline, getBounds } from '../shapes/paths';
-import type { Bounds, Point, Polyline } from '../shapes/types';
 
 /** Files give square ends with noise of about 0.1°. */
 const SQUARE_TOLERANCE_DEG = 0.15;

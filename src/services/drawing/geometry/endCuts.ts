@@ -2,6 +2,9 @@ import type { EndAngles } from '@/services/model/angles';
 import type { Face } from '@/services/model/machining';
 import type { NewPiece } from '@/services/model/piece';
 
+import { toRadians } from '../shapes/angles';
+import type { Point } from '../shapes/types';
+
 import { sampleArc } from './arcs';
 import {
   getViewDepth,
@@ -14,8 +17,6 @@ import {
 } from './faces';
 import { getSectionOutline } from './sectionOutline';
 import type { DrawnSection, PieceEnd } from './types';
-import { toRadians } from '../shapes/angles';
-import type { Point } from '../shapes/types';
 
 export const PIECE_ENDS: PieceEnd[] = ['START', 'END'];
 

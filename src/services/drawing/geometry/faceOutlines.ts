@@ -1,6 +1,9 @@
 import type { Face } from '@/services/model/machining';
 import type { NewPiece } from '@/services/model/piece';
 
+import { createPolygon, getBounds } from '../shapes/paths';
+import type { Point, Polyline } from '../shapes/types';
+
 import { getEndAngle, getOutlineDepth, traceEndCut } from './endCuts';
 import {
   getViewDepth,
@@ -12,8 +15,6 @@ import {
 } from './faces';
 import { findSpans, isNear, TOLERANCE_MM } from './intervals';
 import type { DrawnSection, Interval, PieceEnd } from './types';
-import { createPolygon, getBounds } from '../shapes/paths';
-import type { Point, Polyline } from '../shapes/types';
 
 /** How far below a surface an outline is probed for the material that reaches it. */
 export const PROBE_DEPTH_MM = 0.02;

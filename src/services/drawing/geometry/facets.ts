@@ -1,6 +1,7 @@
+import { toRadians } from '../shapes/angles';
+
 import { type Edge, getDistance } from './arcs';
 import { isNear } from './intervals';
-import { toRadians } from '../shapes/angles';
 
 const MIN_FACET_COUNT = 4;
 const MIN_TURN_RAD = toRadians(3);

@@ -1,8 +1,9 @@
+import { getSubpathBounds } from '../shapes/paths';
+import type { Bounds, Point, Subpath } from '../shapes/types';
+
 import { isWebView } from './faces';
 import { isNear } from './intervals';
 import type { Feature, FeatureSpec, OutlineDimensions, ViewName } from './types';
-import { getSubpathBounds } from '../shapes/paths';
-import type { Bounds, Point, Subpath } from '../shapes/types';
 
 export const ANGLE_TOLERANCE_DEG = 0.3;
 

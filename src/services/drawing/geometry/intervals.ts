@@ -1,6 +1,7 @@
-import type { Interval } from './types';
 import { getBounds } from '../shapes/paths';
 import type { Polyline } from '../shapes/types';
+
+import type { Interval } from './types';
 
 /** Coordinates in a file that differ by less than this mean the same position. */
 export const TOLERANCE_MM = 0.5;

@@ -1,15 +1,16 @@
 import type { EndAngles } from '@/services/model/angles';
 import type { Machining, MachiningOf } from '@/services/model/machining';
 
+import { toRadians } from '../shapes/angles';
+import { createPolygon, createPolyline, getBounds } from '../shapes/paths';
+import type { Circle, Point } from '../shapes/types';
+
 import { type Edge, flattenEdges, getArcCenter, getDistance, listEdges, sampleArc } from './arcs';
 import { findContourFeatures } from './contourFeatures';
 import { dimensionEdges } from './edgeDimensions';
 import { getEndAngle } from './endCuts';
 import { createOutlineFeature, createPointFeature, getExtent, roundSize } from './feature';
 import type { Feature, FeatureSpec, ViewName } from './types';
-import { toRadians } from '../shapes/angles';
-import { createPolygon, createPolyline, getBounds } from '../shapes/paths';
-import type { Circle, Point } from '../shapes/types';
 
 /** The slot's outline around its first centre, before it is turned. */
 function traceSlot({ diameterMm, extensionXMm, extensionYMm }: MachiningOf<'SLOT'>): Point[] {

@@ -1,13 +1,14 @@
 import type { Face } from '@/services/model/machining';
 import type { NewPiece } from '@/services/model/piece';
 
+import { doBoundsOverlap, getBounds, getSubpathBounds } from '../shapes/paths';
+
 import { traceEndCut } from './endCuts';
 import { FACES } from './faces';
 import { getXInterval, isNear, TOLERANCE_MM } from './intervals';
 import type { Surface } from './pieceSurfaces';
 import type { DrawingWarning, View } from './types';
 import type { PieceFaces } from './viewBody';
-import { doBoundsOverlap, getBounds, getSubpathBounds } from '../shapes/paths';
 
 const MAX_LENGTH_DIFFERENCE_MM = 2;
 

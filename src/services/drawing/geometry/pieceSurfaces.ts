@@ -1,14 +1,15 @@
 import type { Face, Machining } from '@/services/model/machining';
 import type { NewPiece } from '@/services/model/piece';
 
+import { createPolygon, createPolyline } from '../shapes/paths';
+import type { Polyline } from '../shapes/types';
+
 import { flattenEdges, listEdges } from './arcs';
 import { getEndAngle, PIECE_ENDS, traceEndCut } from './endCuts';
 import { isRound, isViewSizeKnown, listPerpendicularFaces } from './faces';
 import { ANGLE_TOLERANCE_DEG, createOutlineFeature, isSameCut } from './feature';
 import { listFeatures } from './machiningFeatures';
 import type { DrawnSection, Feature, PieceEnd, ViewName } from './types';
-import { createPolygon, createPolyline } from '../shapes/paths';
-import type { Polyline } from '../shapes/types';
 
 /** An angle below this would be labelled 0°. */
 const MIN_ANGLE_DEG = 0.05;

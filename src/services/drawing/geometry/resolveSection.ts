@@ -4,9 +4,10 @@ import type { Section, SectionType } from '@/services/model/section';
 import { findSection } from '@/services/sections/findSection';
 import { createSection } from '@/services/sections/sectionFormulas';
 
+import { toRadians } from '../shapes/angles';
+
 import { isWebView } from './faces';
 import type { DrawnSection } from './types';
-import { toRadians } from '../shapes/angles';
 
 const EQUAL_SIDED_TYPES: SectionType[] = ['ROUND', 'TUBE_ROUND', 'SQUARE'];
 const MAX_ASSUMED_SIZE_MM = 200;

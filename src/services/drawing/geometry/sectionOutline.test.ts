@@ -1,9 +1,10 @@
 import { findSection } from '@/services/sections/findSection';
 
+import { buildBeam } from '../../../../dev/testing/drawings';
+
 import { findSpans } from './intervals';
 import { resolveSection } from './resolveSection';
 import { getSectionOutline } from './sectionOutline';
-import { buildBeam } from '../../../../dev/testing/drawings';
 
 const getOutline = (profile) => getSectionOutline(resolveSection(buildBeam({ profile })));
 

@@ -1,10 +1,11 @@
 import type { Vertex } from '@/services/model/machining';
 
+import { createPolygon } from '../shapes/paths';
+import type { Polyline, Subpath } from '../shapes/types';
+
 import { flattenEdges, listEdges } from './arcs';
 import { getWall } from './faces';
 import type { DrawnSection } from './types';
-import { createPolygon } from '../shapes/paths';
-import type { Polyline, Subpath } from '../shapes/types';
 
 /** A right-angled corner, with the radius of its fillet. */
 type Corner = [x: number, y: number, radiusMm?: number];

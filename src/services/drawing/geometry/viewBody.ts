@@ -1,6 +1,9 @@
 import type { Face } from '@/services/model/machining';
 import { dedupeBy } from '@/utils/collections';
 
+import { createLine, createPolyline, createRectangle, getSubpathBounds } from '../shapes/paths';
+import type { Polyline } from '../shapes/types';
+
 import { type FaceOutline, PROBE_DEPTH_MM } from './faceOutlines';
 import {
   getViewDepth,
@@ -16,8 +19,6 @@ import {
 } from './faces';
 import { findSpans, getXInterval, subtractIntervals, TOLERANCE_MM } from './intervals';
 import type { DrawnSection, Feature, ViewBody } from './types';
-import { createLine, createPolyline, createRectangle, getSubpathBounds } from '../shapes/paths';
-import type { Polyline } from '../shapes/types';
 
 export interface PieceFaces {
   section: DrawnSection;

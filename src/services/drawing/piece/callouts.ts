@@ -1,11 +1,12 @@
 import type { Localizer } from '@/services/i18n/localizer';
 import { groupBy } from '@/utils/collections';
 
-import { describeSize, formatRadius } from './describeFeatures';
 import { isYDownwards } from '../geometry/faces';
 import type { Feature, View } from '../geometry/types';
 import { truncateText } from '../shapes/text';
 import type { Point } from '../shapes/types';
+
+import { describeSize, formatRadius } from './describeFeatures';
 
 const MAX_MARKING_LENGTH = 20;
 

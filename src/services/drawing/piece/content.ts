@@ -1,12 +1,13 @@
 // How large the parts of a drawing are at a given scale.
 import { sumBy } from '@/utils/collections';
 
+import type { DrawnSection } from '../geometry/types';
+import type { Size } from '../shapes/types';
+
 import { type LabelSpace, measureLabelSpace } from './labelSpace';
 import type { Stretches } from './lengthAxis';
 import { LABEL_PITCH } from './styles';
 import type { ViewLabels } from './viewLabels';
-import type { DrawnSection } from '../geometry/types';
-import type { Size } from '../shapes/types';
 
 export const PAGE_PADDING = 8;
 export const OVERALL_LENGTH_HEIGHT = 24;

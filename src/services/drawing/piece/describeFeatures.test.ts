@@ -1,4 +1,3 @@
-import { describeGroup, describeLocation, formatDimension } from './describeFeatures';
 import {
   buildBeam,
   buildContour,
@@ -11,6 +10,8 @@ import {
   listSubpaths,
 } from '../../../../dev/testing/drawings';
 import { buildPieceGeometry } from '../geometry/buildPieceGeometry';
+
+import { describeGroup, describeLocation, formatDimension } from './describeFeatures';
 
 const HOLES = [buildHole('FRONT', 50, 60), buildHole('FRONT', 50, 140), buildHole('TOP', 50, 25)];
 

@@ -1,12 +1,13 @@
-import { getBodyBounds, getLabelColumn, type PlacedView } from './placedView';
-import { spreadLabels } from './spreadLabels';
-import { FONT_SIZE, LABEL_GAP, LABEL_PITCH, PATH_STYLES, TEXT_STYLES } from './styles';
 import { sampleArc } from '../geometry/arcs';
 import { PIECE_ENDS } from '../geometry/endCuts';
 import type { PieceEnd } from '../geometry/types';
 import { createLine, createPaths, createPolyline } from '../shapes/paths';
 import { addBackdrop, createText, measureText } from '../shapes/text';
 import type { Point, Polyline, Shape } from '../shapes/types';
+
+import { getBodyBounds, getLabelColumn, type PlacedView } from './placedView';
+import { spreadLabels } from './spreadLabels';
+import { FONT_SIZE, LABEL_GAP, LABEL_PITCH, PATH_STYLES, TEXT_STYLES } from './styles';
 
 /** The square line through the long point, and the arc from it to the cut. */
 function traceAngle(

@@ -1,8 +1,9 @@
+import { createPaths, createPolygon, createPolyline } from '../shapes/paths';
+import type { Bounds, PathStyle, Point, Shape, Subpath } from '../shapes/types';
+
 import type { PieceLayout } from './layOutPiece';
 import { getBodyBounds, mapSubpaths, type PlacedView } from './placedView';
 import { PATH_STYLES } from './styles';
-import { createPaths, createPolygon, createPolyline } from '../shapes/paths';
-import type { Bounds, PathStyle, Point, Shape, Subpath } from '../shapes/types';
 
 const BREAK_HALF_WIDTH = 2.5;
 const BREAK_OVERHANG = 4;

@@ -1,12 +1,5 @@
 import { PIECE_TEXT_COLOR } from '@/services/model/pieceColors';
 
-import type { Callout } from './callouts';
-import { listBreakBounds } from './drawBody';
-import { getCalloutWidth } from './labelSpace';
-import type { PieceLayout } from './layOutPiece';
-import { getBodyBounds, type PlacedView } from './placedView';
-import { spreadLabels } from './spreadLabels';
-import { CALLOUT_GAP, FONT_SIZE, LABEL_GAP, PATH_STYLES, TEXT_STYLES } from './styles';
 import { getDistance } from '../geometry/arcs';
 import {
   containsBounds,
@@ -18,6 +11,14 @@ import {
 } from '../shapes/paths';
 import { addBackdrop, createText, getTextBounds } from '../shapes/text';
 import type { Bounds, Point, Polyline, Shape, TextShape } from '../shapes/types';
+
+import type { Callout } from './callouts';
+import { listBreakBounds } from './drawBody';
+import { getCalloutWidth } from './labelSpace';
+import type { PieceLayout } from './layOutPiece';
+import { getBodyBounds, type PlacedView } from './placedView';
+import { spreadLabels } from './spreadLabels';
+import { CALLOUT_GAP, FONT_SIZE, LABEL_GAP, PATH_STYLES, TEXT_STYLES } from './styles';
 
 /** Moves a callout aside, so that its leader slopes and is not taken for an edge. */
 const LEADER_OFFSET = 6;

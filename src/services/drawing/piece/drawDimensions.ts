@@ -1,12 +1,13 @@
-import { PAGE_PADDING } from './content';
-import type { PieceLayout } from './layOutPiece';
-import { spreadLabels } from './spreadLabels';
-import { CORNER_GAP, LABEL_GAP, PATH_STYLES, TEXT_STYLES } from './styles';
 import { isNear } from '../geometry/intervals';
 import type { Interval, PieceGeometry } from '../geometry/types';
 import { createLine, createPaths } from '../shapes/paths';
 import { createText, measureText } from '../shapes/text';
 import type { Shape } from '../shapes/types';
+
+import { PAGE_PADDING } from './content';
+import type { PieceLayout } from './layOutPiece';
+import { spreadLabels } from './spreadLabels';
+import { CORNER_GAP, LABEL_GAP, PATH_STYLES, TEXT_STYLES } from './styles';
 
 const TICK_SIZE = 3;
 

@@ -1,13 +1,14 @@
-import { drawDimensionLine } from './drawDimensions';
-import type { PieceLayout } from './layOutPiece';
-import { mapSubpaths, type PlacedView } from './placedView';
-import { FONT_SIZE, LABEL_GAP, PATH_STYLES, PROFILE_CAPTION_HEIGHT, TEXT_STYLES } from './styles';
 import { isRound, isSolid } from '../geometry/faces';
 import { getSectionOutline } from '../geometry/sectionOutline';
 import type { DrawnSection } from '../geometry/types';
 import { createLine, createPaths } from '../shapes/paths';
 import { createText } from '../shapes/text';
 import type { Bounds, Point, Shape } from '../shapes/types';
+
+import { drawDimensionLine } from './drawDimensions';
+import type { PieceLayout } from './layOutPiece';
+import { mapSubpaths, type PlacedView } from './placedView';
+import { FONT_SIZE, LABEL_GAP, PATH_STYLES, PROFILE_CAPTION_HEIGHT, TEXT_STYLES } from './styles';
 
 const DIMENSION_OFFSET = 10;
 const WALL_STYLE = { fill: 'ink', stroke: 'ink', strokeWidth: 0.5 } as const;

@@ -1,12 +1,13 @@
 import { groupBy } from '@/utils/collections';
 
-import type { PieceLayout } from './layOutPiece';
-import { mapSubpaths, type PlacedView } from './placedView';
-import { PATH_STYLES } from './styles';
 import { isThrough } from '../geometry/feature';
 import type { Feature, FeatureSpec } from '../geometry/types';
 import { createLine, createPaths, createRectangle, getSubpathBounds } from '../shapes/paths';
 import type { PathStyle, Shape, Subpath } from '../shapes/types';
+
+import type { PieceLayout } from './layOutPiece';
+import { mapSubpaths, type PlacedView } from './placedView';
+import { PATH_STYLES } from './styles';
 
 const CENTER_LINE_OVERHANG = 2.5;
 const MARKER_RADIUS = 1.8;

@@ -1,14 +1,15 @@
+import { isYDownwards } from '../geometry/faces';
+import type { Interval } from '../geometry/types';
+import { createPaths, createPolyline } from '../shapes/paths';
+import { createText, measureText } from '../shapes/text';
+import type { Point, Shape } from '../shapes/types';
+
 import { getLeaderLength } from './labelSpace';
 import type { PieceLayout } from './layOutPiece';
 import { getLabelColumn, type PlacedView } from './placedView';
 import { spreadLabels } from './spreadLabels';
 import { CORNER_GAP, FONT_SIZE, LABEL_GAP, LABEL_PITCH, PATH_STYLES, TEXT_STYLES } from './styles';
 import type { Ordinate } from './viewLabels';
-import { isYDownwards } from '../geometry/faces';
-import type { Interval } from '../geometry/types';
-import { createPaths, createPolyline } from '../shapes/paths';
-import { createText, measureText } from '../shapes/text';
-import type { Point, Shape } from '../shapes/types';
 
 /** The straight ends of a leader, on both sides of its slope. */
 const LEADER_STUB = 3;

@@ -1,3 +1,6 @@
+import type { DrawingWarning, PieceGeometry } from '../geometry/types';
+import type { Drawing } from '../shapes/types';
+
 import { drawAngles } from './drawAngles';
 import { drawBody, drawBreaks } from './drawBody';
 import { drawCallouts } from './drawCallouts';
@@ -6,8 +9,6 @@ import { drawEndView } from './drawEndView';
 import { drawFeatures } from './drawFeatures';
 import { drawOrdinates } from './drawOrdinates';
 import { type LayoutOptions, layOutPiece } from './layOutPiece';
-import type { DrawingWarning, PieceGeometry } from '../geometry/types';
-import type { Drawing } from '../shapes/types';
 
 interface PieceOptions extends LayoutOptions {
   highlightedGroupId?: string | null;

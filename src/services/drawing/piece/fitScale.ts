@@ -1,3 +1,5 @@
+import type { Size } from '../shapes/types';
+
 import {
   type Content,
   type Fit,
@@ -12,7 +14,6 @@ import {
 import { getMinAxisWidth } from './lengthAxis';
 import { limitLabels } from './limitLabels';
 import { LABEL_PITCH } from './styles';
-import type { Size } from '../shapes/types';
 
 /** The drawn size of the section's longer side, below which the frame is enlarged. */
 const MIN_SECTION_SIZE = 34;

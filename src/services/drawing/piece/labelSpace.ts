@@ -1,9 +1,10 @@
 import { sumBy } from '@/utils/collections';
 
-import { CALLOUT_GAP, FONT_SIZE, LABEL_GAP, LABEL_PITCH } from './styles';
-import type { Ordinate, ViewLabels } from './viewLabels';
 import type { PieceEnd } from '../geometry/types';
 import { measureText } from '../shapes/text';
+
+import { CALLOUT_GAP, FONT_SIZE, LABEL_GAP, LABEL_PITCH } from './styles';
+import type { Ordinate, ViewLabels } from './viewLabels';
 
 const MIN_LEADER_LENGTH = 9;
 const MAX_LEADER_LENGTH = 40;

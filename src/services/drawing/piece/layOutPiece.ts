@@ -2,6 +2,11 @@ import type { Localizer } from '@/services/i18n/localizer';
 import type { Projection } from '@/services/model/appSettings';
 import { sumBy } from '@/utils/collections';
 
+import { isRound, isYDownwards } from '../geometry/faces';
+import type { Interval, PieceGeometry } from '../geometry/types';
+import { measureText } from '../shapes/text';
+import type { Size } from '../shapes/types';
+
 import {
   type Content,
   END_VIEW_GAP,
@@ -24,10 +29,6 @@ import { countLabels } from './limitLabels';
 import type { PlacedView } from './placedView';
 import { FONT_SIZE, PROFILE_CAPTION_HEIGHT, TEXT_STYLES } from './styles';
 import { listViewLabels } from './viewLabels';
-import { isRound, isYDownwards } from '../geometry/faces';
-import type { Interval, PieceGeometry } from '../geometry/types';
-import { measureText } from '../shapes/text';
-import type { Size } from '../shapes/types';
 
 const MAX_PROFILE_WIDTH_FRACTION = 0.16;
 const MAX_EXTRA_VIEW_GAP = 24;

@@ -1,9 +1,10 @@
-import type { LabelSpace } from './labelSpace';
-import { LABEL_PITCH } from './styles';
-import type { ViewLabels } from './viewLabels';
 import type { Interval } from '../geometry/types';
 import { getBounds } from '../shapes/paths';
 import type { Bounds, Point, Subpath } from '../shapes/types';
+
+import type { LabelSpace } from './labelSpace';
+import { LABEL_PITCH } from './styles';
+import type { ViewLabels } from './viewLabels';
 
 /** Keeps the smallest hole visible. */
 const MIN_RADIUS = 1;

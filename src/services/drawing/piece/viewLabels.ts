@@ -1,10 +1,11 @@
 import type { Localizer } from '@/services/i18n/localizer';
 
-import { type Callout, listCallouts } from './callouts';
-import { countDimensionSteps, describeSize, formatDimension } from './describeFeatures';
 import { isMarking } from '../geometry/feature';
 import type { Feature, PieceEnd, View } from '../geometry/types';
 import type { Point } from '../shapes/types';
+
+import { type Callout, listCallouts } from './callouts';
+import { countDimensionSteps, describeSize, formatDimension } from './describeFeatures';
 
 /** A running dimension from the view's origin. */
 export interface Ordinate {

@@ -1,10 +1,11 @@
 import { createLocalizer } from '@/services/i18n/localizer';
 import { SQUARE_ENDS } from '@/services/model/angles';
 
-import { listKissWarnings } from './listKissWarnings';
 import { exportPlan } from '../../../../dev/testing/exportContent';
 import { importContent } from '../../../../dev/testing/importContent';
 import { buildExampleProject, buildProject } from '../../../../dev/testing/projects';
+
+import { listKissWarnings } from './listKissWarnings';
 
 async function importExport(project, options) {
   return (await importContent(exportPlan(project, 'kiss', options))).pieces;

@@ -2,6 +2,7 @@ import { joinDetails } from '@/services/i18n/localizer';
 
 import type { ExportContext } from '../document';
 import { describeScope, type ExportSelection, listSelectedPieces } from '../selection';
+
 import { type KissPart, listKissParts, toKissText } from './kissFields';
 
 const MAX_JOB_NUMBER_LENGTH = 8;

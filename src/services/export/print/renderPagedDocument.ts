@@ -3,6 +3,7 @@ import { joinDetails } from '@/services/i18n/localizer';
 import { sumBy } from '@/utils/collections';
 
 import type { ExportContext } from '../document';
+
 import { html } from './html';
 import { CONTENT_HEIGHT } from './metrics';
 import { type Block, paginate, type Section } from './paginate';

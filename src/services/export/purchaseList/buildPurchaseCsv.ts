@@ -5,6 +5,7 @@ import type { PurchaseLine, PurchaseList } from '@/services/planning/totals/purc
 
 import { type CsvColumn, formatCsvLength, protectText, serializeCsv } from '../csv';
 import { formatStockUsages } from '../wording';
+
 import { describeCaveats, listEntryWarnings } from './purchaseWording';
 
 type PurchaseRow = Partial<Material & PurchaseLine & { note: string }>;

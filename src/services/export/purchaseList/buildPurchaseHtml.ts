@@ -9,6 +9,7 @@ import type { Block, Section } from '../print/paginate';
 import { renderPagedDocument } from '../print/renderPagedDocument';
 import { type Column, createTableSection, renderRow, TOTAL_ROW } from '../print/table';
 import { formatLatestRevision, formatValuation, listSumFigures } from '../wording';
+
 import { describeCaveats, listEntryRemnants, listEntryWarnings } from './purchaseWording';
 
 function listLineColumns(list: PurchaseList, { t }: Localizer): Column[] {

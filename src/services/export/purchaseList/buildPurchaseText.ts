@@ -4,6 +4,7 @@ import type { PurchaseEntry, PurchaseList } from '@/services/planning/totals/pur
 
 import type { ExportContext } from '../document';
 import { formatBars } from '../wording';
+
 import {
   describeCaveats,
   describeValuation,

@@ -9,6 +9,7 @@ import {
 import { CSV_MIME_TYPE } from '../csv';
 import type { ExportContext, ShareableDocument } from '../document';
 import { buildFileName } from '../fileName';
+
 import { buildPurchaseCsv } from './buildPurchaseCsv';
 import { buildPurchaseHtml } from './buildPurchaseHtml';
 import { buildPurchaseText } from './buildPurchaseText';

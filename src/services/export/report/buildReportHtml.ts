@@ -7,6 +7,7 @@ import { renderHeading, renderNote, renderWarning } from '../print/blocks';
 import { createGap, type Section } from '../print/paginate';
 import { renderPagedDocument } from '../print/renderPagedDocument';
 import { describeScope, type ExportSelection, type SelectedPlan } from '../selection';
+
 import { createCompactRenderer } from './compactPrograms';
 import { createDrawnRenderer } from './drawnPrograms';
 import { renderPlanSummary } from './planSummary';

@@ -6,6 +6,7 @@ import { TEXT_SIZES } from '../print/metrics';
 import type { Block } from '../print/paginate';
 import { type Column, renderRow, renderTableHeader, type RowStyle } from '../print/table';
 import { formatRange } from '../wording';
+
 import { listCutCells, listCutColumns } from './cutCells';
 import { createProgramWording } from './programWording';
 import { renderProgress } from './renderProgress';

@@ -6,6 +6,7 @@ import type { CutRunLayout } from '@/services/planning/programs/programLayout';
 import { CELL_PADDING } from '../print/metrics';
 import type { Cell, Column } from '../print/table';
 import { describeSlope } from '../wording';
+
 import { renderTickBoxes, TICK_BOXES_WIDTH } from './tickBoxes';
 
 /** The columns that both layouts have, for the cells of `listCutCells`. */

@@ -11,6 +11,7 @@ import { type Block, createBlock, createGap } from '../print/paginate';
 import { type Column, renderRow, renderTableHeader, type RowStyle } from '../print/table';
 import { fitFontSize } from '../print/wrapText';
 import { formatRange } from '../wording';
+
 import { listCutCells, listCutColumns } from './cutCells';
 import { createProgramWording } from './programWording';
 import { renderProgress } from './renderProgress';

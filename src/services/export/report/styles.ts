@@ -1,5 +1,6 @@
-import { TICK_BOX } from './tickBoxes';
 import { PRINT_COLORS } from '../print/styles';
+
+import { TICK_BOX } from './tickBoxes';
 
 const { ink, secondaryInk, rule, tint, paper } = PRINT_COLORS;
 

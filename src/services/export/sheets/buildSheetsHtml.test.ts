@@ -1,7 +1,8 @@
-import { countSheetPages } from './buildSheetsHtml';
 import { buildHole, buildTextMarking, ENGLISH } from '../../../../dev/testing/drawings';
 import { exportSheets, listPageTexts } from '../../../../dev/testing/exportContent';
 import { buildPlannedProject, buildProject } from '../../../../dev/testing/projects';
+
+import { countSheetPages } from './buildSheetsHtml';
 
 const readText = (html) => listPageTexts(html).join('');
 const countPages = (html) => listPageTexts(html).length;

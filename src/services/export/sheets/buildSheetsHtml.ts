@@ -9,6 +9,9 @@ import { findPlan, resolveMaterial } from '@/services/planning/project/materials
 import { listStaleReasons } from '@/services/planning/staleness';
 import { sumBy } from '@/utils/collections';
 
+import { html, type Markup, trustMarkup } from '../print/html';
+import { renderDocument } from '../print/renderDocument';
+
 import {
   countTableLines,
   paginateMachiningTable,
@@ -25,8 +28,6 @@ import {
 } from './sheetStyles';
 import { renderTitleBlock } from './titleBlock';
 import type { MaterialFacts, SheetsOptions } from './types';
-import { html, type Markup, trustMarkup } from '../print/html';
-import { renderDocument } from '../print/renderDocument';
 
 /** Keeps printed dimensions at 5.5 pt or more. */
 const MAX_ENLARGEMENT = 1.5;

@@ -2,6 +2,8 @@ import type { PieceGeometry } from '@/services/drawing/geometry/types';
 import type { Localizer } from '@/services/i18n/localizer';
 import { splitIntoChunks, sumBy } from '@/utils/collections';
 
+import { html, type Markup } from '../print/html';
+
 import {
   countGroupLines,
   listTableGroups,
@@ -9,7 +11,6 @@ import {
   MAX_NAME_LINE_COUNT,
   type TableGroup,
 } from './tableGroups';
-import { html, type Markup } from '../print/html';
 
 export type TableColumn = TableGroup[];
 

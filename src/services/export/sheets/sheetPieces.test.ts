@@ -1,7 +1,8 @@
 import { ALL_PROGRAMS } from '@/services/planning/programs/programSearch';
 
-import { formatNumberRanges, selectSheetSet } from './sheetPieces';
 import { buildPlannedProject, buildProject } from '../../../../dev/testing/projects';
+
+import { formatNumberRanges, selectSheetSet } from './sheetPieces';
 
 // P1, P2 and P3 take one program each.
 const ROWS = [

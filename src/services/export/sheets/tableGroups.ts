@@ -9,8 +9,9 @@ import { getSubpathBounds } from '@/services/drawing/shapes/paths';
 import type { Localizer } from '@/services/i18n/localizer';
 import { groupBy } from '@/utils/collections';
 
-import { CELL_PADDING, CELL_WIDTHS, TABLE_FONT_SIZE } from './sheetStyles';
 import { preventLineBreaks, wrapText } from '../print/wrapText';
+
+import { CELL_PADDING, CELL_WIDTHS, TABLE_FONT_SIZE } from './sheetStyles';
 
 export const MAX_NAME_LINE_COUNT = 4;
 

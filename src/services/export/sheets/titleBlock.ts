@@ -4,11 +4,12 @@ import { joinDetails } from '@/services/i18n/localizer';
 import type { Piece } from '@/services/model/piece';
 import { valueLength } from '@/services/planning/totals/valuation';
 
+import { html, type Markup, trustMarkup } from '../print/html';
+import { fitFontSize } from '../print/wrapText';
+
 import { formatNumberRanges, listProgramNumbers } from './sheetPieces';
 import { FRAME_WIDTH, TITLE_BLOCK_COLUMN_COUNT } from './sheetStyles';
 import type { MaterialFacts, SheetsOptions } from './types';
-import { html, type Markup, trustMarkup } from '../print/html';
-import { fitFontSize } from '../print/wrapText';
 
 const FIELD_PADDING = 14;
 const SMALL_FIELD = { fontSize: 13, minFontSize: 8, maxLineCount: 2, rowCount: 1 };

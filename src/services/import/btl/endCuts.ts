@@ -2,6 +2,7 @@ import type { EndAngles } from '@/services/model/angles';
 import type { Face, Machining } from '@/services/model/machining';
 
 import { roundMeasurement } from '../fields';
+
 import type { Blank, EndCut, PartEnd } from './types';
 
 const TOLERANCE_MM = 1;

@@ -3,6 +3,7 @@ import { roundLength } from '@/utils/units';
 import { type Field, readQuantity, requireLength, splitLines } from '../fields';
 import { ImportError } from '../issues';
 import type { PieceList } from '../types';
+
 import { collectTimberPieces } from './timberPieces';
 import type { Processing, TimberPart } from './types';
 

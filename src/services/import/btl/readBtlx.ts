@@ -1,8 +1,9 @@
 import { readLength, readNumber, readQuantity } from '../fields';
 import type { PieceList } from '../types';
+import { findElements, getField, getText, type XmlElement } from '../xml/xmlElement';
+
 import { collectTimberPieces } from './timberPieces';
 import type { Lap, PartEnd, Processing, SidePoint, TimberPart } from './types';
-import { findElements, getField, getText, type XmlElement } from '../xml/xmlElement';
 
 function getNumber(element: XmlElement, name: string, defaultValue = 0): number {
   return readNumber(getField(element, name)) ?? defaultValue;

@@ -1,6 +1,7 @@
 import type { Face, Machining, Vertex } from '@/services/model/machining';
 
 import { roundMeasurement } from '../fields';
+
 import type { Blank, EndCut, Lap, Marking, Processing } from './types';
 
 const FACES_BY_SIDE: Face[] = ['BOTTOM', 'REAR', 'TOP', 'FRONT'];

@@ -4,6 +4,7 @@ import { roundMeasurement } from '../fields';
 import { createCountWarnings, ImportError } from '../issues';
 import { checkRowCount, collectPieces } from '../pieceCollector';
 import type { PieceList } from '../types';
+
 import { convertEndCuts } from './endCuts';
 import { convertSideProcessing, isCrossingAngle, isLongSide } from './sideMachining';
 import type { Blank, Processing, TimberPart } from './types';

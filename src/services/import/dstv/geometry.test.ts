@@ -1,4 +1,3 @@
-import { getArcExtremes } from './outline';
 import { importContent } from '../../../../dev/testing/importContent';
 import {
   buildContradictoryDstv,
@@ -8,6 +7,8 @@ import {
   buildShapedPlateDstv,
   DSTV_FLAT,
 } from '../../../../dev/testing/importFixtures';
+
+import { getArcExtremes } from './outline';
 
 const MITRED_WEB = buildDstvOutline('v', [0, 0], [5480, 0], [5280, 200], [200, 200]);
 

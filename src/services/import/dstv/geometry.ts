@@ -3,6 +3,7 @@ import type { Face, MachiningOf } from '@/services/model/machining';
 
 import { roundMeasurement } from '../fields';
 import type { ImportIssue } from '../issues';
+
 import type { DstvHeader } from './header';
 import {
   getArcExtremes,

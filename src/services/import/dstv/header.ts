@@ -12,6 +12,7 @@ import {
   roundMeasurement,
 } from '../fields';
 import { ImportError } from '../issues';
+
 import type { DstvPart } from './blocks';
 
 const TEXT_LINE_COUNT = 8;

@@ -1,6 +1,7 @@
 import type { Face, Machining, MachiningOf } from '@/services/model/machining';
 
 import { roundMeasurement } from '../fields';
+
 import type { DataRow } from './rows';
 
 const FINISHES: Partial<Record<string, MachiningOf<'HOLE'>['finish']>> = {

@@ -1,6 +1,7 @@
 import type { Face, Machining } from '@/services/model/machining';
 
 import { createCountWarnings, type ImportIssue } from '../issues';
+
 import type { Block } from './blocks';
 import { readInnerContours, readLineMarkings, readOuterContours } from './contours';
 import { projectRow, readHole } from './holes';

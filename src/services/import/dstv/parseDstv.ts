@@ -3,6 +3,7 @@ import type { Machining } from '@/services/model/machining';
 import { createCountWarnings, type ImportIssue } from '../issues';
 import { checkRowCount, collectPieces, type PieceFields } from '../pieceCollector';
 import type { PieceList } from '../types';
+
 import { type DstvPart, splitParts } from './blocks';
 import {
   findAngleContradictions,

@@ -11,6 +11,7 @@ import {
 import { createCountWarnings, ImportError } from '../issues';
 import { collectPieces, mergeEqualPieces, type PieceFields } from '../pieceCollector';
 import type { PieceList } from '../types';
+
 import { getDesignation, isFastener, type TypedSize } from './materialTypes';
 
 /** Field indices of a `D` record. */

@@ -3,11 +3,12 @@ import { createNewPiece } from '@/services/model/piece';
 import { addPieces } from '@/services/planning/project/pieceEdits';
 import { createProject } from '@/services/planning/project/projectEdits';
 
+import { importContents } from '../../../../dev/testing/importContent';
+import { buildContradictoryDstv, buildDstv } from '../../../../dev/testing/importFixtures';
+
 import { comparePieces } from './comparePieces';
 import { assignActions, mergeImport } from './mergeImport';
 import { reviewFiles } from './reviewFiles';
-import { importContents } from '../../../../dev/testing/importContent';
-import { buildContradictoryDstv, buildDstv } from '../../../../dev/testing/importFixtures';
 
 const PUNCH_MARK = { type: 'PUNCH_MARK', face: 'FRONT', xMm: 10, yMm: 10 };
 

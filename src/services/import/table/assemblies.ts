@@ -1,4 +1,5 @@
 import type { ImportIssue } from '../issues';
+
 import { createTable, getCell } from './createTable';
 import { readHeader } from './header';
 import type { Table, TableRow } from './types';

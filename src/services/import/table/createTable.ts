@@ -2,6 +2,7 @@ import { MAX_ROW_COUNT } from '@/services/model/limits';
 import { parseNumber } from '@/utils/parseNumber';
 
 import { ImportError } from '../issues';
+
 import type { Table, TableRow } from './types';
 
 export const MAX_COLUMN_COUNT = 256;

@@ -3,6 +3,7 @@ import type { LengthUnit } from '@/utils/units';
 
 import type { ImportIssue } from '../issues';
 import { parseUnitName } from '../unitNames';
+
 import { countColumns, hasNumberCell, matchesMostCells } from './createTable';
 import { getDataRows, getTitleRows } from './dataRows';
 import { assignRole } from './editLayout';

@@ -1,6 +1,7 @@
+import { IMPORT_CONTEXT, importContent } from '../../../../dev/testing/importContent';
+
 import { previewLayout, setColumnRole, setUnit } from './editLayout';
 import { readTable } from './readTable';
-import { IMPORT_CONTEXT, importContent } from '../../../../dev/testing/importContent';
 
 async function loadTable(text) {
   return (await importContent(text)).tableSource;

@@ -2,6 +2,7 @@ import type { LengthUnit } from '@/utils/units';
 
 import { collectPieces } from '../pieceCollector';
 import type { PieceList } from '../types';
+
 import { hasNumberCell } from './createTable';
 import { getDataRows } from './dataRows';
 import { getNumberFields, inferDecimalMark } from './numberStyle';

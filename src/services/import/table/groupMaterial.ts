@@ -4,6 +4,7 @@ import { isDesignation } from '@/services/sections/isDesignation';
 
 import { createCountWarnings, type ImportIssue } from '../issues';
 import type { PieceFields } from '../pieceCollector';
+
 import { getCell, hasNumberCell } from './createTable';
 import type { ColumnLayout, TableRow } from './types';
 

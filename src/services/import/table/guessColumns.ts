@@ -1,6 +1,7 @@
 import { parseLength } from '@/utils/parseLength';
 
 import { parseDecimal } from '../fields';
+
 import { countColumns, getCell, SAMPLE_ROW_COUNT } from './createTable';
 import { removeCountSign } from './readRow';
 import type { ColumnGuess, TableRow } from './types';

@@ -3,6 +3,7 @@ import { parseNumber } from '@/utils/parseNumber';
 import type { LengthUnit } from '@/utils/units';
 
 import { normalizeLabel, parseUnitName } from '../unitNames';
+
 import { matchesMostCells } from './createTable';
 import {
   DESCRIPTION_PATTERN,

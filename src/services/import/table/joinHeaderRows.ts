@@ -1,4 +1,5 @@
 import { normalizeLabel, parseUnitName } from '../unitNames';
+
 import { countColumns, getCell, hasNumberCell } from './createTable';
 import { readHeading } from './groupMaterial';
 import { getColumnRole, HEADER_SCORES, scoreHeader } from './header';

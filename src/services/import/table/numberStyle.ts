@@ -5,6 +5,7 @@ import type { LengthUnit } from '@/utils/units';
 
 import type { Field } from '../fields';
 import type { ImportIssue } from '../issues';
+
 import { getDataRows } from './dataRows';
 import { getLengthField, getQuantityField } from './readRow';
 import type { ColumnLayout, Table } from './types';

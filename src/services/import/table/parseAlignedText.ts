@@ -1,4 +1,5 @@
 import type { Field } from '../fields';
+
 import { expandAssemblies } from './assemblies';
 import { createTable } from './createTable';
 import { isTotalRow } from './dataRows';

@@ -2,6 +2,7 @@
 import { isDesignation } from '@/services/sections/isDesignation';
 
 import type { Field } from '../fields';
+
 import { createTable } from './createTable';
 import { parseHeading } from './groupMaterial';
 import { COUNT_WORDS } from './readRow';

@@ -2,6 +2,7 @@ import Papa from 'papaparse';
 
 import { type Field, splitLines } from '../fields';
 import { ImportError } from '../issues';
+
 import { createTable, hasContent, MAX_TABLE_ROW_COUNT } from './createTable';
 import { findHeaderRow, HEADER_SCORES, MAX_HEADER_ROW_COUNT } from './header';
 import { findAlignedHeader, parseAlignedText } from './parseAlignedText';

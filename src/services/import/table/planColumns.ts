@@ -8,6 +8,7 @@ import type { DecimalMark } from '@/utils/parseNumber';
 import { readNumber } from '../fields';
 import { ImportError } from '../issues';
 import type { PieceFields } from '../pieceCollector';
+
 import { getCell } from './createTable';
 import { type Columns, PLAN_ROLES, type PlanRole, type Table, type TableRow } from './types';
 

@@ -12,6 +12,7 @@ import {
 } from '../fields';
 import type { PieceFields } from '../pieceCollector';
 import { parseUnitName } from '../unitNames';
+
 import { getCell } from './createTable';
 import { addPlanFields, hasPlanColumns } from './planColumns';
 import type { Columns, TableLayout, TableRow } from './types';

@@ -4,6 +4,7 @@ import { createFailedResult, createFileResult } from '../fileResult';
 import { ImportError } from '../issues';
 import { createPieceCollector, mergeEqualPieces, type PieceFields } from '../pieceCollector';
 import type { FileResult, ImportContext, PieceList } from '../types';
+
 import { hasNumberCell } from './createTable';
 import { getDataRows, getTitleRows } from './dataRows';
 import { detectLayout } from './detectLayout';

@@ -2,6 +2,7 @@ import type { NewPiece } from '@/services/model/piece';
 
 import { createCountWarnings, type ImportIssue } from '../issues';
 import { normalizeLabel } from '../unitNames';
+
 import { getCell } from './createTable';
 import { getDataRows } from './dataRows';
 import { ANGLE_PATTERN } from './headerNames';

@@ -2,6 +2,7 @@ import { XMLParser, XMLValidator } from 'fast-xml-parser';
 
 import { ImportError } from '../issues';
 import type { ImportContext } from '../types';
+
 import type { XmlElement } from './xmlElement';
 
 /** A node as the parser returns it: its name maps to its child nodes, or `#text` to its text. */

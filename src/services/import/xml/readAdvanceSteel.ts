@@ -2,6 +2,7 @@ import { parseDecimal, readLength, readNumber, readQuantity, roundMeasurement } 
 import { createCountWarnings, type ImportIssue } from '../issues';
 import { collectPieces, mergeEqualPieces, type PieceFields } from '../pieceCollector';
 import type { PieceList } from '../types';
+
 import { findElements, getField, getText, type XmlElement } from './xmlElement';
 
 const GRAMS_PER_KG = 1000;

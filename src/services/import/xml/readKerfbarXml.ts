@@ -7,6 +7,7 @@ import { readLength, readNumber, readQuantity } from '../fields';
 import { ImportError } from '../issues';
 import { checkRowCount, collectPieces, type PieceFields } from '../pieceCollector';
 import type { PieceList } from '../types';
+
 import { findElements, getField, getText, type XmlElement } from './xmlElement';
 
 const NUMBER_ATTRIBUTE_PATTERN = /(Mm|Deg)$/;

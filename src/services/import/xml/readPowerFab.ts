@@ -6,6 +6,7 @@ import { getDesignation, isFastener, type TypedSize } from '../kiss/materialType
 import { collectPieces, mergeEqualPieces, type PieceFields } from '../pieceCollector';
 import type { PieceList } from '../types';
 import { parseUnitName } from '../unitNames';
+
 import { findElements, getField, getText, type XmlElement } from './xmlElement';
 
 const KG_PER_WEIGHT_UNIT = new Map([

@@ -1,7 +1,8 @@
 import { parseDecimal } from '../fields';
-import { findElements, getText, type XmlElement } from './xmlElement';
 import { createTable, formatNumberCell, MAX_COLUMN_COUNT } from '../table/createTable';
 import type { TableRow, Worksheet } from '../table/types';
+
+import { findElements, getText, type XmlElement } from './xmlElement';
 
 function getInteger(element: XmlElement, attributeName: string): number | null {
   const text = element.attributes[attributeName] ?? '';

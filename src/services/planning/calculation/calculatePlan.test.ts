@@ -1,6 +1,5 @@
 import { SQUARE_ENDS } from '@/services/model/angles';
 
-import { getPlanProof } from './proof';
 import {
   buildExampleProject,
   buildPlannedProject,
@@ -12,6 +11,8 @@ import {
 import { getAngleAllowances } from '../programs/barFit';
 import { listUnplannedPieces } from '../totals/quantities';
 import { getTotals } from '../totals/totals';
+
+import { getPlanProof } from './proof';
 
 const MITRED = { angles: { ...SQUARE_ENDS, webStartDeg: 45, webEndDeg: -45 } };
 

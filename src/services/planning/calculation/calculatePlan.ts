@@ -6,18 +6,19 @@ import type { Project } from '@/services/model/project';
 import type { Algorithm, Goal } from '@/services/solver/types';
 import { sumBy } from '@/utils/collections';
 
-import { extendPlan } from './extendPlan';
-import { findNearMiss } from './nearMiss';
-import { createComparisonRun, createPlanRun, type PlanSolver } from './planSolver';
-import { retainStartedBars } from './retainStartedBars';
-import { solveDemands } from './solveDemands';
-import { listStockOptions } from './stockOptions';
 import { listPlannablePieces } from '../programs/barFit';
 import { getRepeatCount } from '../programs/bars';
 import { createCutRun } from '../programs/cutRuns';
 import { findPlan, getMaterialPieces, resolveMaterial } from '../project/materials';
 import { getPieceQuantities } from '../totals/quantities';
 import { validatePlan } from '../validatePlan';
+
+import { extendPlan } from './extendPlan';
+import { findNearMiss } from './nearMiss';
+import { createComparisonRun, createPlanRun, type PlanSolver } from './planSolver';
+import { retainStartedBars } from './retainStartedBars';
+import { solveDemands } from './solveDemands';
+import { listStockOptions } from './stockOptions';
 
 export interface CalculationRequest {
   material: Material;

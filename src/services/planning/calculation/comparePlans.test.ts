@@ -1,5 +1,6 @@
-import { listMetrics, scorePlan } from './comparePlans';
 import { buildProject, calculateProject } from '../../../../dev/testing/projects';
+
+import { listMetrics, scorePlan } from './comparePlans';
 
 // Greedy takes three bars of 6000, and the minimum is two.
 const ROWS = [

@@ -1,8 +1,9 @@
 import type { Plan } from '@/services/model/plan';
 
-import { getSingleStockLength } from './proof';
 import { getBarUsage } from '../programs/programLayout';
 import { getTotals } from '../totals/totals';
+
+import { getSingleStockLength } from './proof';
 
 export type Metric = 'barCount' | 'stockMm' | 'programCount' | 'changeCount' | 'longestOffcutMm';
 

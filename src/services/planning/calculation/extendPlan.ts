@@ -1,6 +1,10 @@
 import type { Remnant } from '@/services/model/inventory';
 import type { CutRun, Plan, Program } from '@/services/model/plan';
 
+import { fillOffcuts } from '../editing/fillOffcuts';
+import { isStarted } from '../programs/bars';
+import { mergePrograms } from '../programs/mergePrograms';
+
 import { getProgramsCost, setLowerBound, setUsableRemnants } from './proof';
 import { solveDemands, type SolveProblem } from './solveDemands';
 import {
@@ -9,9 +13,6 @@ import {
   listStockOptions,
   takeRemainingBars,
 } from './stockOptions';
-import { fillOffcuts } from '../editing/fillOffcuts';
-import { isStarted } from '../programs/bars';
-import { mergePrograms } from '../programs/mergePrograms';
 
 function isStartedProgram({ barGroups }: Program): boolean {
   return isStarted(barGroups[0]);

@@ -1,11 +1,12 @@
 import type { Remnant } from '@/services/model/inventory';
 import { isOptimizedAlgorithm, type Plan } from '@/services/model/plan';
 
+import { getRepeatCount, isStarted, splitByBarGroup } from '../programs/bars';
+import { sortCutRuns } from '../programs/cutRuns';
+
 import { extendPlan } from './extendPlan';
 import { createPlanRun, type PlanSolver } from './planSolver';
 import { getProgramsCost } from './proof';
-import { getRepeatCount, isStarted, splitByBarGroup } from '../programs/bars';
-import { sortCutRuns } from '../programs/cutRuns';
 
 /** The user ends the search sooner with "Use this plan". */
 const IMPROVEMENT_TIMEOUT_MS = 10 * 60_000;

@@ -3,14 +3,15 @@ import { type CutRun, isOptimizedAlgorithm, type Plan } from '@/services/model/p
 import { sumBy } from '@/utils/collections';
 import { roundLength, unscaleLength } from '@/utils/units';
 
-import { createComparisonRun, type PlanSolver } from './planSolver';
-import { getSingleStockLength } from './proof';
-import { solveDemands } from './solveDemands';
-import { listStockOptions } from './stockOptions';
 import { getBarCapacity, getCutSize } from '../programs/barFit';
 import { getRepeatCount } from '../programs/bars';
 import { countCuts } from '../programs/cutRuns';
 import { getFreeSize } from '../programs/pendingCuts';
+
+import { createComparisonRun, type PlanSolver } from './planSolver';
+import { getSingleStockLength } from './proof';
+import { solveDemands } from './solveDemands';
+import { listStockOptions } from './stockOptions';
 
 /** Delivered bars are often up to this much longer than their nominal length. */
 const MAX_EXTRA_LENGTH_MM = 25;

@@ -4,10 +4,11 @@ import type { Plan, Program } from '@/services/model/plan';
 import { sumBy } from '@/utils/collections';
 import { scaleLength, unscaleLength } from '@/utils/units';
 
-import { getBarCost, listStockOptions } from './stockOptions';
 import { fitsAlone, getBarCapacity } from '../programs/barFit';
 import { getRepeatCount, isRemnantProgram } from '../programs/bars';
 import { getFreeSize } from '../programs/pendingCuts';
+
+import { getBarCost, listStockOptions } from './stockOptions';
 
 /**
  * How far a plan can be from the best one. With one length of new bars that is a bar count.

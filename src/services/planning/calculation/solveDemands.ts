@@ -1,13 +1,15 @@
 // Turns required cuts into the solver's integers, and its patterns into programs.
 import type { CutRun, Plan, Program } from '@/services/model/plan';
 import type { SawSettings } from '@/services/model/stock';
+import { getGreatestCommonDivisor } from '@/services/solver/instance';
 import type { Problem, Solution } from '@/services/solver/types';
 import { groupBy, sumBy } from '@/utils/collections';
 
-import { listOffcutOptions, type StockOption, takeBars, takeRemainingBars } from './stockOptions';
 import { fitsAlone, getCutSize, needsOwnBar } from '../programs/barFit';
 import { countCuts, sortCutRuns } from '../programs/cutRuns';
 import { addCuts } from '../programs/pendingCuts';
+
+import { listOffcutOptions, type StockOption, takeBars, takeRemainingBars } from './stockOptions';
 
 /** `costUnit` is the scaled length that one unit of the problem's costs stands for. */
 export type SolveProblem = (problem: Problem, costUnit: number) => Promise<Solution>;
@@ -24,11 +26,6 @@ export interface SolvedDemands {
   lowerBound: number;
   /** False when the stock ran out. */
   isComplete: boolean;
-}
-
-/** Euclid's algorithm, which is exact for the half-integer cost of a remnant too. */
-function getCommonDivisor(left: number, right: number): number {
-  return right === 0 ? left : getCommonDivisor(right, left % right);
 }
 
 /** Gives each cut the cheapest empty bar that holds it without allowances. */
@@ -70,7 +67,7 @@ async function assignSharedBars(
   );
   if (options.length === 0) return { programs: [], cutCount: 0, lowerBound: 0 };
 
-  const costUnit = options.map(({ cost }) => cost).reduce(getCommonDivisor) || 1;
+  const costUnit = options.map(({ cost }) => cost).reduce(getGreatestCommonDivisor) || 1;
   const problem: Problem = {
     items: demandsBySize.map(([size, marks]) => ({
       size,

@@ -1,6 +1,7 @@
-import { getPlanRequest, getWorkload, includeObsoletePlans, listWorkloads } from './workload';
 import { buildPlannedProject, buildProject, IPE200 } from '../../../../dev/testing/projects';
 import { removePieces } from '../project/pieceEdits';
+
+import { getPlanRequest, getWorkload, includeObsoletePlans, listWorkloads } from './workload';
 
 const TWO_PROFILES = [[1000], [1000, 1, { profile: 'HEA200' }]];
 

@@ -5,7 +5,6 @@ import type { Project } from '@/services/model/project';
 import type { Goal } from '@/services/solver/types';
 import { sumBy } from '@/utils/collections';
 
-import type { CalculationRequest } from './calculatePlan';
 import { listPlannablePieces } from '../programs/barFit';
 import {
   findPlan,
@@ -14,6 +13,8 @@ import {
   type ResolvedMaterial,
   resolveMaterial,
 } from '../project/materials';
+
+import type { CalculationRequest } from './calculatePlan';
 
 /** The pieces of one material that are neither locked nor too long. */
 export interface Workload {

@@ -1,13 +1,4 @@
 import {
-  acceptCut,
-  findUndoableCut,
-  listCompletedCuts,
-  rejectCut,
-  undoCut,
-  undoSawStep,
-} from './cutCorrections';
-import { getSawPosition, keepOffcuts, scrapOffcuts } from './cuttingProgress';
-import {
   buildPieces,
   buildProject,
   buildStartedProject,
@@ -19,6 +10,16 @@ import { addPieces } from '../project/pieceEdits';
 import { setPlanProgress } from '../project/projectEdits';
 import { getPieceQuantities } from '../totals/quantities';
 import { getTotals } from '../totals/totals';
+
+import {
+  acceptCut,
+  findUndoableCut,
+  listCompletedCuts,
+  rejectCut,
+  undoCut,
+  undoSawStep,
+} from './cutCorrections';
+import { getSawPosition, keepOffcuts, scrapOffcuts } from './cuttingProgress';
 
 describe('corrections', () => {
   test('makes a spoiled piece available and counts it as waste', async () => {

@@ -3,12 +3,13 @@ import type { CutRun, Plan } from '@/services/model/plan';
 import { getSawKey } from '@/services/model/stock';
 import { dedupeBy } from '@/utils/collections';
 
-import { type CutReference, setBarProgress } from './cuttingProgress';
 import { setLowerBound } from '../calculation/proof';
 import { countBars, getBarGroup, isStarted, splitBar } from '../programs/bars';
 import { joinCutRuns, sliceCuts } from '../programs/cutRuns';
 import { replacePrograms } from '../programs/mergePrograms';
 import { getCutLayout, getProgramLayout } from '../programs/programLayout';
+
+import { type CutReference, setBarProgress } from './cuttingProgress';
 
 export interface CompletedCut {
   cutRun: CutRun;

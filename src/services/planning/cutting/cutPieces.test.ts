@@ -1,9 +1,10 @@
 import { SQUARE_ENDS } from '@/services/model/angles';
 
-import { countInvalidatedCuts, countSurplusCuts } from './cutPieces';
-import { completeProgram } from './cuttingProgress';
 import { buildPlannedProject } from '../../../../dev/testing/projects';
 import { setPlanProgress } from '../project/projectEdits';
+
+import { countInvalidatedCuts, countSurplusCuts } from './cutPieces';
+import { completeProgram } from './cuttingProgress';
 
 async function buildCutProject() {
   const project = await buildPlannedProject([[1000, 4]]);

@@ -1,3 +1,6 @@
+import { buildStartedProject, completeCuts } from '../../../../dev/testing/projects';
+import { deleteProgram } from '../editing/deleteBars';
+
 import {
   completeProgram,
   countUndecidedOffcuts,
@@ -6,8 +9,6 @@ import {
   keepOffcuts,
   selectProgram,
 } from './cuttingProgress';
-import { buildStartedProject, completeCuts } from '../../../../dev/testing/projects';
-import { deleteProgram } from '../editing/deleteBars';
 
 describe('the saw position', () => {
   test.each([

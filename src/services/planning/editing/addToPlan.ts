@@ -5,7 +5,6 @@ import type { Project } from '@/services/model/project';
 import { groupBy } from '@/utils/collections';
 import { scaleLength } from '@/utils/units';
 
-import { fillOffcuts } from './fillOffcuts';
 import { createEmptyPlan, listDemands } from '../calculation/calculatePlan';
 import { createPlanRun, type PlanSolver } from '../calculation/planSolver';
 import { setLowerBound, setUsableRemnants } from '../calculation/proof';
@@ -16,6 +15,8 @@ import { countCuts } from '../programs/cutRuns';
 import { getProgramKey, mergePrograms } from '../programs/mergePrograms';
 import { findPlan, getMaterialPieces } from '../project/materials';
 import { validatePlan } from '../validatePlan';
+
+import { fillOffcuts } from './fillOffcuts';
 
 /** `FILL_OFFCUTS` tries the offcuts of unfinished bars, then remnants, then new bars. */
 export type AdditionMode = 'FILL_OFFCUTS' | 'NEW_BARS';

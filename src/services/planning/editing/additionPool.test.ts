@@ -1,6 +1,7 @@
-import { listAdditionPool } from './additionPool';
 import { buildPieces, buildPlannedProject, IPE200 } from '../../../../dev/testing/projects';
 import { addPieces } from '../project/pieceEdits';
+
+import { listAdditionPool } from './additionPool';
 
 /** Adds `rows` to a project with plans for IPE200 and HEA200. The last `typedCount` are typed. */
 async function listPool(rows, typedCount = 0) {

@@ -1,5 +1,6 @@
-import { deleteProgram } from './deleteBars';
 import { buildStartedProject, describePrograms } from '../../../../dev/testing/projects';
+
+import { deleteProgram } from './deleteBars';
 
 test('keeps the completed cuts of a deleted program', async () => {
   const { plans } = await buildStartedProject(1);

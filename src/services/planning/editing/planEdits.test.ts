@@ -1,6 +1,3 @@
-import { addToPlan } from './addToPlan';
-import { deleteBar, deleteProgram } from './deleteBars';
-import { listMoveTargets, movePiece } from './movePiece';
 import {
   buildPieces,
   buildPlannedProject,
@@ -16,6 +13,10 @@ import { completeBar, scrapOffcuts } from '../cutting/cuttingProgress';
 import { addPieces, updatePieces } from '../project/pieceEdits';
 import { setPlans } from '../project/projectEdits';
 import { getPieceQuantities } from '../totals/quantities';
+
+import { addToPlan } from './addToPlan';
+import { deleteBar, deleteProgram } from './deleteBars';
+import { listMoveTargets, movePiece } from './movePiece';
 
 const FIRST_BAR = { programIndex: 0, barIndex: 0 };
 

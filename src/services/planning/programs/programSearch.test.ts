@@ -1,7 +1,8 @@
 import { createLocalizer } from '@/services/i18n/localizer';
 
-import { ALL_PROGRAMS, createCutFilter, searchPrograms } from './programSearch';
 import { buildProject, calculateProject } from '../../../../dev/testing/projects';
+
+import { ALL_PROGRAMS, createCutFilter, searchPrograms } from './programSearch';
 
 const ROWS = [
   [5480, 1, { mark: 'B1' }],

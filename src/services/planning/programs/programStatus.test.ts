@@ -1,11 +1,12 @@
+import { buildPlannedProject, completeCuts } from '../../../../dev/testing/projects';
+import { keepOffcuts, scrapOffcuts } from '../cutting/cuttingProgress';
+
 import {
   countCompletedCuts,
   countPendingCuts,
   getOffcutStatus,
   listMovableCuts,
 } from './programStatus';
-import { buildPlannedProject, completeCuts } from '../../../../dev/testing/projects';
-import { keepOffcuts, scrapOffcuts } from '../cutting/cuttingProgress';
 
 async function buildPlan(rows, completedCutCount = 0) {
   return completeCuts((await buildPlannedProject(rows)).plans[0], completedCutCount);

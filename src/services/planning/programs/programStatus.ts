@@ -2,11 +2,12 @@
 import type { CutRun, Program } from '@/services/model/plan';
 import { dedupeBy, sumBy } from '@/utils/collections';
 
+import { isOffcutKept } from '../totals/totals';
+
 import { getRepeatCount, isStarted, splitBar, splitByBarGroup } from './bars';
 import { countCuts } from './cutRuns';
 import { getPendingCuts } from './pendingCuts';
 import { getBarUsage } from './programLayout';
-import { isOffcutKept } from '../totals/totals';
 
 /** `KEPT` and `SCRAPPED` are the operator's decisions on an offcut long enough to keep. */
 export type OffcutStatus = 'NONE' | 'SCRAP' | 'KEEP' | 'KEPT' | 'SCRAPPED';

@@ -6,11 +6,12 @@ import type { Material } from '@/services/model/material';
 import { createNewPiece, type NewPiece } from '@/services/model/piece';
 import type { Project } from '@/services/model/project';
 
+import { calculatePlan } from '../calculation/calculatePlan';
+import type { PlanSolver } from '../calculation/planSolver';
+
 import { listMaterials, updateMaterialSettings } from './materials';
 import { addPieces } from './pieceEdits';
 import { createProject, setPlans, updateJobSettings } from './projectEdits';
-import { calculatePlan } from '../calculation/calculatePlan';
-import type { PlanSolver } from '../calculation/planSolver';
 
 const BEAM = { profile: 'IPE200', grade: 'S275' };
 const COLUMN = { profile: 'HEA160', grade: 'S355' };

@@ -1,5 +1,7 @@
 import { replaceInvalidValues } from '@/utils/replaceInvalidValues';
 
+import { buildProject, IPE200 } from '../../../../dev/testing/projects';
+
 import {
   getJobValues,
   listOverridingMaterials,
@@ -8,7 +10,6 @@ import {
   setupValuesSchema,
 } from './jobSetup';
 import { resolveMaterial } from './materials';
-import { buildProject, IPE200 } from '../../../../dev/testing/projects';
 
 const RAIL = { profile: 'RAIL', grade: '' };
 const PROJECT = buildProject([[1000], [1000, 1, RAIL]]);

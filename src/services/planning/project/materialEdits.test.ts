@@ -1,3 +1,5 @@
+import { APP_SETTINGS, buildPieces, buildProject, IPE200 } from '../../../../dev/testing/projects';
+
 import { rememberStock } from './jobSetup';
 import {
   changePieceMaterial,
@@ -8,7 +10,6 @@ import {
 import { applyRememberedStock, resolveMaterial, updateMaterialSettings } from './materials';
 import { createPieceDraft } from './pieceDraft';
 import { addPieces } from './pieceEdits';
-import { APP_SETTINGS, buildPieces, buildProject, IPE200 } from '../../../../dev/testing/projects';
 
 const HEA200 = { profile: 'HEA200', grade: '' };
 const IPE200_S355 = { profile: 'IPE200', grade: 'S355' };

@@ -1,6 +1,8 @@
 import { createLocalizer } from '@/services/i18n/localizer';
 import { SQUARE_ENDS } from '@/services/model/angles';
 
+import { buildProject } from '../../../../dev/testing/projects';
+
 import {
   advanceDraft,
   createPieceDraft,
@@ -10,7 +12,6 @@ import {
   setPieceDraft,
 } from './pieceDraft';
 import { updateJobSettings } from './projectEdits';
-import { buildProject } from '../../../../dev/testing/projects';
 
 const METRIC = createLocalizer('en', 'MILLIMETRES');
 const DRAFT = createPieceDraft(buildProject());

@@ -1,5 +1,3 @@
-import { addPieces, removePieces, updatePieces } from './pieceEdits';
-import { setPlanProgress } from './projectEdits';
 import {
   buildPieces,
   buildStartedProject,
@@ -9,6 +7,9 @@ import {
 import { countLostCuts } from '../cutting/cutPieces';
 import { NO_INVENTORY } from '../inventory';
 import { listStaleReasons } from '../staleness';
+
+import { addPieces, removePieces, updatePieces } from './pieceEdits';
+import { setPlanProgress } from './projectEdits';
 
 const removeFirstRow = (project) => removePieces(project, [project.pieces[0].id]);
 const addFirstRow = (project) => addPieces(project, buildPieces([[3500, 2]]));

@@ -13,11 +13,12 @@ import { findSection } from '@/services/sections/findSection';
 import { groupBy } from '@/utils/collections';
 import { createId } from '@/utils/id';
 
-import { getMaterialPieces } from './materials';
-import { setPlans } from './projectEdits';
 import { hasSameGeometry } from '../programs/cutRuns';
 import { mergePrograms } from '../programs/mergePrograms';
 import { getPendingCuts, setPendingCuts } from '../programs/pendingCuts';
+
+import { getMaterialPieces } from './materials';
+import { setPlans } from './projectEdits';
 
 export function getRemainingRowCount(project: Project): number {
   return MAX_ROW_COUNT - project.pieces.length;

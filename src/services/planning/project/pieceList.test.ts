@@ -1,7 +1,8 @@
 import { createLocalizer } from '@/services/i18n/localizer';
 
-import { listPieceGroups, searchPieceGroups, sumGroupTotals } from './pieceList';
 import { buildProject } from '../../../../dev/testing/projects';
+
+import { listPieceGroups, searchPieceGroups, sumGroupTotals } from './pieceList';
 
 const GROUPS = listPieceGroups(
   buildProject([

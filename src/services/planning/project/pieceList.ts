@@ -9,6 +9,8 @@ import { sumDecimals } from '@/utils/decimal';
 import { memoizeByIdentity } from '@/utils/memoize';
 import { scaleLength, unscaleLength } from '@/utils/units';
 
+import { listPlannablePieces } from '../programs/barFit';
+
 import {
   findPlan,
   getMaterialPieces,
@@ -16,7 +18,6 @@ import {
   type ResolvedMaterial,
   resolveMaterial,
 } from './materials';
-import { listPlannablePieces } from '../programs/barFit';
 
 /** The rows of one material, with what decides their state. */
 export interface PieceGroup {

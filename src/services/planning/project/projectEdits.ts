@@ -5,8 +5,9 @@ import type { JobSettings, Project } from '@/services/model/project';
 import { createId } from '@/utils/id';
 import { MM_PER_UNIT } from '@/utils/units';
 
-import { listMaterials } from './materials';
 import { validatePlan } from '../validatePlan';
+
+import { listMaterials } from './materials';
 
 const METRIC_MIN_REMNANT_MM = 500;
 const IMPERIAL_MIN_REMNANT_MM = 2 * MM_PER_UNIT.ft;

@@ -1,7 +1,3 @@
-import { resolveMaterial } from './materials';
-import { addPieces } from './pieceEdits';
-import { setPlanProgress } from './projectEdits';
-import { renameMaterial } from './renameMaterial';
 import {
   buildPieces,
   buildPlannedProject,
@@ -13,6 +9,11 @@ import {
   IPE200,
 } from '../../../../dev/testing/projects';
 import { countLostCuts } from '../cutting/cutPieces';
+
+import { resolveMaterial } from './materials';
+import { addPieces } from './pieceEdits';
+import { setPlanProgress } from './projectEdits';
+import { renameMaterial } from './renameMaterial';
 
 describe('completed cuts still count', () => {
   test('when their material is renamed', async () => {

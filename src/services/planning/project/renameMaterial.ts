@@ -3,6 +3,11 @@ import type { Plan } from '@/services/model/plan';
 import type { Project } from '@/services/model/project';
 import { indexById } from '@/utils/collections';
 
+import { setLowerBound } from '../calculation/proof';
+import { isStarted, listBarGroups, listRemnantIds, splitByBarGroup } from '../programs/bars';
+import { mergePrograms } from '../programs/mergePrograms';
+import { setPendingCuts } from '../programs/pendingCuts';
+
 import { changePieceMaterial } from './materialEdits';
 import {
   findPlan,
@@ -13,10 +18,6 @@ import {
 } from './materials';
 import { updatePieces } from './pieceEdits';
 import { setPlans } from './projectEdits';
-import { setLowerBound } from '../calculation/proof';
-import { isStarted, listBarGroups, listRemnantIds, splitByBarGroup } from '../programs/bars';
-import { mergePrograms } from '../programs/mergePrograms';
-import { setPendingCuts } from '../programs/pendingCuts';
 
 /** The pending cuts of `source` become available, because its settings may differ from `target`'s. */
 function mergeCompletedCuts(source: Plan, target: Plan): Plan {

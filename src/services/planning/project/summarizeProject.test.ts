@@ -1,6 +1,7 @@
+import { buildProject, calculateProject, completeCuts } from '../../../../dev/testing/projects';
+
 import { setPlanProgress } from './projectEdits';
 import { summarizeProject } from './summarizeProject';
-import { buildProject, calculateProject, completeCuts } from '../../../../dev/testing/projects';
 
 describe('the summary on Home', () => {
   const ROWS = [

@@ -5,11 +5,12 @@ import type { Project } from '@/services/model/project';
 import type { ProjectSummary } from '@/services/model/projectSummary';
 import { memoizeByIdentity } from '@/utils/memoize';
 
-import { listMaterials, resolveMaterial } from './materials';
 import { isProjectCut } from '../cutting/cutPieces';
 import { findPlanToCut } from '../cutting/cuttingProgress';
 import { hasCuttingStarted, isStarted, listBarGroups, listRemnantIds } from '../programs/bars';
 import { getTotals } from '../totals/totals';
+
+import { listMaterials, resolveMaterial } from './materials';
 
 function listKeptOffcuts(plan: Plan): Omit<Remnant, 'sourceProjectId'>[] {
   return listBarGroups(plan).flatMap(({ offcutDisposal }) => {

@@ -1,5 +1,3 @@
-import { NO_INVENTORY } from '../inventory';
-import { buildPurchaseList } from './purchaseList';
 import {
   buildPieces,
   buildPlannedProject,
@@ -7,8 +5,11 @@ import {
   calculateProject,
   IPE200,
 } from '../../../../dev/testing/projects';
+import { NO_INVENTORY } from '../inventory';
 import { updateMaterialSettings } from '../project/materials';
 import { addPieces } from '../project/pieceEdits';
+
+import { buildPurchaseList } from './purchaseList';
 
 const HEA160 = { profile: 'HEA160', grade: '' };
 

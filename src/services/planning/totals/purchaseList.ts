@@ -4,7 +4,7 @@ import type { Project } from '@/services/model/project';
 import { groupBy, sumBy } from '@/utils/collections';
 
 import type { ProjectInventory } from '../inventory';
-import { listUnplannedPieces, type UnplannedReason } from './quantities';
+import { countBars, isRemnantProgram, isStarted } from '../programs/bars';
 import {
   findPlan,
   listMaterials,
@@ -12,9 +12,10 @@ import {
   resolveMaterial,
 } from '../project/materials';
 import { listStaleReasons } from '../staleness';
+
+import { listUnplannedPieces, type UnplannedReason } from './quantities';
 import { listStockUsage, type StockUsage } from './totals';
 import { sumValuations, type Valuation, type ValuationSum, valueStockUsage } from './valuation';
-import { countBars, isRemnantProgram, isStarted } from '../programs/bars';
 
 /** New bars of one length. */
 export type PurchaseLine = StockUsage & Valuation;

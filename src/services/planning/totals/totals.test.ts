@@ -1,5 +1,3 @@
-import { getTotals } from './totals';
-import { sumValuations, valuePrograms } from './valuation';
 import {
   buildPieces,
   buildPlannedProject,
@@ -14,6 +12,9 @@ import { resolveMaterial, updateMaterialSettings } from '../project/materials';
 import { addPieces } from '../project/pieceEdits';
 import { setPlanProgress } from '../project/projectEdits';
 import { summarizeProject } from '../project/summarizeProject';
+
+import { getTotals } from './totals';
+import { sumValuations, valuePrograms } from './valuation';
 
 test('accounts for every millimetre bought', async () => {
   const { plans } = await buildPlannedProject([[2800.1, 3]], { kerfMm: 2.2, trimMm: 10.3 });

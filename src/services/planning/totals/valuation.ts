@@ -4,8 +4,9 @@ import type { Program } from '@/services/model/plan';
 import { sumDecimals } from '@/utils/decimal';
 import { MM_PER_UNIT } from '@/utils/units';
 
-import { getTotals, listStockUsage, type StockUsage } from './totals';
 import type { ResolvedMaterial } from '../project/materials';
+
+import { getTotals, listStockUsage, type StockUsage } from './totals';
 
 /** The weight and cost of some steel. A value is `null` when its inputs are missing. */
 export interface Valuation {

@@ -5,10 +5,11 @@
 // hold it bound the cost. Every proof of the search rests on this bound.
 
 import { getUsedSize } from '../columns';
+import type { Instance } from '../instance';
+
 import { getRepeatLimit } from './dominance';
 import { isProper } from './patterns';
 import { getCommittedCost, getCostStep, type SearchNode } from './searchNode';
-import type { Instance } from '../instance';
 
 /**
  * A sum of 10,000 nonnegative products has a relative rounding error below 2e-12. Giving up more

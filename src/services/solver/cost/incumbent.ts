@@ -4,6 +4,7 @@
 
 import { getTotalCost, getUnplannedSize } from '../columns';
 import type { Instance } from '../instance';
+
 import type { Column, CostControl } from './types';
 
 export interface Incumbent {

@@ -3,12 +3,13 @@
 // Linear grouping, after Fernandez de la Vega and Lueker. Rounding each run of similar sizes up to
 // its largest gives a much smaller instance, whose solutions also hold the original items.
 
+import { createResidual } from '../heuristics/residual';
+import type { Instance } from '../instance';
+
 import { getDemandValue } from './farleyBound';
 import { cutBars } from './patterns';
-import type { Instance } from '../instance';
 import type { Column } from './types';
 import { spendWork, type WorkMeter } from './workMeter';
-import { createResidual } from '../heuristics/residual';
 
 export interface Grouping {
   instance: Instance;

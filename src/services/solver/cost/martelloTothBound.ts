@@ -3,10 +3,11 @@
 // The L2 bound of Martello and Toth. For a threshold of at most half a bar, the items below it are
 // ignored, and an item that leaves less than it counts as a whole bar.
 
+import type { Instance } from '../instance';
+
 import { computeFarleyBound } from './farleyBound';
 import type { SearchNode } from './searchNode';
 import { getMaxCapacity } from './stock';
-import type { Instance } from '../instance';
 
 /** The threshold that gives the demand its largest value. */
 function selectThreshold(sizes: number[], demands: number[], capacity: number): number {

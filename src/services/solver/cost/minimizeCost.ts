@@ -6,7 +6,9 @@
 import { getPlannedDemands, mergeEqualColumns } from '../columns';
 import { packFirstFitDecreasing } from '../heuristics/firstFitDecreasing';
 import { packMinimumSlack } from '../heuristics/minimumBinSlack';
+import type { Instance } from '../instance';
 import { createRandom, type Random } from '../random';
+
 import { computeSizeBound, getDemandValue } from './farleyBound';
 import {
   createIncumbent,
@@ -21,7 +23,6 @@ import { maximizeCoverage } from './search/coverageSearch';
 import { diveOnce, searchWithRestarts } from './search/restartSearch';
 import { createSearchContext } from './search/searchContext';
 import { createRootNode } from './searchNode';
-import type { Instance } from '../instance';
 import type { Column, CostControl, CostResult } from './types';
 import { createWorkMeter, spendWork, type WorkMeter } from './workMeter';
 

@@ -3,9 +3,10 @@
 // Operations that adapt the pattern of one bar to the remaining demand.
 
 import { copyWithRepeatCount, getUsedSize } from '../columns';
-import type { Instance } from '../instance';
-import type { Column } from './types';
 import { getMaxRepeatCount, type Residual, subtractColumn } from '../heuristics/residual';
+import type { Instance } from '../instance';
+
+import type { Column } from './types';
 
 /** Whether the pattern holds no more of any item than `demands`. */
 export function isProper(column: Column, demands: number[]): boolean {

@@ -4,8 +4,9 @@
 
 import { copyWithRepeatCount, getTotalCost } from '../columns';
 import { getGreatestCommonDivisor } from '../instance';
-import { isSamePattern } from './dominance';
 import type { Instance } from '../instance';
+
+import { isSamePattern } from './dominance';
 import type { Column } from './types';
 
 /** Nodes share their arrays, so only `lowerBound` is ever assigned. */

@@ -15,6 +15,7 @@ import type { NormalizedProblem } from '../instance';
 import { assignMarks, hasSharedSizes, removeMarks } from '../marks/assignMarks';
 import { createRandom } from '../random';
 import type { SolverOptions } from '../types';
+
 import { searchNeighborhoods } from './neighborhoodSearch';
 import { computeMinPenalty, computePenalty, createObjective, type GoalSearch } from './objective';
 import { reserveOffcut } from './offcutReservation';

@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 
+import { createWorkMeter } from '../cost/workMeter';
+
 import { assignItems } from './itemAssignment';
 import { createItemList } from './itemList';
-import { createWorkMeter } from '../cost/workMeter';
 
 const itemsArbitrary = fc.array(
   fc.record({ size: fc.integer({ min: 1, max: 9 }), demand: fc.integer({ min: 1, max: 6 }) }),

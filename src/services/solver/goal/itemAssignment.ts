@@ -3,8 +3,9 @@
 // Depth-first branch and bound for columns whose repeat counts are given. It takes one item at a
 // time and writes its demand as a sum of multiples of the repeat counts, within each bar's space.
 
-import { type FillBounds, getFillBounds, type ItemList } from './itemList';
 import { spendWork, type WorkMeter } from '../cost/workMeter';
+
+import { type FillBounds, getFillBounds, type ItemList } from './itemList';
 
 /** A column whose items are not chosen yet. */
 export interface Slot {

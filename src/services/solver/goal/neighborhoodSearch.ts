@@ -3,13 +3,14 @@
 // Large neighbourhood search. A move takes a few columns out of the plan and cuts their items from
 // bars of the same cost in a new way: it samples repeat counts, then assigns the items to them.
 
+import type { Column } from '../cost/types';
+import { spendWork } from '../cost/workMeter';
+
 import { assignItems, type Slot } from './itemAssignment';
 import { computePenalty, type GoalSearch } from './objective';
 import { removeColumns } from './relatedRemoval';
 import { sampleSlots } from './splitAndMerge';
 import { convertToColumns, createSubproblem, type StockSlot, type Subproblem } from './subproblem';
-import type { Column } from '../cost/types';
-import { spendWork } from '../cost/workMeter';
 
 export interface SearchSettings {
   /** An exploring move takes its first result within the tolerance. Others never get worse. */

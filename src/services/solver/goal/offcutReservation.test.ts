@@ -1,7 +1,8 @@
 import { buildStockItem } from '../../../../dev/testing/solverProblems';
 import { countBars, getLongestOffcutSize, getPlannedDemands } from '../columns';
-import { reserveOffcut } from './offcutReservation';
 import { createWorkMeter } from '../cost/workMeter';
+
+import { reserveOffcut } from './offcutReservation';
 
 // Each of the ten bars leaves 5. Bars of 50 + 50 and of 4 x 25 or 5 x 20 leave nothing.
 const instance = { sizes: [50, 25, 20], demands: [10, 10, 10], stockItems: [buildStockItem(100)] };

@@ -7,6 +7,7 @@
 import { getOffcutSize } from '../columns';
 import type { Column } from '../cost/types';
 import type { Random } from '../random';
+
 import type { GoalSearch } from './objective';
 
 /** The best of `size` random columns wins. A score of `Infinity` wins at once. */

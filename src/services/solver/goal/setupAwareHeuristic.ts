@@ -4,10 +4,11 @@
 // column is the one with the most value for the length of its bars plus one set-up.
 
 import { createColumn } from '../columns';
-import type { GoalSearch } from './objective';
-import { maximizeFillValue, type ValuedItem, type ValueFill } from './valueFill';
 import type { Column } from '../cost/types';
 import { spendWork } from '../cost/workMeter';
+
+import type { GoalSearch } from './objective';
+import { maximizeFillValue, type ValuedItem, type ValueFill } from './valueFill';
 
 /** What remains for a plan under construction, and the settings of its choices. */
 export interface Construction {

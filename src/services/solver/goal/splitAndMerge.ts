@@ -6,6 +6,7 @@
 
 import type { Instance } from '../instance';
 import type { Random } from '../random';
+
 import type { StockSlot } from './subproblem';
 
 const EXTRA_SPLIT_PROBABILITY = 0.5;

@@ -5,6 +5,7 @@
 import type { Column } from '../cost/types';
 import type { Instance } from '../instance';
 import type { Random } from '../random';
+
 import type { Placement, Slot } from './itemAssignment';
 import { createItemList, type ItemList } from './itemList';
 

@@ -4,6 +4,7 @@ import { createWorkMeter } from '../cost/workMeter';
 import { packFirstFitDecreasing } from '../heuristics/firstFitDecreasing';
 import { normalizeProblem } from '../instance';
 import { createRandom } from '../random';
+
 import { createObjective } from './objective';
 import { searchByValueCorrection } from './valueCorrection';
 

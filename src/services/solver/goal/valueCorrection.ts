@@ -8,6 +8,7 @@ import type { Column } from '../cost/types';
 import { spendWork } from '../cost/workMeter';
 import type { Instance } from '../instance';
 import type { Random } from '../random';
+
 import { computePenalty, type GoalSearch } from './objective';
 import { buildWithSetups, type Construction } from './setupAwareHeuristic';
 

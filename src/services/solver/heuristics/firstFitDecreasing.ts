@@ -6,6 +6,7 @@
 import { mergeEqualColumns } from '../columns';
 import type { Column } from '../cost/types';
 import type { Instance } from '../instance';
+
 import { createResidual, findLargestFitting, type Residual, subtractColumn } from './residual';
 import { buildSequentially, completeSequentially } from './sequentialHeuristic';
 

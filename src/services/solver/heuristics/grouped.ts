@@ -16,6 +16,7 @@ import type { Column } from '../cost/types';
 import { spendWork, type WorkMeter } from '../cost/workMeter';
 import type { Instance } from '../instance';
 import type { Goal } from '../types';
+
 import { fillLargestFirst } from './firstFitDecreasing';
 import { type BarCompleter, completeForChanges, completeForWaste } from './groupedFill';
 import { fillOffcuts } from './offcutFilling';

@@ -7,6 +7,7 @@ import { formatPatterns, solveWithLimits } from '../../../../dev/testing/solverR
 import { getOffcutSize } from '../columns';
 import { createWorkMeter } from '../cost/workMeter';
 import { normalizeProblem } from '../instance';
+
 import { packHybridKnapsack, packPureKnapsack } from './knapsackHeuristics';
 
 const problem = buildProblem(100, [

@@ -4,14 +4,15 @@
 // Hybrid Knapsack cuts the longest remaining item first, and gives the rest the fullest fill.
 
 import { createColumn } from '../columns';
-import { fillLargestFirst } from './firstFitDecreasing';
-import { minimizeBinSlack } from './minimumBinSlack';
-import { findLargestFitting, findRemaining, type Residual } from './residual';
-import { buildSequentially } from './sequentialHeuristic';
 import type { Column } from '../cost/types';
 import { spendWork, type WorkMeter } from '../cost/workMeter';
 import type { Instance } from '../instance';
 import { solveSubsetSum } from '../knapsack/solveSubsetSum';
+
+import { fillLargestFirst } from './firstFitDecreasing';
+import { minimizeBinSlack } from './minimumBinSlack';
+import { findLargestFitting, findRemaining, type Residual } from './residual';
+import { buildSequentially } from './sequentialHeuristic';
 
 /** With more items to choose from, an exact search is slow and a short one comes very close. */
 const MAX_EXACT_ITEM_COUNT = 32;

@@ -1,5 +1,6 @@
-import { packMinimumSlack } from './minimumBinSlack';
 import { createWorkMeter } from '../cost/workMeter';
+
+import { packMinimumSlack } from './minimumBinSlack';
 
 function packFirstBar(sizes, demands, settings = {}) {
   const [{ itemIndices, counts }] = packMinimumSlack(

@@ -4,11 +4,12 @@
 // space. Its time depends on the node limit and not on the item count. Unlike an exact subset sum,
 // it keeps the small items for the last bars.
 
-import { findLargestFitting, type Residual } from './residual';
-import { buildSequentially } from './sequentialHeuristic';
 import type { Column } from '../cost/types';
 import { spendWork, type WorkMeter } from '../cost/workMeter';
 import type { Instance } from '../instance';
+
+import { findLargestFitting, type Residual } from './residual';
+import { buildSequentially } from './sequentialHeuristic';
 
 export interface SlackSettings {
   /** The search for one bar ends at an offcut of this size or less. */

@@ -1,5 +1,6 @@
-import { fillOffcuts } from './offcutFilling';
 import { buildStockItem } from '../../../../dev/testing/solverProblems';
+
+import { fillOffcuts } from './offcutFilling';
 
 it('splits off the bars whose offcuts receive unplanned items', () => {
   const instance = { sizes: [60, 20], demands: [4, 3], stockItems: [buildStockItem(100, 1, 3)] };

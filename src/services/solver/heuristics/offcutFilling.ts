@@ -12,6 +12,7 @@ import {
 } from '../columns';
 import type { Column } from '../cost/types';
 import type { Instance } from '../instance';
+
 import { packFirstFitDecreasing } from './firstFitDecreasing';
 
 /** Returns `addition.repeatCount` bars that hold the items of both columns. */

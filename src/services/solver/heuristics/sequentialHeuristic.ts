@@ -6,6 +6,7 @@
 import { copyWithRepeatCount, getUsedSize } from '../columns';
 import type { Column } from '../cost/types';
 import type { Instance } from '../instance';
+
 import { createResidual, getMaxRepeatCount, type Residual, subtractColumn } from './residual';
 
 /** Fills one bar of a stock item from the remaining demand. The bar is empty when nothing fits. */

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 
-import { solveSubsetSum } from './solveSubsetSum';
 import { createWorkMeter } from '../cost/workMeter';
+
+import { solveSubsetSum } from './solveSubsetSum';
 
 function solveToCompletion(sizes, maxCounts, capacity) {
   const meter = createWorkMeter(() => false);

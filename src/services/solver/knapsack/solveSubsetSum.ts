@@ -3,8 +3,9 @@
 // Bounded subset sum: a short depth-first search, which settles most cases, then dynamic
 // programming over a bitset of reachable sums.
 
-import { splitCount } from './binarySplitting';
 import { spendWork, type WorkMeter } from '../cost/workMeter';
+
+import { splitCount } from './binarySplitting';
 
 export interface SubsetSum {
   /** The chosen count of each size. */

@@ -10,6 +10,7 @@ import { createWorkMeter, spendWork, type WorkMeter } from '../cost/workMeter';
 import { assignItems } from '../goal/itemAssignment';
 import { createItemList } from '../goal/itemList';
 import type { NormalizedProblem } from '../instance';
+
 import { apportionMarks, type CutGroup, type MarkShare } from './apportionment';
 
 /** The cuts of one size in a column, and the parts into which that column has been split. */

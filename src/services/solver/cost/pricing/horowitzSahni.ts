@@ -6,6 +6,7 @@
 import { getRepeatLimit } from '../dominance';
 import type { Column } from '../types';
 import { spendWork, type WorkMeter } from '../workMeter';
+
 import {
   convertChainToColumn,
   type Knapsack,

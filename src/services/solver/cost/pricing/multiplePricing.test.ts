@@ -4,6 +4,7 @@ import { getUsedSize } from '../../columns';
 import { getRepeatLimit } from '../dominance';
 import { createRootNode } from '../searchNode';
 import { createWorkMeter } from '../workMeter';
+
 import { listKnapsackItems } from './knapsack';
 import { findImprovingColumns } from './multiplePricing';
 import { solveByDynamicProgramming } from './nemhauserUllmann';

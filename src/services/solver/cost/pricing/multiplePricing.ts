@@ -7,6 +7,7 @@ import type { Instance } from '../../instance';
 import type { SearchNode } from '../searchNode';
 import type { Column } from '../types';
 import { spendWork, type WorkMeter } from '../workMeter';
+
 import { solveByBranchAndBound } from './horowitzSahni';
 import { type Knapsack, type KnapsackItem, listKnapsackItems } from './knapsack';
 import { solveByDynamicProgramming } from './nemhauserUllmann';

@@ -7,6 +7,7 @@
 import { splitCount } from '../../knapsack/binarySplitting';
 import { getRepeatLimit } from '../dominance';
 import { spendWork, type WorkMeter } from '../workMeter';
+
 import {
   convertChainToColumn,
   type ItemChain,

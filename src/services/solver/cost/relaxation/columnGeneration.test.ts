@@ -2,6 +2,7 @@ import { getTotalCost, getUnplannedSize } from '../../columns';
 import { createIncumbent } from '../incumbent';
 import { createRootNode, fixColumns } from '../searchNode';
 import { createWorkMeter } from '../workMeter';
+
 import { solveRelaxation } from './columnGeneration';
 import { createMasterProblem } from './masterProblem';
 import { roundSolution } from './residualRounding';

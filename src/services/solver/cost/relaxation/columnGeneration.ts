@@ -12,6 +12,7 @@ import { getCostStep, roundUpCost, type SearchNode } from '../searchNode';
 import { getObjective } from '../simplex/linearProgram';
 import { runPrimalSimplex } from '../simplex/primalSimplex';
 import { spendWork } from '../workMeter';
+
 import { addColumns, loadNode, type MasterProblem } from './masterProblem';
 import { roundSolution } from './residualRounding';
 

@@ -8,6 +8,7 @@ import { cutBars } from '../patterns';
 import { fixColumns, getResidualInstance, type SearchNode } from '../searchNode';
 import type { Column } from '../types';
 import { spendWork } from '../workMeter';
+
 import { getFractionalColumns, INTEGRALITY_TOLERANCE, type MasterProblem } from './masterProblem';
 
 const RESIDUAL_NODE_LIMIT = 50;

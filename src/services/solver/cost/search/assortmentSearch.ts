@@ -8,6 +8,7 @@ import { raiseLowerBound } from '../incumbent';
 import { solveRelaxation } from '../relaxation/columnGeneration';
 import type { SearchNode } from '../searchNode';
 import { spendWork } from '../workMeter';
+
 import { branchOnBarCount, isolateAssortment } from './barCountBranching';
 import { boundNode, exploreNode } from './branchAndPrice';
 import { runDive } from './diving';

@@ -1,6 +1,7 @@
 import { createMasterProblem, loadNode } from '../relaxation/masterProblem';
 import { createRootNode } from '../searchNode';
 import { createWorkMeter } from '../workMeter';
+
 import { branchOnBarCount, isolateAssortment } from './barCountBranching';
 
 const instance = {

@@ -10,6 +10,7 @@ import { getFractionality } from '../relaxation/masterProblem';
 import { roundSolution } from '../relaxation/residualRounding';
 import type { SearchNode } from '../searchNode';
 import type { Column } from '../types';
+
 import { runDive } from './diving';
 import { branchOnPattern } from './patternBranching';
 import { type Effort, isFinished, type SearchContext } from './searchContext';

@@ -8,6 +8,7 @@ import { updateIncumbent } from '../incumbent';
 import { approximateRelaxation } from '../relaxation/columnGeneration';
 import { roundSolution } from '../relaxation/residualRounding';
 import { createRootNode } from '../searchNode';
+
 import { branchOnLargestFraction } from './diving';
 import type { SearchContext } from './searchContext';
 

@@ -9,6 +9,7 @@ import { solveRelaxation } from '../relaxation/columnGeneration';
 import { INTEGRALITY_TOLERANCE } from '../relaxation/masterProblem';
 import { roundDown, roundSolution } from '../relaxation/residualRounding';
 import type { SearchNode } from '../searchNode';
+
 import { branchOnPattern } from './patternBranching';
 import { type Effort, isFinished, type SearchContext } from './searchContext';
 

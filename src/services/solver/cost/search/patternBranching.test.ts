@@ -1,6 +1,7 @@
 import { addToPool, createMasterProblem } from '../relaxation/masterProblem';
 import { createRootNode } from '../searchNode';
 import { createWorkMeter } from '../workMeter';
+
 import { branchOnPattern } from './patternBranching';
 
 const instance = {

@@ -5,6 +5,7 @@
 import { raiseLowerBound } from '../incumbent';
 import { createRootNode } from '../searchNode';
 import { getMaxCost } from '../stock';
+
 import { searchAssortments } from './assortmentSearch';
 import { boundNode, exploreNode } from './branchAndPrice';
 import { runDive } from './diving';

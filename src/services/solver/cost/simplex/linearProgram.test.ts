@@ -1,4 +1,5 @@
 import { createWorkMeter } from '../workMeter';
+
 import { runDualSimplex } from './dualSimplex';
 import { createLinearProgram, createVariable, getObjective, setBounds } from './linearProgram';
 import { runPrimalSimplex } from './primalSimplex';

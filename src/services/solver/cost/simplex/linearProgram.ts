@@ -5,6 +5,7 @@
 // `matrix × values = rightHandSide` and each variable's bounds.
 
 import { spendWork, type WorkMeter } from '../workMeter';
+
 import {
   appendDenseEta,
   createEtaFile,

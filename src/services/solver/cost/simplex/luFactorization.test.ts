@@ -1,4 +1,5 @@
 import { createWorkMeter } from '../workMeter';
+
 import { createEtaFile, transformBackward, transformForward } from './etaFile';
 import { factorizeBasis } from './luFactorization';
 

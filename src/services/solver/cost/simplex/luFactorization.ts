@@ -4,6 +4,7 @@
 // shortest row) and threshold pivoting. The factors are written as an eta file.
 
 import { spendWork, type WorkMeter } from '../workMeter';
+
 import {
   appendSparseEta,
   clearEtaFile,
