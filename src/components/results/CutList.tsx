@@ -18,8 +18,6 @@ import { type CutRunLayout, getProgramLayout } from '@/services/planning/program
 import type { CutFilter } from '@/services/planning/programs/programSearch';
 import { countCompletedCuts } from '@/services/planning/programs/programStatus';
 
-const ROW_HEIGHT = 44;
-const HIT_SLOP = (TOUCH_TARGET - ROW_HEIGHT) / 2;
 const MIN_TABLET_WIDTH = 600;
 
 export interface CutListProps {
@@ -60,7 +58,6 @@ function CutButton({ cutRun, isCompleted, isHighlighted, onPress }: CutButtonPro
     <Pressable
       aria-label={label}
       accessibilityHint={t('results.program.openDrawing')}
-      hitSlop={HIT_SLOP}
       onPress={onPress}
       style={[
         styles.cut,
@@ -120,16 +117,16 @@ export const CutList = memo(function CutList({
 });
 
 const useStyles = createStyles((colors) => ({
-  list: { marginHorizontal: -SPACING.xs, paddingVertical: SPACING.xs },
+  list: { marginHorizontal: -SPACING.xs, paddingBottom: SPACING.xs },
   // A cut that is wider than its column takes the next one too.
   cut: {
     flexDirection: 'row',
     alignItems: 'flex-start',
     minWidth: '50%',
     maxWidth: '100%',
-    minHeight: ROW_HEIGHT,
+    minHeight: TOUCH_TARGET,
     paddingHorizontal: SPACING.xs,
-    paddingTop: 10,
+    paddingTop: SPACING.md,
     paddingBottom: SPACING.xs,
     borderRadius: RADII.badge,
   },

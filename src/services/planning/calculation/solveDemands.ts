@@ -67,7 +67,7 @@ async function assignSharedBars(
   );
   if (options.length === 0) return { programs: [], cutCount: 0, lowerBound: 0 };
 
-  const costUnit = options.map(({ cost }) => cost).reduce(getGreatestCommonDivisor) || 1;
+  const costUnit = getGreatestCommonDivisor(options.map(({ cost }) => cost)) || 1;
   const problem: Problem = {
     items: demandsBySize.map(([size, marks]) => ({
       size,
