@@ -12,7 +12,11 @@ import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/components/ui/theme';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import type { Program } from '@/services/model/plan';
-import { getRepeatCount, isRemnantProgram, isStarted } from '@/services/planning/programs/bars';
+import {
+  getRepeatCount,
+  isRemnantProgram,
+  isStartedProgram,
+} from '@/services/planning/programs/bars';
 import { countCuts } from '@/services/planning/programs/cutRuns';
 import { getBarUsage } from '@/services/planning/programs/programLayout';
 import { countCompletedCuts, getOffcutStatus } from '@/services/planning/programs/programStatus';
@@ -88,7 +92,7 @@ interface ProgramCardProps extends CutListProps {
 export const ProgramCard = memo(function ProgramCard(props: ProgramCardProps): ReactElement {
   const { program, number, scaleLengthMm, showsStock, cutFilter, onOpenMenu, onOpenPiece } = props;
   const { t } = useLocalizer();
-  const hasProgress = program.barGroups.some(isStarted);
+  const hasProgress = isStartedProgram(program);
   return (
     <RowCard style={styles.card}>
       <Column style={styles.content}>

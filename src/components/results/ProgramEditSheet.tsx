@@ -7,7 +7,7 @@ import { MenuSheet } from '@/components/ui/MenuSheet';
 import { useProgramEdits } from '@/hooks/results/useProgramEdits';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import type { Plan, Program } from '@/services/model/plan';
-import { getRepeatCount, isStarted } from '@/services/planning/programs/bars';
+import { getRepeatCount, isStartedProgram } from '@/services/planning/programs/bars';
 import { countPendingCuts, getLastBar } from '@/services/planning/programs/programStatus';
 
 import { MovePieceSheet } from './MovePieceSheet';
@@ -45,7 +45,7 @@ export function ProgramEditSheet(props: ProgramEditSheetProps): ReactElement | n
   return (
     <MenuSheet
       title={t('common.programNumber', { number: programIndex + 1 })}
-      subtitle={program.barGroups.some(isStarted) ? t('results.edit.cutStays') : undefined}
+      subtitle={isStartedProgram(program) ? t('results.edit.cutStays') : undefined}
       onClose={closeSheet}
       items={[
         {

@@ -17,7 +17,7 @@ import { useLocalizer } from '@/hooks/useLocalizer';
 import { joinDetails } from '@/services/i18n/localizer';
 import type { Program } from '@/services/model/plan';
 import { isUnfinished } from '@/services/planning/cutting/cuttingProgress';
-import { getRepeatCount, isStarted } from '@/services/planning/programs/bars';
+import { getRepeatCount, isStartedProgram } from '@/services/planning/programs/bars';
 import { countCompletedCuts } from '@/services/planning/programs/programStatus';
 import { countCompletedBars } from '@/services/planning/totals/totals';
 
@@ -79,7 +79,7 @@ export function SawProgramCard(props: SawProgramCardProps): ReactElement {
       ) : (
         overview
       )}
-      {program.barGroups.some(isStarted) && (
+      {isStartedProgram(program) && (
         <Button
           variant="link"
           icon={RotateCw}

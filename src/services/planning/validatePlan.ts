@@ -7,7 +7,13 @@ import { memoizeByIdentity } from '@/utils/memoize';
 import { scaleLength, unscaleLength } from '@/utils/units';
 
 import { getAngleAllowances } from './programs/barFit';
-import { countBars, isRemnantProgram, isStarted, listRemnantIds } from './programs/bars';
+import {
+  countBars,
+  isRemnantProgram,
+  isStarted,
+  listBarGroups,
+  listRemnantIds,
+} from './programs/bars';
 import { countCuts, hasSameGeometry, sliceCuts } from './programs/cutRuns';
 import { tallyCutsByPiece } from './totals/quantities';
 
@@ -57,8 +63,8 @@ const findProgramViolation = memoizeByIdentity((program: Program): string | null
   return barGroups.map((barGroup) => findBarViolation(program, barGroup)).find(Boolean) ?? null;
 });
 
-function findRemnantViolation({ programs }: Plan): string | null {
-  const remnantIds = programs.flatMap(({ barGroups }) => listRemnantIds(barGroups));
+function findRemnantViolation(plan: Plan): string | null {
+  const remnantIds = listRemnantIds(listBarGroups(plan));
   return new Set(remnantIds).size < remnantIds.length ? 'two bars have the same remnantId' : null;
 }
 

@@ -3,7 +3,7 @@ import type { Program } from '@/services/model/plan';
 import type { Project } from '@/services/model/project';
 import type { SawSettings } from '@/services/model/stock';
 import { describeMethod } from '@/services/planning/describePlan';
-import { isStarted } from '@/services/planning/programs/bars';
+import { isStartedProgram } from '@/services/planning/programs/bars';
 import { listUnstartedBars } from '@/services/planning/programs/programStatus';
 import { resolveMaterial } from '@/services/planning/project/materials';
 import { listUnplannedPieces } from '@/services/planning/totals/quantities';
@@ -58,7 +58,7 @@ function describeResult(selectedPlan: SelectedPlan, localizer: Localizer): strin
 /** A bar on which cutting has started is at the saw already. */
 function renderStockToFetch(programs: Program[], localizer: Localizer): Block[] {
   const { t } = localizer;
-  const hasStarted = programs.some(({ barGroups }) => barGroups.some(isStarted));
+  const hasStarted = programs.some(isStartedProgram);
   const usages = listStockUsage(listUnstartedBars(programs));
   const newBars = usages.filter(({ isRemnant }) => !isRemnant);
   const remnants = usages.filter(({ isRemnant }) => isRemnant);

@@ -2,7 +2,7 @@ import type { Remnant } from '@/services/model/inventory';
 import type { CutRun, Plan, Program } from '@/services/model/plan';
 
 import { fillOffcuts } from '../editing/fillOffcuts';
-import { isStarted } from '../programs/bars';
+import { isStartedProgram } from '../programs/bars';
 import { mergePrograms } from '../programs/mergePrograms';
 
 import { getProgramsCost, setLowerBound, setUsableRemnants } from './proof';
@@ -13,10 +13,6 @@ import {
   listStockOptions,
   takeRemainingBars,
 } from './stockOptions';
-
-function isStartedProgram({ barGroups }: Program): boolean {
-  return isStarted(barGroups[0]);
-}
 
 /**
  * Fills the bars that were started with a wider blade by best fit, because the solver cannot use

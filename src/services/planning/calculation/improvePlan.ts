@@ -1,8 +1,9 @@
 import type { Remnant } from '@/services/model/inventory';
 import { isOptimizedAlgorithm, type Plan } from '@/services/model/plan';
 
-import { getRepeatCount, isStarted, splitByBarGroup } from '../programs/bars';
+import { getRepeatCount, isStartedProgram, splitByBarGroup } from '../programs/bars';
 import { sortCutRuns } from '../programs/cutRuns';
+import { listUnstartedBars } from '../programs/programStatus';
 
 import { extendPlan } from './extendPlan';
 import { createPlanRun, type PlanSolver } from './planSolver';
@@ -23,9 +24,8 @@ export async function improvePlan(
   { remnants, seed }: ImprovementRequest,
   solver: PlanSolver,
 ): Promise<Plan> {
-  const allBars = splitByBarGroup(plan.programs);
-  const startedBars = allBars.filter(({ barGroups }) => isStarted(barGroups[0]));
-  const unstartedBars = allBars.filter(({ barGroups }) => !isStarted(barGroups[0]));
+  const startedBars = splitByBarGroup(plan.programs).filter(isStartedProgram);
+  const unstartedBars = listUnstartedBars(plan.programs);
   const demands = sortCutRuns(
     unstartedBars.flatMap((bars) =>
       bars.cutRuns.map((cutRun) => ({ ...cutRun, count: cutRun.count * getRepeatCount(bars) })),

@@ -33,6 +33,10 @@ export function isStarted(barGroup: BarGroup): boolean {
   return barGroup.completedCutCount > 0;
 }
 
+export function isStartedProgram(program: Program): boolean {
+  return program.barGroups.some(isStarted);
+}
+
 export function getBarStatus(program: Program, barGroup: BarGroup): BarStatus {
   if (barGroup.offcutDisposal) return 'FINISHED';
   if (barGroup.completedCutCount === countCuts(program.cutRuns)) return 'CUT';

@@ -4,7 +4,7 @@ import { dedupeBy, sumBy } from '@/utils/collections';
 
 import { isOffcutKept } from '../totals/totals';
 
-import { getRepeatCount, isStarted, splitBar, splitByBarGroup } from './bars';
+import { getRepeatCount, isStartedProgram, splitBar, splitByBarGroup } from './bars';
 import { countCuts } from './cutRuns';
 import { getPendingCuts } from './pendingCuts';
 import { getBarUsage } from './programLayout';
@@ -47,7 +47,7 @@ export function listMovableCuts(program: Program): CutRun[] {
 }
 
 export function listUnstartedBars(programs: readonly Program[]): Program[] {
-  return splitByBarGroup(programs).filter(({ barGroups }) => !barGroups.some(isStarted));
+  return splitByBarGroup(programs).filter((bars) => !isStartedProgram(bars));
 }
 
 /** Returns the length that sets the scale of a plan's drawings. */
